@@ -1,0 +1,132 @@
+import { ITEM_CATEGORIES } from '@driver-alert/core';
+import { z } from 'zod';
+import { doneSchema, type Endpoint } from './endpoint';
+import {
+  bboxQuery,
+  idParams,
+  idSchema,
+  line,
+  paragraphs,
+  photoUrlSchema,
+  pointSchema,
+  queryNumber,
+  queryPoint,
+  timeSchema,
+} from './fields';
+import { LIMITS } from './limits';
+
+export const MAX_ITEM_PHOTOS = 6;
+export const MAX_MARKET_RADIUS_M = 100_000;
+
+/** What a seller enters. Here, and only here, `lat` and `lng` are the exact pickup point. */
+export const itemFieldsSchema = pointSchema.extend({
+  title: line().min(3, 'Use at least 3 characters').max(80, 'Use at most 80 characters'),
+  /** In the currency's own minor unit. */
+  priceCents: z.int().nonnegative(),
+  currency: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/, 'Expected a code such as USD'),
+  category: z.enum(ITEM_CATEGORIES, 'Choose a category'),
+  description: paragraphs().max(1000, 'Use at most 1,000 characters'),
+  photoUrls: z
+    .array(photoUrlSchema)
+    .min(1, 'Add at least one photo')
+    .max(MAX_ITEM_PHOTOS, `Use at most ${MAX_ITEM_PHOTOS} photos`),
+});
+
+/** `lat` and `lng` are the pin, which lies some way off the pickup point. */
+export const itemSchema = pointSchema.extend({
+  id: idSchema,
+  sellerId: idSchema,
+  sellerName: z.string(),
+  title: z.string(),
+  priceCents: z.int(),
+  currency: z.string(),
+  category: z.enum(ITEM_CATEGORIES),
+  description: z.string(),
+  photoUrls: z.array(photoUrlSchema),
+  /** `hidden` and `removed` are a moderator's doing, and only the seller sees such an item. */
+  state: z.enum(['active', 'sold', 'hidden', 'removed']),
+  createdAt: timeSchema,
+  updatedAt: timeSchema,
+});
+export type Item = z.infer<typeof itemSchema>;
+
+/** `pickup` stands beside the item, so that no list or event can carry it. Only the seller gets it. */
+const itemReply = z.object({ item: itemSchema, pickup: pointSchema.optional() });
+const itemsReply = z.object({ items: z.array(itemSchema) });
+
+export const itemEndpoints = {
+  createItem: {
+    method: 'POST',
+    path: '/items',
+    summary: 'List an item for sale',
+    access: 'user',
+    body: itemFieldsSchema.extend({ id: idSchema }),
+    reply: itemReply,
+  },
+  listItems: {
+    method: 'GET',
+    path: '/items',
+    summary: 'List the active items whose pins lie in an area',
+    access: 'user',
+    query: bboxQuery,
+    reply: itemsReply.extend({ truncated: z.boolean() }),
+  },
+  browseItems: {
+    method: 'GET',
+    path: '/items/nearby',
+    summary: 'Page through the active items, nearest pin first',
+    access: 'user',
+    query: z.object({
+      ...queryPoint,
+      radiusM: queryNumber(z.number().positive().max(MAX_MARKET_RADIUS_M)),
+      q: line().max(LIMITS.queryLength).optional(),
+      category: z.enum(ITEM_CATEGORIES).optional(),
+      minPriceCents: queryNumber(z.int().nonnegative()).optional(),
+      maxPriceCents: queryNumber(z.int().nonnegative()).optional(),
+      cursor: z.string().max(200).optional(),
+    }),
+    reply: itemsReply.extend({ nextCursor: z.string().nullable() }),
+  },
+  listMyItems: {
+    method: 'GET',
+    path: '/me/items',
+    summary: "List the caller's items, newest first",
+    access: 'user',
+    reply: itemsReply,
+  },
+  getItem: {
+    method: 'GET',
+    path: '/items/:id',
+    summary: 'Read an item',
+    access: 'user',
+    params: idParams,
+    reply: itemReply,
+  },
+  updateItem: {
+    method: 'PATCH',
+    path: '/items/:id',
+    summary: 'Edit an item, mark it sold or list it again',
+    access: 'user',
+    params: idParams,
+    body: itemFieldsSchema
+      .extend({ state: z.enum(['active', 'sold']) })
+      .partial()
+      .refine(
+        ({ lat, lng }) => (lat === undefined) === (lng === undefined),
+        'Give both lat and lng',
+      ),
+    reply: itemReply,
+  },
+  deleteItem: {
+    method: 'DELETE',
+    path: '/items/:id',
+    summary: 'Delete an item and close its conversations',
+    access: 'user',
+    params: idParams,
+    reply: doneSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,12 @@
+/** The limits that a client has to know. Request rates are the server's own affair. */
+export const LIMITS = {
+  queryLength: 200,
+  messageLength: 2000,
+  questionLength: 500,
+  reasonLength: 500,
+  photoBytes: 15 * 1024 * 1024,
+  photoPixels: 50_000_000,
+  /** Cells that one `bbox` may touch: some 220 km on each side. */
+  bboxCells: 4096,
+  watchedCells: 128,
+} as const;

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { businessSchema } from './businesses';
+import { doneSchema, type Endpoint } from './endpoint';
+import { idSchema, paragraphs, timeSchema } from './fields';
+import { hazardSchema } from './hazards';
+import { itemSchema } from './items';
+import { LIMITS } from './limits';
+
+const targetSchema = z.object({
+  targetType: z.enum(['report', 'item', 'business', 'user']),
+  targetId: idSchema,
+});
+export type FlagTarget = z.infer<typeof targetSchema>;
+
+const noteSchema = paragraphs().max(
+  LIMITS.reasonLength,
+  `Use at most ${LIMITS.reasonLength} characters`,
+);
+export const flagReasonSchema = noteSchema.min(1, 'Give a reason');
+
+const actionSchema = z.enum(['dismiss', 'hide', 'remove', 'restore']);
+export type ModerationAction = z.infer<typeof actionSchema>;
+
+/** One flagged thing, with every flag on it and all that moderators have done about it. */
+const caseSchema = targetSchema.extend({
+  standing: z.enum(['visible', 'hidden', 'removed']),
+  /** Null once the account is deleted. For a flagged user, that user. */
+  owner: z.object({ id: idSchema, displayName: z.string(), trustScore: z.int() }).nullable(),
+  hazard: hazardSchema.optional(),
+  item: itemSchema.optional(),
+  business: businessSchema.optional(),
+  flags: z.array(
+    z.object({ id: idSchema, reason: z.string(), createdAt: timeSchema, resolved: z.boolean() }),
+  ),
+  actions: z.array(
+    z.object({
+      id: idSchema,
+      action: actionSchema,
+      note: z.string(),
+      moderatorName: z.string(),
+      createdAt: timeSchema,
+    }),
+  ),
+});
+export type ModerationCase = z.infer<typeof caseSchema>;
+
+export const moderationEndpoints = {
+  flag: {
+    method: 'POST',
+    path: '/flags',
+    summary: 'Ask the moderators to look at something',
+    access: 'user',
+    body: targetSchema.extend({ id: idSchema, reason: flagReasonSchema }),
+    reply: doneSchema,
+  },
+  listCases: {
+    method: 'GET',
+    path: '/moderation/cases',
+    summary: 'List what waits for a moderator, or what was last decided',
+    access: 'moderator',
+    query: z.object({ status: z.enum(['open', 'decided']) }),
+    reply: z.object({ cases: z.array(caseSchema) }),
+  },
+  moderate: {
+    method: 'POST',
+    path: '/moderation/actions',
+    summary: 'Dismiss the flags on a thing, or hide, remove or restore it',
+    access: 'moderator',
+    body: targetSchema.extend({ id: idSchema, action: actionSchema, note: noteSchema.default('') }),
+    reply: z.object({ case: caseSchema }),
+  },
+} as const satisfies Record<string, Endpoint>;

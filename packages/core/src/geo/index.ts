@@ -1,0 +1,4 @@
+export * from './bbox';
+export * from './cells';
+export * from './point';
+export * from './polyline';

@@ -1,0 +1,29 @@
+import type { BBox, LatLng, Units } from '@driver-alert/core';
+import type { LocatedWay, OsmNode, OsmRelation } from '../osm/elements';
+
+/** Where in the world a region lies. */
+export interface Locality {
+  bounds: BBox;
+  centre: LatLng;
+  /** ISO 3166-1 alpha-2; null out at sea. */
+  countryCode: string | null;
+  timeZone: string;
+  drivingSide: 'left' | 'right';
+  units: Units;
+}
+
+/** Figures for the import's summary, by the words that it prints: `{ 'turn bans': 12 }`. */
+export type Counts = Record<string, number>;
+
+/**
+ * Builds one part of a region (the roads, the places or the map) from an extract that streams
+ * past. It is shown every tagged node and every relation, and only then every way, so it knows
+ * which ways its relations need. It keeps no more than it must.
+ */
+export interface PartBuilder {
+  node(node: OsmNode): void;
+  relation(relation: OsmRelation): void;
+  way(way: LocatedWay): void;
+  /** Completes the part's files, in the folder that the builder was made for. */
+  finish(locality: Locality): Counts;
+}

@@ -1,0 +1,36 @@
+import { defineConfig } from 'vitest/config';
+
+const serverTests = (database) => ({
+  test: {
+    name: database,
+    include: ['test/server/**/*.test.ts'],
+    env: { TEST_DATABASE: database },
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['packages/*/test/**/*.test.ts', 'test/{runtime,commands}/**/*.test.ts'],
+          setupFiles: ['test/support/seedProperties.ts'],
+          testTimeout: 60_000,
+        },
+      },
+      serverTests('sqlite'),
+      ...(process.env.TEST_DATABASE_URL ? [serverTests('postgres')] : []),
+      {
+        test: {
+          name: 'real',
+          include: ['test/real/**/*.test.ts'],
+          testTimeout: 600_000,
+          hookTimeout: 600_000,
+        },
+      },
+    ],
+  },
+});
