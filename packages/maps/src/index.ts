@@ -1,1 +1,2 @@
 export type * from './osm/elements';
+export * from './routing/router';

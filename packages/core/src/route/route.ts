@@ -90,15 +90,24 @@ export interface RouteOrigin extends LatLng {
   headingDeg?: number | null;
 }
 
-export interface RouteOptions {
+export interface TripOptions {
   avoidTolls: boolean;
   avoidHighways: boolean;
-  /** The most routes wanted, 1 to `MAX_ROUTES`. */
-  alternatives: number;
   /** A car that is already on an avoided road may follow it as far as the first way off. */
   isReroute: boolean;
   /** Decides which timed turn bans and speed limits are in force. */
   departAtMs: number;
+}
+
+export interface RouteOptions extends TripOptions {
+  /** The most routes wanted, 1 to `MAX_ROUTES`. */
+  alternatives: number;
+}
+
+/** A confirmed crash. It delays the road of each sighting, in that sighting's direction. */
+export interface Crash {
+  id: string;
+  sightings: readonly RouteOrigin[];
 }
 
 export type RoutingResult = { routes: Route[] } | { refusal: 'no_route' | 'outside_region' };
