@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Icon, type IconShape } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { floating, radius, space } from './theme';
+import { Touchable } from './Touchable';
+import { useColors } from './useTheme';
+
+interface ChipProps {
+  label: string;
+  icon?: IconShape;
+  selected?: boolean;
+  /** A toggle, one choice among several, or an action. */
+  role?: 'checkbox' | 'radio' | 'button';
+  overMap?: boolean;
+  onPress: () => void;
+}
+
+export function Chip({
+  label,
+  icon,
+  selected = false,
+  role = 'checkbox',
+  overMap,
+  onPress,
+}: ChipProps) {
+  const colors = useColors();
+  const ink = selected ? 'accent' : 'text';
+  const look = selected
+    ? { backgroundColor: colors.accentSoft, borderColor: colors.accent }
+    : { backgroundColor: colors.surface, borderColor: overMap ? colors.surface : colors.hairline };
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : selected}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <Row style={[styles.chip, look, overMap && floating]}>
+        {icon && <Icon icon={icon} size={18} color={ink} />}
+        <Text variant="label" color={ink}>
+          {label}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
+
+/** One line of chips that scrolls sideways. */
+export function ChipStrip({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { justifyContent: 'center' },
+  chip: {
+    gap: 6,
+    paddingHorizontal: space.md,
+    paddingVertical: 7,
+    borderWidth: 1,
+    borderRadius: radius.pill,
+  },
+  strip: { flexGrow: 0, flexShrink: 0 },
+  stripContent: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
+});

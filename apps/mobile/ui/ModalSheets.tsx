@@ -1,0 +1,76 @@
+/**
+ * Sheets that wait for an answer, over any screen. They share one native modal, because iOS
+ * drops a modal that is presented while another is up.
+ */
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore, useStore } from 'zustand';
+import { space } from './theme';
+import { themedStyles } from './useTheme';
+
+interface OpenSheet {
+  key: number;
+  content: ReactNode;
+  dismiss: () => void;
+}
+
+const openSheets = createStore<OpenSheet[]>(() => []);
+let nextKey = 0;
+
+/** Shows a `Sheet`, and resolves with what it passes to `close`: nothing, if it is dismissed. */
+export function presentSheet<Answer = never>(
+  render: (close: (answer?: Answer) => void) => ReactNode,
+): Promise<Answer | undefined> {
+  return new Promise((resolve) => {
+    const key = nextKey++;
+    const close = (answer?: Answer) => {
+      openSheets.setState((sheets) => sheets.filter((sheet) => sheet.key !== key), true);
+      resolve(answer);
+    };
+    const sheet = { key, content: render(close), dismiss: () => close() };
+    openSheets.setState((sheets) => [...sheets, sheet], true);
+  });
+}
+
+/** Mounted once, inside every provider that a sheet may need. */
+export function ModalSheets() {
+  const styles = useStyles();
+  const { top: notch } = useSafeAreaInsets();
+  const sheets = useStore(openSheets);
+  const front = sheets.at(-1);
+  if (!front) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label="Question"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={front.dismiss}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: notch + space.lg }]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={front.dismiss}
+          style={StyleSheet.absoluteFill}
+        />
+        {sheets.map((sheet) => (
+          <View key={sheet.key} style={sheet === front ? styles.front : styles.behind}>
+            {sheet.content}
+          </View>
+        ))}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  front: { flexShrink: 1, pointerEvents: 'box-none' },
+  behind: { display: 'none' },
+}));

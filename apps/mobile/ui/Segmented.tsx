@@ -1,0 +1,54 @@
+import { View } from 'react-native';
+import { Text } from './Text';
+import { radius, space } from './theme';
+import { Touchable } from './Touchable';
+import { themedStyles } from './useTheme';
+
+interface SegmentedProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** One choice among a few, all in view. */
+export function Segmented<Value>({ label, options, value, onChange }: SegmentedProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, chosen && styles.chosen]}
+          >
+            <Text variant="label" color={chosen ? 'onAccent' : 'text'} centred>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 2,
+    borderRadius: radius.md,
+    backgroundColor: colors.fill,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.md - 2,
+  },
+  chosen: { backgroundColor: colors.accent },
+}));

@@ -1,0 +1,143 @@
+import IconX from '@tabler/icons-react-native/IconX';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Animated, PanResponder, Platform, ScrollView, View, type ViewProps } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './Button';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+import { floating, MAX_COLUMN_WIDTH, radius, space } from './theme';
+import { themedStyles } from './useTheme';
+
+const RISE_DP = 120;
+const DRAG_START_DP = 8;
+const DRAG_CLOSE_DP = 80;
+
+const settle = (drop: Animated.Value) =>
+  Animated.spring(drop, {
+    toValue: 0,
+    speed: 20,
+    bounciness: 0,
+    useNativeDriver: Platform.OS !== 'web',
+  }).start();
+
+/** The sheet rises as it appears, and follows a finger that drags its head down to close it. */
+function useSheetMotion(onClose: (() => void) | undefined) {
+  const still = useReducedMotion();
+  const [drop] = useState(() => new Animated.Value(still ? 0 : RISE_DP));
+  useEffect(() => settle(drop), [drop]);
+
+  const [drag] = useState(() =>
+    PanResponder.create({
+      onMoveShouldSetPanResponder: (_, { dy }) => onClose !== undefined && dy > DRAG_START_DP,
+      onPanResponderMove: (_, { dy }) => drop.setValue(Math.max(0, dy)),
+      onPanResponderRelease(_, { dy }) {
+        if (dy > DRAG_CLOSE_DP) onClose?.();
+        settle(drop);
+      },
+      onPanResponderTerminate: () => settle(drop),
+    }),
+  );
+  return { drop, dragHandlers: drag.panHandlers };
+}
+
+interface SheetProps extends Pick<ViewProps, 'onLayout' | 'style' | 'children'> {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** Stays in view while the rest scrolls. */
+  footer?: ReactNode;
+  /** Makes the close button large enough for a driver. */
+  driving?: boolean;
+  onClose?: () => void;
+}
+
+/** A panel for the bottom edge. Its parent places it and bounds its height; its content scrolls. */
+export function Sheet({
+  title,
+  subtitle,
+  leading,
+  footer,
+  driving,
+  onClose,
+  onLayout,
+  style,
+  children,
+}: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { drop, dragHandlers } = useSheetMotion(onClose);
+  const placement = {
+    paddingBottom: Math.max(insets.bottom, space.lg),
+    transform: [{ translateY: drop }],
+  };
+  return (
+    <Animated.View
+      role="dialog"
+      aria-label={title}
+      onLayout={onLayout}
+      style={[styles.sheet, placement, style]}
+    >
+      <View {...dragHandlers}>
+        <View style={[styles.handle, !onClose && styles.noHandle]} />
+        <Row gap="md" style={styles.head}>
+          {leading}
+          <Column grow>
+            <Text variant="title" role="heading" aria-level={2}>
+              {title}
+            </Text>
+            {!!subtitle && (
+              <Text variant="detail" color="muted">
+                {subtitle}
+              </Text>
+            )}
+          </Column>
+          {onClose && (
+            <IconButton
+              label="Close"
+              icon={IconX}
+              kind="neutral"
+              driving={driving}
+              onPress={onClose}
+            />
+          )}
+        </Row>
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        style={styles.body}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {!!footer && <View style={styles.footer}>{footer}</View>}
+    </Animated.View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  sheet: {
+    ...floating,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_COLUMN_WIDTH,
+    alignSelf: 'center',
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    marginTop: 6,
+    borderRadius: radius.pill,
+    backgroundColor: colors.hairline,
+  },
+  noHandle: { opacity: 0 },
+  head: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.sm },
+  body: { flexGrow: 0 },
+  content: { gap: space.md, paddingHorizontal: space.lg },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md },
+}));

@@ -1,0 +1,86 @@
+import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
+import IconWifiOff from '@tabler/icons-react-native/IconWifiOff';
+import type { FetchStatus } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Button } from './Button';
+import { IconDisc, type IconShape } from './Icon';
+import { Text } from './Text';
+import { space } from './theme';
+import { useColors } from './useTheme';
+
+interface EmptyStateProps {
+  icon: IconShape;
+  title: string;
+  message?: string;
+  /** A button for what to do next. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
+  return (
+    <View style={styles.centre}>
+      <IconDisc icon={icon} size={72} />
+      <Text variant="headline" centred>
+        {title}
+      </Text>
+      {!!message && (
+        <Text variant="detail" color="muted" centred>
+          {message}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
+}
+
+export function Loading() {
+  const colors = useColors();
+  return (
+    <View style={styles.centre}>
+      <ActivityIndicator aria-label="Loading" size="large" color={colors.muted} />
+    </View>
+  );
+}
+
+interface LoadedProps<Data> {
+  query: {
+    data: Data | undefined;
+    error: Error | null;
+    fetchStatus: FetchStatus;
+    refetch: () => unknown;
+  };
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a query's data, however old, or else why there is none: loading, offline or failed. */
+export function Loaded<Data>({ query, children }: LoadedProps<Data>) {
+  if (query.data !== undefined) return children(query.data);
+  if (query.fetchStatus === 'paused') {
+    return (
+      <EmptyState
+        icon={IconWifiOff}
+        title="You're offline"
+        message="This will load once you're connected."
+      />
+    );
+  }
+  if (query.error && query.fetchStatus === 'idle') {
+    return (
+      <EmptyState icon={IconAlertCircle} title="This didn't load" message={query.error.message}>
+        <Button label="Try again" kind="secondary" onPress={() => query.refetch()} />
+      </EmptyState>
+    );
+  }
+  return <Loading />;
+}
+
+const styles = StyleSheet.create({
+  centre: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    padding: space.xxl,
+  },
+});

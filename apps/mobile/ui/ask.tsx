@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+import { Button } from './Button';
+import type { IconShape } from './Icon';
+import { ListRow } from './List';
+import { presentSheet } from './ModalSheets';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { space } from './theme';
+
+interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+}
+
+export async function confirm({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  danger,
+}: Question): Promise<boolean> {
+  const answer = await presentSheet<true>((close) => (
+    <Sheet
+      title={title}
+      footer={
+        <>
+          <Button
+            label={confirmLabel}
+            kind={danger ? 'danger' : 'primary'}
+            onPress={() => close(true)}
+          />
+          <Button label={cancelLabel} kind="plain" onPress={() => close()} />
+        </>
+      }
+    >
+      <Text color="muted">{message}</Text>
+    </Sheet>
+  ));
+  return answer ?? false;
+}
+
+export interface MenuAction {
+  title: string;
+  icon: IconShape;
+  danger?: boolean;
+  run: () => unknown;
+}
+
+export function showMenu(title: string, actions: MenuAction[]): void {
+  void presentSheet<MenuAction>((close) => (
+    <Sheet title={title} onClose={() => close()}>
+      <View style={{ marginHorizontal: -space.lg }}>
+        {actions.map((action) => (
+          <ListRow
+            key={action.title}
+            title={action.title}
+            icon={action.icon}
+            danger={action.danger}
+            onPress={() => close(action)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  )).then((action) => action?.run());
+}

@@ -1,0 +1,125 @@
+import { SECOND_MS } from '@driver-alert/core';
+import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { toast, Toaster } from 'sonner-native';
+import { createStore, useStore } from 'zustand';
+import { Icon } from './Icon';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+import { floating, MAX_COLUMN_WIDTH, radius, space, touch } from './theme';
+import { Touchable } from './Touchable';
+import { themedStyles } from './useTheme';
+
+interface ToastOptions {
+  detail?: string;
+  leading?: ReactNode;
+  action?: { label: string; onPress: () => void };
+  durationMs?: number;
+}
+
+function ToastCard({ text, detail, leading, action }: ToastOptions & { text: string }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.frame}>
+      <Row gap="md" role="status" style={styles.card}>
+        {leading}
+        <Column grow style={styles.words}>
+          <Text variant="headline" color="onInverse">
+            {text}
+          </Text>
+          {!!detail && (
+            <Text variant="detail" color="mutedOnInverse" numberOfLines={2}>
+              {detail}
+            </Text>
+          )}
+        </Column>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <Text variant="headline" color="accentOnInverse">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Row>
+    </View>
+  );
+}
+
+export function showToast(
+  text: string,
+  { action, durationMs = 4 * SECOND_MS, ...rest }: ToastOptions = {},
+): void {
+  const actAndDismiss = action && {
+    label: action.label,
+    onPress() {
+      toast.dismiss(id);
+      action.onPress();
+    },
+  };
+  const id: string | number = toast.custom(
+    <ToastCard text={text} action={actAndDismiss} {...rest} />,
+    { duration: durationMs },
+  );
+  AccessibilityInfo.announceForAccessibility(text);
+}
+
+/** Says what failed, and why. */
+export function showFailure(what: string, error: unknown): void {
+  showToast(what, {
+    detail: error instanceof Error ? error.message : undefined,
+    leading: <Icon icon={IconAlertCircle} color="report" />,
+    durationMs: 6 * SECOND_MS,
+  });
+}
+
+/** Enough to clear a screen's footer. */
+const DEFAULT_CLEARANCE_DP = 84;
+const clearance = createStore(() => DEFAULT_CLEARANCE_DP);
+
+/** Keeps toasts this far above the bottom of the safe area while the caller is mounted. */
+export function useToastClearance(clearanceDp: number | undefined): void {
+  useEffect(() => {
+    clearance.setState(clearanceDp ?? DEFAULT_CLEARANCE_DP);
+    return () => clearance.setState(DEFAULT_CLEARANCE_DP);
+  }, [clearanceDp]);
+}
+
+/** Mounted once, inside the gesture and safe-area roots. */
+export function Toasts() {
+  const offset = useSafeAreaInsets().bottom + useStore(clearance);
+  return (
+    <Toaster
+      position="bottom-center"
+      offset={offset}
+      visibleToasts={2}
+      gap={space.sm}
+      swipeToDismissDirection="left"
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: {
+    width: '100%',
+    maxWidth: MAX_COLUMN_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: space.md,
+  },
+  card: {
+    ...floating,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.lg,
+    backgroundColor: colors.inverse,
+  },
+  words: { paddingVertical: space.md },
+  action: {
+    minHeight: touch.driving,
+    minWidth: touch.driving,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    marginRight: -space.lg,
+  },
+}));
