@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './assistant';
 export * from './businesses';
 export * from './drive';
 export * from './geo';
@@ -6,4 +7,5 @@ export * from './hazards';
 export * from './market';
 export * from './route';
 export * from './symbol';
+export * from './text';
 export * from './units';
