@@ -1,4 +1,4 @@
-import { ITEM_CATEGORIES } from '@driver-alert/core';
+import { ITEM_CATEGORIES, maxPriceCents, PRICE_TOO_HIGH } from '@driver-alert/core';
 import { z } from 'zod';
 import { doneSchema, type Endpoint } from './endpoint';
 import {
@@ -36,6 +36,16 @@ export const itemFieldsSchema = pointSchema.extend({
     .max(MAX_ITEM_PHOTOS, `Use at most ${MAX_ITEM_PHOTOS} photos`),
 });
 
+const priceBound = z.refine<{ priceCents?: number; currency?: string }>(
+  ({ priceCents = 0, currency }) => currency === undefined || priceCents <= maxPriceCents(currency),
+  { error: PRICE_TOO_HIGH, path: ['priceCents'] },
+);
+
+/** An edit may change the price or the currency alone, so the server checks what results. */
+export const priceSchema = itemFieldsSchema
+  .pick({ priceCents: true, currency: true })
+  .check(priceBound);
+
 /** `lat` and `lng` are the pin, which lies some way off the pickup point. */
 export const itemSchema = pointSchema.extend({
   id: idSchema,
@@ -64,7 +74,7 @@ export const itemEndpoints = {
     path: '/items',
     summary: 'List an item for sale',
     access: 'user',
-    body: itemFieldsSchema.extend({ id: idSchema }),
+    body: itemFieldsSchema.extend({ id: idSchema }).check(priceBound),
     reply: itemReply,
   },
   listItems: {

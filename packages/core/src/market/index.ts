@@ -1,1 +1,4 @@
 export * from './categories';
+export * from './parsePrice';
+export * from './pin';
+export * from './price';

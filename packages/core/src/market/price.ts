@@ -1,0 +1,53 @@
+/** In the currency's major unit. */
+export const MAX_PRICE = 1_000_000;
+export const PRICE_TOO_HIGH = 'A price can be at most 1,000,000';
+
+/**
+ * ISO 4217's currencies that have other than two decimals. `Intl` is not asked: its answer differs
+ * from phone to phone, and a stored price must mean the same on all of them.
+ */
+const NO_DECIMALS = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
+const THREE_DECIMALS = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
+
+export function currencyDecimals(currency: string): number {
+  if (NO_DECIMALS.includes(currency)) return 0;
+  return THREE_DECIMALS.includes(currency) ? 3 : 2;
+}
+
+export const maxPriceCents = (currency: string): number =>
+  MAX_PRICE * 10 ** currencyDecimals(currency);
+
+/** A whole amount has no decimals: "25", but "25.50". */
+function inMajorUnits(priceCents: number, currency: string) {
+  const amount = priceCents / 10 ** currencyDecimals(currency);
+  return { amount, decimals: Number.isInteger(amount) ? 0 : currencyDecimals(currency) };
+}
+
+/** Making a format costs far more than using one, and a map shows hundreds of prices. */
+const formats = new Map<string, Intl.NumberFormat>();
+
+export function formatPrice(priceCents: number, currency: string, locale: string): string {
+  if (priceCents === 0) return 'Free';
+  const { amount, decimals } = inMajorUnits(priceCents, currency);
+  const key = `${locale} ${currency} ${decimals}`;
+  const format =
+    formats.get(key) ??
+    new Intl.NumberFormat(locale, {
+      style: 'currency',
+      currency,
+      currencyDisplay: 'narrowSymbol',
+      minimumFractionDigits: decimals,
+      maximumFractionDigits: decimals,
+    });
+  formats.set(key, format);
+  return format.format(amount);
+}
+
+export const decimalMarkOf = (locale: string): string =>
+  (1.5).toLocaleString(locale).includes(',') ? ',' : '.';
+
+/** The text that a price field starts with. */
+export function priceToText(priceCents: number, currency: string, locale: string): string {
+  const { amount, decimals } = inMajorUnits(priceCents, currency);
+  return amount.toFixed(decimals).replace('.', decimalMarkOf(locale));
+}
