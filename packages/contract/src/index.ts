@@ -10,6 +10,7 @@ export * from './hazards';
 export * from './inbox';
 export * from './items';
 export * from './limits';
+export * from './map';
 export * from './messages';
 export * from './moderation';
 export * from './photos';
