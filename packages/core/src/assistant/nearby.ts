@@ -1,0 +1,17 @@
+import { keysOf } from '../symbol';
+
+/** What a driver can ask for the nearest of, and what the voice calls several of them. */
+export const NEARBY_LABELS = {
+  fuel: 'gas stations',
+  food: 'places to eat',
+  food_truck: 'food trucks',
+  parking: 'places to park',
+  charger: 'chargers',
+  pharmacy: 'pharmacies',
+} as const;
+
+export type NearbyCategory = keyof typeof NEARBY_LABELS;
+export const NEARBY_CATEGORIES = keysOf(NEARBY_LABELS);
+
+/** More than three results cannot be kept in mind by ear. */
+export const MAX_SPOKEN_PLACES = 3;

@@ -1,0 +1,98 @@
+/**
+ * A query can be read in several ways. "18 de julio 1234" holds a house number, but which? "Park
+ * Hotel" is a name, or a hotel on Park Street. Every reading is searched, and the ranking decides.
+ */
+import { wordsOf } from '@driver-alert/core';
+import { houseKeyOf } from './spellings';
+import { isOneEditFrom, termsOf, TYPO_COST, UNFINISHED_COST, type Term } from './terms';
+
+export interface Reading {
+  terms: Term[];
+  /** Only a street with this house will do. */
+  house?: { key: string; isUnfinished: boolean };
+  /** Only a place of one of these categories will do. */
+  categories?: string[];
+  /** How far-fetched the reading is, in the units of `rank.ts`. */
+  cost: number;
+}
+
+const MAX_WORDS = 12;
+const MAX_HOUSE_READINGS = 4;
+const MIN_CATEGORY_PREFIX_LENGTH = 4;
+const MIN_CATEGORY_TYPO_LENGTH = 6;
+const MIN_SPLIT_LENGTH = 3;
+const RESPACED_COST = 0.2;
+/** "Hotel Roma" is first of all a name, and only then a hotel on Via Roma. */
+const CATEGORY_AND_WORDS_COST = 0.2;
+
+const NEARNESS = /^(?:the )?(?:nearest|closest|nearby) | (?:near me|nearby|near here)$/g;
+
+/** The words to search for. Results are near anyway, so asking for that adds nothing. */
+export const queryWordsOf = (query: string): string[] =>
+  wordsOf(wordsOf(query).join(' ').replace(NEARNESS, '')).slice(0, MAX_WORDS);
+
+function houseReadings(terms: Term[]): Reading[] {
+  const readings: Reading[] = [];
+  for (const [at, term] of terms.entries()) {
+    if (!/^\d+(?:[a-z]|bis)?$/.test(term.text)) continue;
+    const hasSuffix = /^(?:[a-z]|bis|ter|\d{1,4})$/.test(terms[at + 1]?.text ?? '');
+    for (const length of hasSuffix ? [1, 2] : [1]) {
+      const parts = terms.slice(at, at + length);
+      const key = houseKeyOf(parts.map(({ text }) => text).join(' '));
+      const house = { key, isUnfinished: parts.at(-1)!.isLast };
+      readings.push({ terms: terms.toSpliced(at, length), house, cost: 0 });
+    }
+  }
+  return readings.filter((reading) => reading.terms.length > 0).slice(0, MAX_HOUSE_READINGS);
+}
+
+/** The whole query as a category, perhaps unfinished or misspelt, or a category at either end. */
+export function categoryReadings(words: string[], phrases: Map<string, string[]>): Reading[] {
+  const readings: Reading[] = [];
+  const whole = termsOf([words.join(' ')])[0]!;
+  const { length } = whole.text;
+  for (const [phrase, categories] of phrases) {
+    if (phrase === whole.text) return [{ terms: [], categories, cost: 0 }];
+    if (readings.some((reading) => reading.categories === categories)) continue;
+    if (length >= MIN_CATEGORY_PREFIX_LENGTH && phrase.startsWith(whole.text)) {
+      readings.push({ terms: [], categories, cost: UNFINISHED_COST + 2 * (1 - length / phrase.length) });
+    } else if (length >= MIN_CATEGORY_TYPO_LENGTH && isOneEditFrom(whole, phrase)) {
+      readings.push({ terms: [], categories, cost: TYPO_COST + UNFINISHED_COST });
+    }
+  }
+
+  const terms = termsOf(words);
+  for (let cut = 1; cut < words.length; cut++) {
+    for (const [named, rest] of [
+      [words.slice(0, cut), terms.slice(cut)],
+      [words.slice(cut), terms.slice(0, cut)],
+    ] as const) {
+      const categories = phrases.get(named.join(' '));
+      if (categories) readings.push({ terms: rest, categories, cost: CATEGORY_AND_WORDS_COST });
+    }
+  }
+  return readings;
+}
+
+/** The words as a name, and as an address. */
+export function nameReadings(words: string[], cost = 0): Reading[] {
+  const terms = termsOf(words);
+  return [{ terms }, ...houseReadings(terms)].map((reading) => ({ ...reading, cost }));
+}
+
+/** With one space fewer or more: "wal mart", "haupt str", "berlinerstr", "hauptstr5". */
+export function respacedReadings(words: string[], vocabulary: ReadonlySet<string>): Reading[] {
+  const respaced: string[][] = [];
+  for (const [at, word] of words.entries()) {
+    const next = words[at + 1];
+    if (next && !/\d/.test(word + next)) respaced.push(words.toSpliced(at, 2, word + next));
+    if (vocabulary.has(word)) continue;
+    for (let cut = 1; cut < word.length; cut++) {
+      const [head, tail] = [word.slice(0, cut), word.slice(cut)];
+      const isNumberEdge = /^(?:\d+ \D{3,}|\D+ \d+)$/.test(`${head} ${tail}`);
+      const isWordEdge = cut >= MIN_SPLIT_LENGTH && /^\D{2,}$/.test(tail) && vocabulary.has(head);
+      if (isNumberEdge || isWordEdge) respaced.push(words.toSpliced(at, 1, head, tail));
+    }
+  }
+  return respaced.flatMap((variant) => nameReadings(variant, RESPACED_COST));
+}
