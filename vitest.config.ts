@@ -5,6 +5,9 @@ const serverTests = (database) => ({
     name: database,
     include: ['test/server/**/*.test.ts'],
     env: { TEST_DATABASE: database },
+    setupFiles: ['test/support/seedProperties.ts'],
+    // Each test has a server of its own, so the files can share the loading of its modules.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

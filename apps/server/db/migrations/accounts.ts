@@ -1,0 +1,51 @@
+import type { AlertPrefs, Units } from '@driver-alert/core';
+import type { JSONColumnType, Kysely } from 'kysely';
+import { belongsTo, primaryKey, required } from '../columns';
+
+export interface Tables {
+  users: {
+    id: string;
+    email: string;
+    displayName: string | null;
+    trustScore: number;
+    alertPrefs: JSONColumnType<AlertPrefs>;
+    units: Units;
+    mailUnread: boolean;
+    createdAtMs: number;
+  };
+  /** A spent code keeps its row for an hour, to count the mails that its address has had. */
+  signInCodes: { codeHash: string; emailHash: string; triesLeft: number; createdAtMs: number };
+  /** `id` is the hash of the token. */
+  sessions: { id: string; userId: string; renewedAtMs: number };
+}
+
+export async function up({ schema }: Kysely<unknown>): Promise<void> {
+  await schema
+    .createTable('users')
+    .addColumn('id', 'text', primaryKey)
+    .addColumn('email', 'text', (column) => column.notNull().unique())
+    .addColumn('displayName', 'text')
+    .addColumn('trustScore', 'integer', required)
+    .addColumn('alertPrefs', 'json', required)
+    .addColumn('units', 'text', required)
+    .addColumn('mailUnread', 'boolean', required)
+    .addColumn('createdAtMs', 'bigint', required)
+    .execute();
+
+  await schema
+    .createTable('signInCodes')
+    .addColumn('codeHash', 'text', primaryKey)
+    .addColumn('emailHash', 'text', required)
+    .addColumn('triesLeft', 'integer', required)
+    .addColumn('createdAtMs', 'bigint', required)
+    .execute();
+  await schema.createIndex('signInCodesByEmail').on('signInCodes').column('emailHash').execute();
+
+  await schema
+    .createTable('sessions')
+    .addColumn('id', 'text', primaryKey)
+    .addColumn('userId', 'text', belongsTo('users'))
+    .addColumn('renewedAtMs', 'bigint', required)
+    .execute();
+  await schema.createIndex('sessionsByUser').on('sessions').column('userId').execute();
+}

@@ -1,0 +1,102 @@
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  Kysely,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type SqliteDatabase,
+  type SqliteStatement,
+} from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Bus } from '../bus';
+import { databaseDown, diskFull, type Database } from './database';
+import type { Tables } from './schema';
+
+const KEPT_STATEMENTS = 500;
+
+/** An acknowledged write survives a power cut, and a deleted row leaves no bytes behind. */
+const PRAGMAS = ['journal_mode=WAL', 'synchronous=FULL', 'foreign_keys=ON', 'secure_delete=ON'];
+
+type Row = Record<string, unknown>;
+
+/** SQLite has neither type, so columns declared with them are read back as PostgreSQL's are. */
+const DECODERS: Record<string, (stored: unknown) => unknown> = {
+  boolean: Boolean,
+  json: (stored): unknown => JSON.parse(String(stored)),
+};
+
+const encode = (value: unknown) => (typeof value === 'boolean' ? Number(value) : value);
+
+function explainingFaults<Result>(run: () => Result): Result {
+  try {
+    return run();
+  } catch (error) {
+    if (!(error instanceof Sqlite.SqliteError)) throw error;
+    if (/^SQLITE_(FULL|IOERR)/.test(error.code)) throw diskFull(error);
+    throw error.code.startsWith('SQLITE_BUSY') ? databaseDown(error) : error;
+  }
+}
+
+function adapt(statement: Sqlite.Statement<unknown[], Row>): SqliteStatement {
+  const decoders = (statement.reader ? statement.columns() : []).flatMap(({ name, type }) => {
+    const decode = DECODERS[type ?? ''];
+    return decode ? [{ name, decode }] : [];
+  });
+  const all = (values: readonly unknown[]) => {
+    const rows = explainingFaults(() => statement.all(values.map(encode)));
+    for (const { name, decode } of decoders) {
+      for (const row of rows) if (row[name] !== null) row[name] = decode(row[name]);
+    }
+    return rows;
+  };
+  return {
+    reader: statement.reader,
+    all,
+    iterate: (values) => all(values).values(),
+    run: (values) => explainingFaults(() => statement.run(values.map(encode))),
+  };
+}
+
+/** Takes the write lock at the start, so that no other process can make a later step fail. */
+class ImmediateDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection) {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+/** `file` may be `:memory:`. One server uses a file at a time. */
+export function openSqlite(file: string): Database {
+  const connection = new Sqlite(file);
+  for (const pragma of PRAGMAS) connection.pragma(pragma);
+
+  const statements = new LRUCache<string, SqliteStatement>({
+    max: KEPT_STATEMENTS,
+    memoMethod: (text) => adapt(connection.prepare(text)),
+  });
+  const database: SqliteDatabase = {
+    prepare: (text) => statements.memo(text),
+    close: () => connection.close(),
+  };
+  const dialect = new SqliteDialect({ database });
+  dialect.createDriver = () => new ImmediateDriver({ database });
+  const db = new Kysely<Tables>({ dialect });
+
+  let listener: Bus | undefined;
+  return {
+    db,
+    async transact(work) {
+      const outcome = await db.transaction().execute(work);
+      listener?.hear(outcome.messages);
+      return outcome;
+    },
+    // Transactions run one at a time.
+    lock: () => Promise.resolve(),
+    listen(bus) {
+      listener = bus;
+      bus.setLive(true);
+      return Promise.resolve();
+    },
+    close: () => db.destroy(),
+  };
+}

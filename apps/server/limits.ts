@@ -1,0 +1,36 @@
+/** The server's own limits. Those that a client has to know are in the contract. */
+import type { EndpointName } from '@driver-alert/contract';
+
+export const MAX_BODY_BYTES = 64 * 1024;
+
+/** For each endpoint by itself, by account, or by client address before sign-in. */
+export const DEFAULT_REQUESTS_PER_MINUTE = 600;
+
+export const REQUESTS_PER_MINUTE: Partial<Record<EndpointName, number>> = {
+  requestLink: 10,
+  verifyCode: 30,
+  findRoutes: 120,
+  uploadPhoto: 30,
+  createItem: 20,
+  openConversation: 30,
+  sendMessage: 120,
+  flag: 20,
+  getWeather: 30,
+  ask: 10,
+};
+
+export const SIGN_IN_MAILS_PER_HOUR = 6;
+
+export const SOCKET_LIMITS = {
+  frameBytes: 4 * 1024,
+  framesPerMinute: 600,
+  /** By client address, of which a mobile network gives one to many phones. */
+  connectionsPerMinute: 1200,
+  /** On each server. One more closes the oldest, which a phone may have lost in a tunnel. */
+  perUser: 10,
+  /** A client that leaves more than this unread is dropped. */
+  unreadBytes: 256 * 1024,
+};
+
+export const scaledLimit = (limit: number, settings: { RATE_LIMIT_FACTOR: number }): number =>
+  Math.ceil(limit * settings.RATE_LIMIT_FACTOR);
