@@ -2,7 +2,7 @@
 import { CELL_COUNT } from '@driver-alert/core';
 import { z } from 'zod';
 import { businessSchema } from './businesses';
-import { idSchema } from './fields';
+import { idSchema, timeSchema } from './fields';
 import { hazardSchema } from './hazards';
 import { noticeSchema } from './inbox';
 import { itemSchema } from './items';
@@ -29,7 +29,8 @@ export type ClientFrame = z.infer<typeof clientFrameSchema>;
 export const serverEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('watching') }),
-  z.object({ type: z.literal('pong') }),
+  /** `now` is the server's clock, by which a phone corrects its own. */
+  z.object({ type: z.literal('pong'), now: timeSchema }),
   /** Also sent as a hazard ends: one whose state is not `active` leaves the map. */
   z.object({ type: z.literal('hazardChanged'), hazard: hazardSchema }),
   z.object({ type: z.literal('itemChanged'), item: itemSchema }),

@@ -1,0 +1,37 @@
+import { createEvents } from './events';
+import { createArea } from './nearby/area';
+import { createNearbyThings } from './nearby/kinds';
+import { createOutbox } from './outbox/outbox';
+import { createPreferences } from './preferences';
+import { createReports } from './reports';
+import type { Scope } from './scope';
+import { createWhereabouts } from './whereabouts';
+
+/** How an account reaches its server and knows its surroundings. */
+function connect(scope: Scope) {
+  const events = createEvents(scope);
+  const outbox = createOutbox(scope, events);
+  const area = createArea(scope, events);
+  const nearby = createNearbyThings({ ...scope, events, area }, outbox);
+  return {
+    ...scope,
+    events,
+    outbox,
+    area,
+    nearby,
+    whereabouts: createWhereabouts(scope),
+    preferences: createPreferences(scope, events, outbox),
+    reports: createReports(scope, events, outbox),
+  };
+}
+
+export type Connected = ReturnType<typeof connect>;
+export type Account = ReturnType<typeof openAccount>;
+
+/** Everything that runs while a user is signed in. A feature adds its part here. */
+export function openAccount(scope: Scope) {
+  const connected = connect(scope);
+  return {
+    ...connected,
+  };
+}

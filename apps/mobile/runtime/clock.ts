@@ -1,0 +1,28 @@
+import { SECOND_MS } from '@driver-alert/core';
+import type { Clock } from '../device';
+
+/** A smaller difference may be nothing but the time that the server's answer was under way. */
+const MIN_OFFSET_MS = 10 * SECOND_MS;
+
+export function createClock(phone: Clock) {
+  let offsetMs = 0;
+  let steadyMs = 0;
+  let readAtMs = phone.now();
+  return {
+    /** The server's time, to compare with any time that the server gave. */
+    nowMs: () => phone.now() + offsetMs,
+
+    /** For waits: it never runs backwards, whatever the phone's clock is set to. */
+    steadyMs: () => {
+      const phoneMs = phone.now();
+      steadyMs += Math.max(0, phoneMs - readAtMs);
+      readAtMs = phoneMs;
+      return steadyMs;
+    },
+
+    setServerTime: (serverMs: number) => {
+      const differenceMs = serverMs - phone.now();
+      offsetMs = Math.abs(differenceMs) < MIN_OFFSET_MS ? 0 : differenceMs;
+    },
+  };
+}

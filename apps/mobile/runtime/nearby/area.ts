@@ -1,0 +1,42 @@
+import { LIMITS } from '@driver-alert/contract';
+import { bboxAround, cellsIn } from '@driver-alert/core';
+import { createStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
+import type { Events } from '../events';
+import type { Scope } from '../scope';
+
+/** Beyond the alert distance: half a minute of motorway, in which a new cell has time to load. */
+const CAR_MARGIN_M = 1200;
+
+/** Why cells are wanted: around the car, ahead on its route, on screen, or along offered routes. */
+export type Interest = 'car' | 'route' | 'view' | 'preview';
+
+export type Area = ReturnType<typeof createArea>;
+
+/** The map cells that matter now. The server learns these, and no position. */
+export function createArea(scope: Scope, events: Events) {
+  // In the order in which they get the socket's limited cells.
+  const store = createStore<Record<Interest, number[]>>(() => ({
+    car: [],
+    route: [],
+    view: [],
+    preview: [],
+  }));
+
+  /** Replaces the cells of one interest. Give them nearest first, and `[]` when it ends. */
+  function want(interest: Interest, cells: number[]) {
+    if (shallow(cells, store.getState()[interest])) return;
+    const wanted = { ...store.getState(), [interest]: cells };
+    events.watch([...new Set(Object.values(wanted).flat())].slice(0, LIMITS.watchedCells));
+    store.setState(wanted);
+  }
+
+  scope.onDispose(
+    scope.device.location.watch((fix) => {
+      const reachM = scope.profile.getState().user.alertPrefs.distanceM + CAR_MARGIN_M;
+      want('car', cellsIn(bboxAround(fix, reachM)));
+    }),
+  );
+
+  return { store, want };
+}

@@ -1,0 +1,82 @@
+import type { Business, Hazard, Item } from '@driver-alert/contract';
+import type { RoadWarning } from '@driver-alert/core';
+import type { Outbox } from '../outbox/outbox';
+import { createNearby, type NearbyContext } from './nearby';
+
+const whileActive = ({ state }: { state: string }) => (state === 'active' ? Infinity : 0);
+
+function createHazards(context: NearbyContext, outbox: Outbox) {
+  const { store, put } = createNearby<Hazard>(context, {
+    interests: ['car', 'route', 'preview', 'view'],
+    async load(bbox) {
+      const { hazards, truncated } = await context.api('listHazards', { query: { bbox } });
+      return { things: hazards, truncated };
+    },
+    revisionOf: (hazard) => hazard.revision,
+    endsAtMs: (hazard) => Math.min(whileActive(hazard), Date.parse(hazard.expiresAt)),
+    savedAs: 'hazards',
+  });
+  const take = ({ hazard }: { hazard: Hazard | null }) => hazard && put(hazard);
+  context.events.on('hazardChanged', take);
+  outbox.onSent('reportHazard', take);
+  outbox.onSent('voteOnHazard', take);
+  outbox.onSent('undoReport', take);
+  return store;
+}
+
+function createWarnings(context: NearbyContext) {
+  return createNearby<RoadWarning>(context, {
+    interests: ['car', 'route', 'view'],
+    async load(bbox) {
+      const { warnings } = await context.api('listRoadWarnings', { query: { bbox } });
+      return { things: warnings, truncated: false };
+    },
+    pollIntervalMs: Infinity,
+    savedAs: 'warnings',
+  }).store;
+}
+
+function createItems(context: NearbyContext, outbox: Outbox) {
+  const { store, put, remove } = createNearby<Item>(context, {
+    interests: ['car', 'view'],
+    async load(bbox) {
+      const { items, truncated } = await context.api('listItems', { query: { bbox } });
+      return { things: items, truncated };
+    },
+    revisionOf: (item) => Date.parse(item.updatedAt),
+    endsAtMs: whileActive,
+  });
+  const take = ({ item }: { item: Item }) => put(item);
+  context.events.on('itemChanged', take);
+  context.events.on('itemGone', ({ id }) => remove(id));
+  outbox.onSent('createItem', take);
+  outbox.onSent('updateItem', take);
+  outbox.onSent('deleteItem', (_, { params }) => remove(params.id));
+  return store;
+}
+
+function createBusinesses(context: NearbyContext, outbox: Outbox) {
+  const { store, put, remove } = createNearby<Business>(context, {
+    interests: ['view'],
+    async load(bbox) {
+      const { businesses, truncated } = await context.api('listBusinesses', { query: { bbox } });
+      return { things: businesses, truncated };
+    },
+    endsAtMs: whileActive,
+  });
+  const take = ({ business }: { business: Business }) => put(business);
+  context.events.on('businessChanged', take);
+  context.events.on('businessGone', ({ id }) => remove(id));
+  outbox.onSent('createBusiness', take);
+  outbox.onSent('updateBusiness', take);
+  outbox.onSent('deleteBusiness', (_, { params }) => remove(params.id));
+  return store;
+}
+
+/** A store of `{ things, isStale, isLoaded }` for each kind of thing on the map. */
+export const createNearbyThings = (context: NearbyContext, outbox: Outbox) => ({
+  hazards: createHazards(context, outbox),
+  warnings: createWarnings(context),
+  items: createItems(context, outbox),
+  businesses: createBusinesses(context, outbox),
+});

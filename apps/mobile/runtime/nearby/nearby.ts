@@ -1,0 +1,138 @@
+/** Keeps one kind of thing current in the wanted cells: by pushes, and by a poll behind them. */
+import { cellOf, SECOND_MS, type BBox } from '@driver-alert/core';
+import { createStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
+import type { Events } from '../events';
+import type { Scope } from '../scope';
+import type { Area, Interest } from './area';
+import { boxOfCells, compactGroups, halves } from './boxes';
+import { createHoldings, type Placed } from './holdings';
+
+const POLL_INTERVAL_MS = 30 * SECOND_MS;
+const RETRY_INTERVAL_MS = 10 * SECOND_MS;
+const MAX_SAVED_THINGS = 1000;
+
+export interface NearbyKind<Thing extends Placed> {
+  /** In the order in which their cells are asked for. */
+  interests: Interest[];
+  load: (bbox: BBox) => Promise<{ things: Thing[]; truncated: boolean }>;
+  pollIntervalMs?: number;
+  revisionOf?: (thing: Thing) => number;
+  /** When it leaves the map, by the server's clock. One that has ended is held but not shown. */
+  endsAtMs?: (thing: Thing) => number;
+  /** The name under which the things are kept for a start with no network. */
+  savedAs?: string;
+}
+
+export type NearbyContext = Scope & { events: Events; area: Area };
+
+export function createNearby<Thing extends Placed>(
+  { device, clock, events, area, stored, onTick }: NearbyContext,
+  kind: NearbyKind<Thing>,
+) {
+  const { pollIntervalMs = POLL_INTERVAL_MS, endsAtMs = () => Infinity } = kind;
+  const saved = kind.savedAs ? stored<{ things: Thing[] }>(kind.savedAs, 1, { things: [] }) : null;
+  const holdings = createHoldings(saved?.getState().things ?? [], kind.revisionOf);
+  const store = createStore(() => ({
+    things: [] as Thing[],
+    /** The last request failed or timed out. */
+    isStale: false,
+    /** Each wanted cell has been answered for, so that having no things means there are none. */
+    isLoaded: false,
+  }));
+
+  /** One entry for each wanted cell. */
+  let polls = new Map<number, { dueAtMs: number; isAsking: boolean; isAnswered: boolean }>();
+  let nextEndMs = Infinity;
+  let isSaved = true;
+
+  function publish(isStale = store.getState().isStale) {
+    const nowMs = clock.nowMs();
+    const shown = holdings.all().filter((thing) => endsAtMs(thing) > nowMs);
+    nextEndMs = shown.reduce((soonest, thing) => Math.min(soonest, endsAtMs(thing)), Infinity);
+    const before = store.getState();
+    const things = shallow(shown, before.things) ? before.things : shown;
+    const isLoaded = polls.size > 0 && [...polls.values()].every((poll) => poll.isAnswered);
+    if (things !== before.things) isSaved = false;
+    const after = { things, isStale, isLoaded };
+    if (!shallow(before, after)) store.setState(after);
+  }
+
+  async function refill(cells: number[], interest: Interest): Promise<void> {
+    const { truncated } = await holdings.refill(cells, () => kind.load(boxOfCells(cells)));
+    // A zoomed-out map can do with a sample. A drive needs everything on its way.
+    if (truncated && interest !== 'view' && cells.length > 1) {
+      await Promise.all(halves(cells).map((half) => refill(half, interest)));
+    }
+  }
+
+  async function ask(cells: number[], interest: Interest) {
+    const asked = cells.flatMap((cell) => polls.get(cell) ?? []);
+    const mark = (change: Partial<(typeof asked)[number]>) =>
+      asked.forEach((poll) => Object.assign(poll, change));
+    mark({ isAsking: true, dueAtMs: clock.steadyMs() + pollIntervalMs });
+    try {
+      await refill(cells, interest);
+      mark({ isAsking: false, isAnswered: true });
+      publish(false);
+    } catch {
+      mark({ isAsking: false, dueAtMs: clock.steadyMs() + RETRY_INTERVAL_MS });
+      publish(true);
+    }
+  }
+
+  function askForDue() {
+    if (!device.network.online.get()) return;
+    const nowMs = clock.steadyMs();
+    for (const interest of kind.interests) {
+      const due = area.store.getState()[interest].filter((cell) => {
+        const poll = polls.get(cell);
+        return poll && !poll.isAsking && poll.dueAtMs <= nowMs;
+      });
+      for (const cells of compactGroups(due)) void ask(cells, interest);
+    }
+  }
+
+  /** What lies on the driver's way comes first. */
+  function save() {
+    isSaved = true;
+    if (!saved) return;
+    const { car, route } = area.store.getState();
+    const onTheWay = new Set([...car, ...route]);
+    const rank = (thing: Thing) => (onTheWay.has(cellOf(thing)) ? 0 : 1);
+    const things = [...store.getState().things].sort((a, b) => rank(a) - rank(b));
+    saved.setState({ things: things.slice(0, MAX_SAVED_THINGS) });
+  }
+
+  area.store.subscribe((cellsFor) => {
+    const wanted = new Set(kind.interests.flatMap((interest) => cellsFor[interest]));
+    const pollOf = (cell: number) =>
+      polls.get(cell) ?? { dueAtMs: 0, isAsking: false, isAnswered: false };
+    polls = new Map([...wanted].map((cell) => [cell, pollOf(cell)]));
+    holdings.keepOnly(wanted);
+    publish();
+    // With a socket, new cells are asked for once it watches them, so no change falls in between.
+    if (!events.isLive()) askForDue();
+  });
+  events.on('ready', () => polls.forEach((poll) => (poll.dueAtMs = 0)));
+  events.on('watching', askForDue);
+  events.on('pong', () => publish());
+  onTick(() => {
+    askForDue();
+    if (clock.nowMs() >= nextEndMs) publish();
+    if (!isSaved) save();
+  });
+  publish();
+
+  return {
+    store,
+    put: (thing: Thing) => {
+      holdings.put(thing);
+      publish();
+    },
+    remove: (id: string) => {
+      holdings.remove(id);
+      publish();
+    },
+  };
+}

@@ -1,0 +1,119 @@
+import { createClient, type ApiReply, type Client } from '@driver-alert/contract';
+import { createStore } from 'zustand';
+import { openAccount, type Account } from './account';
+import { createScope, type Phone, type SignIn } from './scope';
+import type { OpenStored } from './stored';
+
+const TOKEN_KEY = 'session.token';
+
+interface SavedSession {
+  /** The town that the user chose in place of the build's own. */
+  chosenServerUrl: string | null;
+  /** Its token is in the keychain. */
+  signIn: Omit<SignIn, 'token'> | null;
+}
+
+interface SessionState {
+  isRestored: boolean;
+  serverUrl: string | null;
+  account: Account | null;
+  /** Set where it was the server that ended the last session. */
+  endedByServer: { unsentCount: number } | null;
+}
+
+export function createSession(phone: Phone, stored: OpenStored) {
+  const { device } = phone;
+  const saved = stored<SavedSession>('session', 1, { chosenServerUrl: null, signIn: null });
+  const store = createStore<SessionState>(() => ({
+    isRestored: false,
+    serverUrl: saved.getState().chosenServerUrl ?? device.defaultServerUrl,
+    account: null,
+    endedByServer: null,
+  }));
+
+  const clientFor = (serverUrl: string, token?: string): Client =>
+    createClient({ serverUrl, token, fetch: device.network.fetch });
+
+  function currentServerUrl(): string {
+    const { serverUrl } = store.getState();
+    if (serverUrl === null) throw new Error("Choose your town's server first.");
+    return serverUrl;
+  }
+
+  function open(signIn: SignIn) {
+    const scope = createScope(phone, signIn, () => {
+      void close({ unsentCount: account.outbox.store.getState().pending.length });
+    });
+    const save = () =>
+      saved.setState({ signIn: { serverUrl: scope.serverUrl, profile: scope.profile.getState() } });
+    save();
+    scope.onDispose(scope.profile.subscribe(save));
+    const account = openAccount(scope);
+    store.setState({ account, endedByServer: null });
+  }
+
+  /** Leaves nothing of the account on the phone. */
+  async function close(endedByServer: SessionState['endedByServer']) {
+    const { account } = store.getState();
+    store.setState({ account: null, endedByServer });
+    account?.dispose();
+    saved.setState({ signIn: null });
+    phone.queries.clear();
+    device.notifications.dismissAll();
+    await Promise.allSettled([device.secrets.remove(TOKEN_KEY), device.photos.discardAll()]);
+  }
+
+  /** A code is good once, so its session is held on to in case the next request fails. */
+  let verified: { attempt: string; reply: ApiReply<'verifyCode'> } | undefined;
+
+  return {
+    store,
+
+    /** Needs no network. */
+    restore: async () => {
+      const { signIn } = saved.getState();
+      const token = signIn && (await device.secrets.get(TOKEN_KEY).catch(() => null));
+      if (token) open({ ...signIn, token });
+      store.setState({ isRestored: true });
+    },
+
+    /** Resolves to the name of the town that a server covers. */
+    greetServer: async (serverUrl: string) => (await clientFor(serverUrl)('health', {})).town,
+
+    chooseServer: (serverUrl: string) => {
+      saved.setState({ chosenServerUrl: serverUrl });
+      store.setState({ serverUrl });
+    },
+
+    requestCode: (email: string) =>
+      clientFor(currentServerUrl())('requestLink', { body: { email } }),
+
+    signIn: async (body: { email: string; code: string }) => {
+      const serverUrl = currentServerUrl();
+      const attempt = JSON.stringify([serverUrl, body.email, body.code]);
+      if (verified?.attempt !== attempt) {
+        verified = { attempt, reply: await clientFor(serverUrl)('verifyCode', { body }) };
+      }
+      const { token, user } = verified.reply;
+      const { town } = await clientFor(serverUrl, token)('getTown', {});
+      if (store.getState().account) await close(null);
+      await device.secrets.set(TOKEN_KEY, token);
+      verified = undefined;
+      open({ serverUrl, token, profile: { user, town } });
+    },
+
+    signOut: async () => {
+      // Offline, the session lapses on the server by itself: its only token is erased here.
+      store
+        .getState()
+        .account?.api('signOut', {})
+        .catch(() => undefined);
+      await close(null);
+    },
+
+    deleteAccount: async () => {
+      await store.getState().account?.api('deleteMe', {});
+      await close(null);
+    },
+  };
+}
