@@ -13,6 +13,7 @@ export const UNTYPED_NAME_COST = 1.5;
 export const DISTANCE_COST = 0.35;
 export const DISTANCE_SCALE_M = 1000;
 
+const OTHER_NAME_COST = 0.1;
 const CONTEXT_COST = 0.3;
 const UNUSED_SMALL_WORD_COST = 0.3;
 const DISORDER_COST = 0.2;
@@ -72,6 +73,10 @@ export function matchCost(
   return Math.min(
     ...entry.spellings
       .split('|')
-      .map((spelling) => spellingCost(reading, spelling.split(' '), context, allowsTypos)),
+      .map(
+        (spelling, at) =>
+          spellingCost(reading, spelling.split(' '), context, allowsTypos) +
+          (at === 0 ? 0 : OTHER_NAME_COST),
+      ),
   );
 }

@@ -55,7 +55,11 @@ export function categoryReadings(words: string[], phrases: Map<string, string[]>
     if (phrase === whole.text) return [{ terms: [], categories, cost: 0 }];
     if (readings.some((reading) => reading.categories === categories)) continue;
     if (length >= MIN_CATEGORY_PREFIX_LENGTH && phrase.startsWith(whole.text)) {
-      readings.push({ terms: [], categories, cost: UNFINISHED_COST + 2 * (1 - length / phrase.length) });
+      readings.push({
+        terms: [],
+        categories,
+        cost: UNFINISHED_COST + 2 * (1 - length / phrase.length),
+      });
     } else if (length >= MIN_CATEGORY_TYPO_LENGTH && isOneEditFrom(whole, phrase)) {
       readings.push({ terms: [], categories, cost: TYPO_COST + UNFINISHED_COST });
     }

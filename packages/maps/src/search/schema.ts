@@ -34,7 +34,8 @@ export const SCHEMA = `
     spellings, context, content = '', detail = column, columnsize = 0, tokenize = ascii
   );
   CREATE VIRTUAL TABLE vocabulary USING fts5vocab (entry_words, row);
-  CREATE VIRTUAL TABLE street_shapes USING rtree (id, west, east, south, north, +polylines);
+  CREATE VIRTUAL TABLE street_bounds USING rtree (id, west, east, south, north);
+  CREATE TABLE street_lines (street_id INTEGER PRIMARY KEY, polylines);
   CREATE TABLE houses (
     street_id INTEGER, key TEXT, number, lat, lng, PRIMARY KEY (street_id, key)
   ) WITHOUT ROWID;

@@ -35,7 +35,11 @@ const NUMBER_FIRST_COUNTRIES = new Set(
   'US CA GB IE AU NZ FR MC LU ZA IN PK PH SG MY TH VN IL SA NG KE'.split(' '),
 );
 
-export const formatAddress = (street: string, number: string, countryCode: string | null): string =>
+export const formatAddress = (
+  street: string,
+  number: string,
+  countryCode: string | null,
+): string =>
   countryCode === null || NUMBER_FIRST_COUNTRIES.has(countryCode)
     ? `${number} ${street}`
     : `${street} ${number}`;

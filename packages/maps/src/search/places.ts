@@ -1,0 +1,135 @@
+import { distanceBetweenM, wordsOf } from '@driver-alert/core';
+import type { BBox, LatLng, NearbyCategory, RoadWarning } from '@driver-alert/core';
+import type { Locality } from '../region/part';
+import { NEARBY_MAP_CATEGORIES } from './categories';
+import { parseCoordinates } from './coordinates';
+import { listedCandidate, type ListedPlace } from './listed';
+import { createOpenCheck } from './openNow';
+import { createSearch, houseCandidate, type Candidate } from './search';
+import { openStore } from './store';
+
+const MAX_RESULTS = 10;
+/** A shop is often mapped twice, as a point and as its building, and may be listed besides. */
+const SAME_PLACE_M = 100;
+const SAME_STREET_M = 2000;
+const AT_VENUE_M = 20;
+const AT_HOUSE_M = 40;
+
+export interface FoundPlace extends LatLng {
+  id: string;
+  name: string;
+  /** Its street or town. */
+  detail: string;
+  category: string;
+  /** As the crow flies. */
+  distanceM: number;
+  openNow: boolean | null;
+  businessId?: string;
+}
+
+/** `listed` are users' businesses, to be ranked among the map's places by the same rule. */
+export interface Places {
+  /** Best first. */
+  search(query: string, near: LatLng, nowMs: number, listed?: ListedPlace[]): FoundPlace[];
+  /** Nearest first. */
+  nearest(
+    category: NearbyCategory,
+    near: LatLng,
+    nowMs: number,
+    listed?: ListedPlace[],
+  ): FoundPlace[];
+  /** The place, house or street at a point. */
+  at(point: LatLng, nowMs: number): FoundPlace | null;
+  postalCodes(): (LatLng & { code: string })[];
+  warningsIn(box: BBox): RoadWarning[];
+  close(): void;
+}
+
+const isStreet = ({ category }: Candidate) => category === 'street';
+
+function areTwins(a: Candidate, b: Candidate): boolean {
+  if (isStreet(a) !== isStreet(b)) return false;
+  const isOneStreet = isStreet(a) && a.detail === b.detail;
+  return distanceBetweenM(a, b) <= (isOneStreet ? SAME_STREET_M : SAME_PLACE_M);
+}
+
+function firstDistinct(candidates: Candidate[]): Candidate[] {
+  const kept: { candidate: Candidate; words: string }[] = [];
+  for (const candidate of candidates) {
+    if (kept.some((other) => other.candidate.id === candidate.id)) continue;
+    const words = wordsOf(candidate.name).join(' ');
+    if (kept.some((other) => other.words === words && areTwins(other.candidate, candidate)))
+      continue;
+    if (kept.push({ candidate, words }) === MAX_RESULTS) break;
+  }
+  return kept.map(({ candidate }) => candidate);
+}
+
+export function openPlaces(dir: string, locality: Locality): Places {
+  const store = openStore(dir);
+  const search = createSearch(store, locality.countryCode);
+  const isOpen = createOpenCheck(locality);
+
+  function present(
+    candidate: Candidate,
+    near: LatLng,
+    nowMs: number,
+    listed: ListedPlace[] = [],
+  ): FoundPlace {
+    const { id, name, detail, category, lat, lng, hours } = candidate;
+    const business = listed.find((place) => place.id === id);
+    return {
+      ...{ id: String(id), name, detail, category, lat, lng },
+      distanceM: Math.round(distanceBetweenM(near, candidate)),
+      ...(business
+        ? { openNow: business.openNow, businessId: business.id }
+        : { openNow: isOpen(hours, nowMs) }),
+    };
+  }
+
+  function candidateAt(point: LatLng): Candidate | undefined {
+    const venue = store.venueAt(point, AT_VENUE_M);
+    if (venue) return venue;
+    const address = store.houseAt(point, AT_HOUSE_M);
+    return address
+      ? houseCandidate(address.street, address.house, locality.countryCode)
+      : store.streetAt(point);
+  }
+
+  function pastedPoint(point: LatLng, near: LatLng): FoundPlace {
+    const name = `${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}`;
+    const detail = candidateAt(point)?.name ?? '';
+    const distanceM = Math.round(distanceBetweenM(near, point));
+    return { ...point, id: name, name, detail, category: 'coordinates', distanceM, openNow: null };
+  }
+
+  return {
+    search(query, near, nowMs, listed = []) {
+      const point = parseCoordinates(query);
+      if (point) return [pastedPoint(point, near)];
+      const ranked = search(query, near, listed.map(listedCandidate), 2 * MAX_RESULTS);
+      return firstDistinct(ranked).map((candidate) => present(candidate, near, nowMs, listed));
+    },
+
+    nearest(kind, near, nowMs, listed = []) {
+      const categories = NEARBY_MAP_CATEGORIES[kind];
+      const ranked = [
+        ...listed.filter(({ category }) => categories.includes(category)).map(listedCandidate),
+        ...store.nearest(categories, near, MAX_RESULTS),
+      ]
+        .map((candidate) => ({ candidate, distanceM: distanceBetweenM(near, candidate) }))
+        .sort((a, b) => a.distanceM - b.distanceM)
+        .map(({ candidate }) => candidate);
+      return firstDistinct(ranked).map((candidate) => present(candidate, near, nowMs, listed));
+    },
+
+    at(point, nowMs) {
+      const candidate = candidateAt(point);
+      return candidate ? present(candidate, point, nowMs) : null;
+    },
+
+    postalCodes: store.postalCodes,
+    warningsIn: store.warningsIn,
+    close: store.close,
+  };
+}
