@@ -4,6 +4,7 @@
  */
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
 import { space } from './theme';
@@ -49,22 +50,24 @@ export function ModalSheets() {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={front.dismiss}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { paddingTop: notch + space.lg }]}
-      >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={front.dismiss}
-          style={StyleSheet.absoluteFill}
-        />
-        {sheets.map((sheet) => (
-          <View key={sheet.key} style={sheet === front ? styles.front : styles.behind}>
-            {sheet.content}
-          </View>
-        ))}
-      </KeyboardAvoidingView>
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.scrim, { paddingTop: notch + space.lg }]}
+        >
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={front.dismiss}
+            style={StyleSheet.absoluteFill}
+          />
+          {sheets.map((sheet) => (
+            <View key={sheet.key} style={sheet === front ? styles.front : styles.behind}>
+              {sheet.content}
+            </View>
+          ))}
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

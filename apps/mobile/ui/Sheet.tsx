@@ -1,6 +1,7 @@
 import IconX from '@tabler/icons-react-native/IconX';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, PanResponder, Platform, ScrollView, View, type ViewProps } from 'react-native';
+import { Animated, Platform, ScrollView, View, type ViewProps } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
@@ -27,18 +28,16 @@ function useSheetMotion(onClose: (() => void) | undefined) {
   const [drop] = useState(() => new Animated.Value(still ? 0 : RISE_DP));
   useEffect(() => settle(drop), [drop]);
 
-  const [drag] = useState(() =>
-    PanResponder.create({
-      onMoveShouldSetPanResponder: (_, { dy }) => onClose !== undefined && dy > DRAG_START_DP,
-      onPanResponderMove: (_, { dy }) => drop.setValue(Math.max(0, dy)),
-      onPanResponderRelease(_, { dy }) {
-        if (dy > DRAG_CLOSE_DP) onClose?.();
-        settle(drop);
-      },
-      onPanResponderTerminate: () => settle(drop),
-    }),
-  );
-  return { drop, dragHandlers: drag.panHandlers };
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .enabled(onClose !== undefined)
+    .activeOffsetY(DRAG_START_DP)
+    .onUpdate(({ translationY }) => drop.setValue(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      if (translationY > DRAG_CLOSE_DP) onClose?.();
+      settle(drop);
+    });
+  return { drop, drag };
 }
 
 interface SheetProps extends Pick<ViewProps, 'onLayout' | 'style' | 'children'> {
@@ -66,7 +65,7 @@ export function Sheet({
 }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { drop, dragHandlers } = useSheetMotion(onClose);
+  const { drop, drag } = useSheetMotion(onClose);
   const placement = {
     paddingBottom: Math.max(insets.bottom, space.lg),
     transform: [{ translateY: drop }],
@@ -78,31 +77,33 @@ export function Sheet({
       onLayout={onLayout}
       style={[styles.sheet, placement, style]}
     >
-      <View {...dragHandlers}>
-        <View style={[styles.handle, !onClose && styles.noHandle]} />
-        <Row gap="md" style={styles.head}>
-          {leading}
-          <Column grow>
-            <Text variant="title" role="heading" aria-level={2}>
-              {title}
-            </Text>
-            {!!subtitle && (
-              <Text variant="detail" color="muted">
-                {subtitle}
+      <GestureDetector gesture={drag}>
+        <View collapsable={false}>
+          <View style={[styles.handle, !onClose && styles.noHandle]} />
+          <Row gap="md" style={styles.head}>
+            {leading}
+            <Column grow>
+              <Text variant="title" role="heading" aria-level={2}>
+                {title}
               </Text>
+              {!!subtitle && (
+                <Text variant="detail" color="muted">
+                  {subtitle}
+                </Text>
+              )}
+            </Column>
+            {onClose && (
+              <IconButton
+                label="Close"
+                icon={IconX}
+                kind="neutral"
+                driving={driving}
+                onPress={onClose}
+              />
             )}
-          </Column>
-          {onClose && (
-            <IconButton
-              label="Close"
-              icon={IconX}
-              kind="neutral"
-              driving={driving}
-              onPress={onClose}
-            />
-          )}
-        </Row>
-      </View>
+          </Row>
+        </View>
+      </GestureDetector>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
