@@ -1,76 +1,50 @@
 /** Reads a GPX 1.0 or 1.1 drive. It uses nothing of Node, since the dev panel plays files too. */
 import { distanceBetweenM, KPH_PER_MPS, SECOND_MS, type Fix } from '@driver-alert/core';
-import { XMLParser } from 'fast-xml-parser';
+import { DOMParser, onErrorStopParsing, type Document, type Element } from '@xmldom/xmldom';
 import { DateTime } from 'luxon';
 
 /** The pace given to points that carry no time, as those of a drawn track. */
 const UNTIMED_SPEED_MPS = 50 / KPH_PER_MPS;
+/** A consumer receiver's range error, which turns a dilution of precision into metres. */
+const METRES_PER_HDOP = 5;
 
-interface XmlElement {
-  '#text'?: string;
-  '@lat'?: string;
-  '@lon'?: string;
-  [child: string]: XmlElement[] | string | undefined;
-}
+const findAll = (parent: Document | Element, name: string) => [
+  ...parent.getElementsByTagNameNS('*', name),
+];
 
-const parser = new XMLParser({
-  ignoreAttributes: false,
-  attributeNamePrefix: '@',
-  removeNSPrefix: true,
-  parseTagValue: false,
-  alwaysCreateTextNode: true,
-  isArray: (_name, _path, _isLeaf, isAttribute) => !isAttribute,
-});
-
-function select(parent: XmlElement, ...path: string[]): XmlElement[] {
-  return path.reduce(
-    (elements, name) =>
-      elements.flatMap(({ [name]: found }) => (Array.isArray(found) ? found : [])),
-    [parent],
-  );
-}
-
-/** GPX 1.0 has `speed` and `course` in the point; for 1.1, each maker nests them in an extension. */
-function findText(element: XmlElement, name: string): string | undefined {
-  return (
-    select(element, name)[0]?.['#text'] ??
-    Object.keys(element)
-      .flatMap((child) => select(element, child))
-      .map((child) => findText(child, name))
-      .find(Boolean)
-  );
-}
-
-function readPoint(point: XmlElement, index: number) {
+function readPoint(point: Element, index: number) {
+  // GPX 1.0 has `speed` and `course` in the point; for 1.1, each maker nests them in an extension.
+  const textOf = (name: string) => findAll(point, name)[0]?.textContent?.trim();
   const refuse = (name: string, text = '') =>
     new Error(`Track point ${index} has no valid ${name}: "${text}".`);
   const readNumber = (name: string, text: string | undefined, limit: number) => {
     if (!text || !(Math.abs(Number(text)) <= limit)) throw refuse(name, text);
     return Number(text);
   };
-  /** Loggers write -1 for a reading that they lack. */
-  const readOptional = (name: string, limit: number) => {
-    const text = findText(point, name);
+  // Loggers write -1 for a reading that they lack.
+  const readOptional = (name: string, limit = Number.MAX_VALUE) => {
+    const text = textOf(name);
     const value = text ? readNumber(name, text, limit) : -1;
     return value < 0 ? null : value;
   };
 
-  const timeText = select(point, 'time')[0]?.['#text'];
+  const timeText = textOf('time');
   const time = timeText ? DateTime.fromISO(timeText.replace(' ', 'T'), { zone: 'utc' }) : null;
   if (time?.isValid === false) throw refuse('ISO 8601 time', timeText);
+  const hdop = readOptional('hdop');
   return {
-    lat: readNumber('lat', point['@lat'], 90),
-    lng: readNumber('lon', point['@lon'], 180),
+    lat: readNumber('lat', point.getAttribute('lat')?.trim(), 90),
+    lng: readNumber('lon', point.getAttribute('lon')?.trim(), 180),
     timeMs: time?.toMillis(),
-    speedMps: readOptional('speed', Number.MAX_VALUE),
+    speedMps: readOptional('speed'),
     headingDeg: readOptional('course', 360) ?? readOptional('bearing', 360),
-    accuracyM: readOptional('accuracy', Number.MAX_VALUE),
+    accuracyM: readOptional('accuracy') ?? (hdop === null ? null : hdop * METRES_PER_HDOP),
   };
 }
 
-function parseXml(text: string): XmlElement {
+function parseXml(text: string): Document {
   try {
-    return parser.parse(text.trim(), true) as XmlElement;
+    return new DOMParser({ onError: onErrorStopParsing }).parseFromString(text.trim(), 'text/xml');
   } catch (cause) {
     throw new Error(`This is not well-formed XML: ${(cause as Error).message}`, { cause });
   }
@@ -82,11 +56,9 @@ function parseXml(text: string): XmlElement {
  * names what is wrong.
  */
 export function readGpx(text: string): Fix[] {
-  const root = parseXml(text);
-  const tracked = select(root, 'gpx', 'trk', 'trkseg', 'trkpt');
-  const points = (tracked.length > 0 ? tracked : select(root, 'gpx', 'rte', 'rtept')).map(
-    readPoint,
-  );
+  const document = parseXml(text);
+  const tracked = findAll(document, 'trkpt');
+  const points = (tracked.length > 0 ? tracked : findAll(document, 'rtept')).map(readPoint);
   if (points.length === 0) throw new Error('This file holds no GPX track points.');
 
   const fixes: Fix[] = [];
