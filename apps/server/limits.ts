@@ -3,6 +3,9 @@ import type { EndpointName } from '@driver-alert/contract';
 
 export const MAX_BODY_BYTES = 64 * 1024;
 
+export const MAX_HAZARDS_PER_REPLY = 2000;
+export const MAX_OWN_REPORTS = 200;
+
 /** For each endpoint by itself, by account, or by client address before sign-in. */
 export const DEFAULT_REQUESTS_PER_MINUTE = 600;
 

@@ -1,4 +1,4 @@
-import { HAZARD_TYPES } from '@driver-alert/core';
+import { HAZARD_TYPES, HAZARD_VOTES } from '@driver-alert/core';
 import { z } from 'zod';
 import type { Endpoint } from './endpoint';
 import { bboxQuery, headingSchema, idParams, idSchema, pointSchema, timeSchema } from './fields';
@@ -61,7 +61,7 @@ export const hazardEndpoints = {
     summary: 'Say whether a hazard is still there',
     access: 'user',
     params: idParams,
-    body: z.object({ vote: z.enum(['still_there', 'gone']) }),
+    body: z.object({ vote: z.enum(HAZARD_VOTES) }),
     reply: hazardReply,
   },
   listMyReports: {

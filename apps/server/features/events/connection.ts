@@ -1,5 +1,5 @@
 import { clientFrameSchema, type ClientFrame } from '@driver-alert/contract';
-import { MINUTE_MS, SECOND_MS } from '@driver-alert/core';
+import { MINUTE_MS, SECOND_MS, toIsoTime } from '@driver-alert/core';
 import type { WebSocket } from '@fastify/websocket';
 import type { Setup } from '../../context';
 import { scaledLimit, SOCKET_LIMITS } from '../../limits';
@@ -47,7 +47,7 @@ export function attend(socket: WebSocket, audience: Audience, setup: Setup): voi
 
   async function answer(frame: ClientFrame) {
     if (frame.type === 'hello') await greet(frame.token);
-    else if (frame.type === 'ping') send([socket], { type: 'pong' });
+    else if (frame.type === 'ping') send([socket], { type: 'pong', now: toIsoTime(clock.now()) });
     else {
       audience.watch(socket, frame.cells);
       send([socket], { type: 'watching' });

@@ -1,1 +1,4 @@
 export * from './kinds';
+export * from './life';
+export * from './merging';
+export * from './reporting';
