@@ -1,1 +1,14 @@
+export { hazardsAhead, type DangerAhead } from './ahead';
+export { describeDanger, type Alert } from './alerts';
+export { isMoving, type Car } from './car';
+export { isSpeeding, type Destination, type Plan } from './course';
+export { DANGER_KINDS, hazardsOnPath, isRoadWarning, type DriveHazard } from './dangers';
+export type { DriveItem } from './driveBy';
+export type { DriveEffect, DriveInput } from './events';
 export type * from './fix';
+export { guidanceOf, shownCarOf, type Guidance, type GuidanceStatus } from './guidance';
+export { measurePath, pointAlong, type Path } from './path';
+export { snapshotOf, type TripSnapshot } from './snapshot';
+export { isQueued, speakingTimeMs, VOICE_MODES, type VoiceMode } from './speech';
+export { createDriveState, type DrivePrefs, type DriveState } from './state';
+export { step } from './step';

@@ -104,6 +104,8 @@ export interface RouteOptions extends TripOptions {
   alternatives: number;
 }
 
+export const CRASH_DELAY_S = 300;
+
 /** A confirmed crash. It delays the road of each sighting, in that sighting's direction. */
 export interface Crash {
   id: string;

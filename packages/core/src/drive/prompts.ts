@@ -1,0 +1,84 @@
+/** When to speak of a maneuver, and in which words. Prompts come by time, so at any speed in time. */
+import type { Maneuver } from '../route';
+import type { Units } from '../units';
+import { nextLegIndex, type Course, type Leg } from './course';
+import { speakRoughDistance } from './words';
+
+/** Seconds before a maneuver. The early prompt is for fast roads, where lanes take time to cross. */
+const LEAD_S = { early: 60, prepare: 25, now: 7 };
+const FAST_ROAD_MPS = 20;
+/** A crawling car may speed up at any moment, so it is prompted as if it did 25 km/h. */
+const SLOWEST_MPS = 7;
+/** A prompt that the next would follow sooner than this is left out. */
+const BREATH_S = 7;
+/** A maneuver that follows sooner gets no time for a prompt of its own, and is joined by "then". */
+const THEN_S = LEAD_S.now + BREATH_S;
+/** After a maneuver, a stretch longer than this is announced, so that silence does not worry. */
+const LONG_STRETCH_S = 120;
+
+/** The stages of one maneuver's prompts. Each is said at most once, and never after a later one. */
+const STAGE = { none: 0, early: 1, prepare: 2, now: 3 };
+
+export interface Prompted {
+  legIndex: number;
+  stage: number;
+}
+
+/** The router words an arrival as done; ahead of it, it is still to come. */
+const ARRIVALS: Partial<Record<Maneuver, string>> = {
+  arrive: 'you will arrive',
+  arrive_left: 'your destination is on the left',
+  arrive_right: 'your destination is on the right',
+};
+
+const clauseOf = ({ step }: Leg) =>
+  ARRIVALS[step.maneuver] ?? step.instruction.charAt(0).toLowerCase() + step.instruction.slice(1);
+
+/** The maneuver after this leg's, if the two come in one breath. */
+export function closeFollower({ legs }: Course, legIndex: number): Leg | undefined {
+  const leg = legs[legIndex];
+  if (!leg) return undefined;
+  const crawlS = leg.lengthM / SLOWEST_MPS;
+  return Math.min(leg.step.durationS || crawlS, crawlS) <= THEN_S ? legs[legIndex + 1] : undefined;
+}
+
+function stageAt(leftS: number, speedMps: number): number {
+  if (leftS <= LEAD_S.now) return STAGE.now;
+  if (leftS <= LEAD_S.prepare) return STAGE.prepare;
+  return leftS <= LEAD_S.early && speedMps >= FAST_ROAD_MPS ? STAGE.early : STAGE.none;
+}
+
+/**
+ * What is due at this point of the course. With nothing prompted yet, as on a new route, the next
+ * maneuver is named however far off it is.
+ */
+export function promptAt(
+  course: Course,
+  last: Prompted | null,
+  at: { alongM: number; speedMps: number },
+  units: Units,
+): { prompted: Prompted; text: string | null } {
+  const legIndex = nextLegIndex(course, at.alongM);
+  const leg = course.legs[legIndex];
+  const leftM = (leg?.startM ?? Infinity) - at.alongM;
+  const leftS = leftM / Math.max(SLOWEST_MPS, at.speedMps);
+  const stage = stageAt(leftS, at.speedMps);
+  if (last?.legIndex === legIndex && last.stage >= stage) return { prompted: last, text: null };
+
+  const wordPrompt = () => {
+    if (!leg) return null;
+    const follower = closeFollower(course, legIndex);
+    const then = follower ? `, then ${clauseOf(follower)}` : '';
+    const distance = speakRoughDistance(leftM, units);
+    if (stage === STAGE.now) {
+      return leg.step.maneuver in ARRIVALS ? null : `${leg.step.instruction}${then}.`;
+    }
+    if (leftS > LONG_STRETCH_S) return `Continue for ${distance}.`;
+    const nextLeadS = stage === STAGE.prepare ? LEAD_S.now : LEAD_S.prepare;
+    const isWorthSaying = stage !== STAGE.none && leftS - nextLeadS >= BREATH_S;
+    return isWorthSaying || !last ? `In ${distance}, ${clauseOf(leg)}${then}.` : null;
+  };
+  // A first prompt stands in for one that would follow on its heels.
+  const covered = last ? stage : Math.min(STAGE.prepare, stageAt(leftS - BREATH_S, at.speedMps));
+  return { prompted: { legIndex, stage: Math.max(stage, covered) }, text: wordPrompt() };
+}

@@ -1,0 +1,20 @@
+/** Distances as a passenger would say them. */
+import { METRES_PER_FOOT, METRES_PER_MILE, speakDistance, type Units } from '../units';
+
+const QUARTER_MILES = ['a quarter mile', 'half a mile', 'three quarters of a mile'];
+
+const roundTo = (value: number, step: number) => Math.max(step, Math.round(value / step) * step);
+
+/** "200 meters", not "210": the car has covered the difference before the words are out. */
+export function speakRoughDistance(distanceM: number, units: Units): string {
+  if (units === 'metric') {
+    const stepM = distanceM < 50 ? 10 : distanceM < 300 ? 50 : distanceM < 1000 ? 100 : 500;
+    return speakDistance(roundTo(distanceM, stepM), units);
+  }
+  const feet = roundTo(distanceM / METRES_PER_FOOT, 100);
+  if (feet <= 1000) return `${feet} feet`;
+  const quarters = roundTo((4 * distanceM) / METRES_PER_MILE, 1);
+  return (
+    QUARTER_MILES[quarters - 1] ?? speakDistance(roundTo(distanceM, METRES_PER_MILE / 2), units)
+  );
+}
