@@ -1,3 +1,4 @@
+import { createDrive } from './drive/drive';
 import { createEvents } from './events';
 import { createArea } from './nearby/area';
 import { createNearbyThings } from './nearby/kinds';
@@ -33,5 +34,6 @@ export function openAccount(scope: Scope) {
   const connected = connect(scope);
   return {
     ...connected,
+    drive: createDrive(connected),
   };
 }

@@ -11,28 +11,38 @@ type Vote = ApiRequest<'voteOnHazard'>['body']['vote'];
 
 /** Hazards say nothing of who reported them, so the phone remembers its user's own. */
 interface OwnHazards {
-  /** Filed by the user, or with a report of theirs merged in. */
-  reportedIds: string[];
+  /** When the user filed each, or had a report of theirs merged in. */
+  reportedAtMs: Record<string, number>;
   votedIds: string[];
 }
 
 /** What the user says about hazards: reports, their undoing, and votes. */
-export function createReports({ device, api, stored }: Scope, events: Events, outbox: Outbox) {
-  const own = stored<OwnHazards>('ownHazards', 1, { reportedIds: [], votedIds: [] });
+export function createReports(scope: Scope, events: Events, outbox: Outbox) {
+  const { device, api, clock } = scope;
+  const own = scope.stored<OwnHazards>('ownHazards', 1, { reportedAtMs: {}, votedIds: [] });
 
-  const remember = (list: keyof OwnHazards, ids: string[]) =>
-    own.setState((state) => ({
-      [list]: [...new Set([...state[list], ...ids])].slice(-MAX_REMEMBERED),
+  const rememberVotes = (ids: string[]) =>
+    own.setState(({ votedIds }) => ({
+      votedIds: [...new Set([...votedIds, ...ids])].slice(-MAX_REMEMBERED),
+    }));
+
+  const rememberReports = (times: [hazardId: string, atMs: number][]) =>
+    own.setState(({ reportedAtMs }) => ({
+      reportedAtMs: Object.fromEntries(
+        [...Object.entries(reportedAtMs), ...times].slice(-MAX_REMEMBERED),
+      ),
     }));
 
   async function learnFromServer() {
     const { reports, votedHazardIds } = await api('listMyReports', {});
-    remember('reportedIds', reports.map(({ hazard }) => hazard.id).reverse());
-    remember('votedIds', votedHazardIds);
+    rememberReports(
+      reports.reverse().map(({ hazard, createdAt }) => [hazard.id, Date.parse(createdAt)]),
+    );
+    rememberVotes(votedHazardIds);
   }
 
   events.on('ready', () => void learnFromServer().catch(() => undefined));
-  outbox.onSent('reportHazard', ({ hazard }) => remember('reportedIds', [hazard.id]));
+  outbox.onSent('reportHazard', ({ hazard }) => rememberReports([[hazard.id, clock.nowMs()]]));
 
   return {
     own,
@@ -41,7 +51,7 @@ export function createReports({ device, api, stored }: Scope, events: Events, ou
     file: (type: HazardType, { lat, lng, headingDeg }: Sighting) => {
       const id = device.newId();
       // A new hazard takes its report's id, and its event may come before the reply.
-      remember('reportedIds', [id]);
+      rememberReports([[id, clock.nowMs()]]);
       const body = { id, type, lat, lng, headingDeg, createdAt: toIsoTime(device.clock.now()) };
       return { id, outcome: outbox.submit('reportHazard', { body }, { id }) };
     },
@@ -53,7 +63,7 @@ export function createReports({ device, api, stored }: Scope, events: Events, ou
     },
 
     vote: (hazardId: string, vote: Vote) => {
-      remember('votedIds', [hazardId]);
+      rememberVotes([hazardId]);
       outbox.enqueue('voteOnHazard', { params: { id: hazardId }, body: { vote } });
     },
   };

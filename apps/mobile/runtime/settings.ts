@@ -5,6 +5,8 @@ export interface Settings {
   voice: 'all' | 'alerts' | 'off';
   theme: 'auto' | 'day' | 'night';
   layers: Record<MapLayerName, boolean>;
+  /** Whether fixed speed cameras and level crossings alert. */
+  roadWarnings: boolean;
   avoidTolls: boolean;
   avoidHighways: boolean;
   driveByAlerts: boolean;
@@ -14,6 +16,7 @@ export const DEFAULT_SETTINGS: Settings = {
   voice: 'all',
   theme: 'auto',
   layers: { hazards: true, food: true, businesses: true, market: true },
+  roadWarnings: true,
   avoidTolls: false,
   avoidHighways: false,
   driveByAlerts: true,

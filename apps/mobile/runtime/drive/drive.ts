@@ -1,0 +1,78 @@
+import { guidanceOf, hazardsAhead, shownCarOf, type Plan } from '@driver-alert/core';
+import type { Connected } from '../account';
+import { createDriveBy } from './driveBy';
+import { createEngine, type Engine } from './engine';
+import { feedEngine, readPrefs } from './inputs';
+import { createPlaces } from './places';
+import { signalAlerts, stayAwakeOnTrips } from './presence';
+import { createPreview } from './preview';
+import { resumeAndKeepTrip } from './resume';
+import { serveRoutes } from './routing';
+import { createVoice } from './voice';
+
+/** How far "what is ahead?" looks. */
+const LOOKOUT_M = 5000;
+
+/** Only `car` and `guidance` change with every fix, and `alerts` while one is up. */
+const sliceUp = ({ slice }: Engine) => ({
+  /** As it is drawn: on the line of the route that it follows. */
+  car: slice(shownCarOf),
+  trip: slice(({ trip, navigation, pause }) => ({
+    isOn: trip !== null,
+    plan: navigation?.course.plan ?? null,
+    /** A faster route that waits for the driver's answer. */
+    offer: navigation?.detour?.stage === 'offered' ? navigation.detour : null,
+    arrivedAt: pause?.arrivedAt ?? null,
+  })),
+  guidance: slice(guidanceOf),
+  /** Those that were just passed, then those ahead, nearest first. */
+  alerts: slice(({ alerts }) => alerts.filter(({ isDismissed }) => !isDismissed)),
+});
+
+/** The drive loop: the engine, fed by the phone, with its effects carried out. */
+export function createDrive(account: Connected) {
+  const engine = createEngine(readPrefs(account), account.clock.nowMs);
+  const { send } = engine;
+  const { places, remember } = createPlaces(account);
+  const { lastPrompt, ...voice } = createVoice(account, engine);
+  const driveBy = createDriveBy(account, engine);
+
+  let lastAlertId: string | null = null;
+  engine.onEffect((effect) => {
+    if (effect.kind === 'hazardAlert') lastAlertId = effect.id;
+  });
+
+  function setOff(plan: Plan) {
+    if (account.isDisposed()) return;
+    remember(plan.destination);
+    send({ kind: 'startTrip', plan });
+  }
+
+  const endTrip = () => send({ kind: 'endTrip' });
+
+  serveRoutes(account, engine);
+  signalAlerts(account, engine);
+  resumeAndKeepTrip(account, engine);
+  // After resuming, or a start by the background task would first switch that task off.
+  stayAwakeOnTrips(account, engine);
+  feedEngine(account, engine);
+  account.onDispose(endTrip);
+  account.onDispose(voice.hush);
+
+  return {
+    ...sliceUp(engine),
+    ...createPreview(account, engine, setOff),
+    places,
+    driveBy,
+    voice,
+    lastPrompt,
+    startAlerts: () => send({ kind: 'startTrip', plan: null }),
+    endTrip,
+    answerOffer: (isAccepted: boolean) => send({ kind: 'answerOffer', isAccepted }),
+    dismissAlert: (id: string) => send({ kind: 'dismissAlert', id }),
+    dismissArrival: () => send({ kind: 'dismissArrival' }),
+    hazardsAhead: () => hazardsAhead(engine.store.getState(), LOOKOUT_M, account.clock.nowMs()),
+    /** The hazard that alerted last, while it is still active. */
+    lastAlert: () => account.nearby.hazards.getState().things.find(({ id }) => id === lastAlertId),
+  };
+}

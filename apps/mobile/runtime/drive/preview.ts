@@ -1,0 +1,106 @@
+import {
+  isMoving,
+  measurePath,
+  type Destination,
+  type Plan,
+  type RouteOrigin,
+} from '@driver-alert/core';
+import { createStore } from 'zustand';
+import type { Connected } from '../account';
+import type { Engine } from './engine';
+import { cellsAlong, findRoutes, ROUTE_FAILURES, type FoundRoutes } from './routing';
+
+interface Preview extends FoundRoutes {
+  /** Null while Route options is closed. */
+  destination: Destination | null;
+  isLoading: boolean;
+  chosenIndex: number;
+}
+
+const CLOSED: Preview = {
+  destination: null,
+  isLoading: false,
+  routes: [],
+  failure: null,
+  chosenIndex: 0,
+};
+
+/** From a destination to a plan: by way of the route options, or straight to the fastest. */
+export function createPreview(account: Connected, engine: Engine, setOff: (plan: Plan) => void) {
+  const { settings, whereabouts, device, area } = account;
+  const preview = createStore(() => CLOSED);
+  let lastRequest = 0;
+
+  function avoided() {
+    const { avoidTolls, avoidHighways } = settings.getState();
+    return { avoidTolls, avoidHighways };
+  }
+
+  /** A standing car's heading may be that of a parking space, so only a moving one's counts. */
+  function origin(): RouteOrigin {
+    const { car } = engine.store.getState();
+    if (!car) return whereabouts.getState().here;
+    return { lat: car.lat, lng: car.lng, headingDeg: isMoving(car) ? car.headingDeg : null };
+  }
+
+  async function showRoutes(destination: Destination) {
+    const request = ++lastRequest;
+    preview.setState({ ...CLOSED, destination, isLoading: true });
+    const found = await findRoutes(account, { from: origin(), to: destination, ...avoided() });
+    if (request !== lastRequest) return;
+    preview.setState({ ...found, isLoading: false });
+    const cells = found.routes.flatMap(({ polyline }) => cellsAlong(measurePath(polyline)));
+    area.want('preview', [...new Set(cells)]);
+  }
+
+  function reloadRoutes() {
+    const { destination } = preview.getState();
+    if (destination) void showRoutes(destination);
+  }
+
+  function closeRoutes() {
+    lastRequest++;
+    preview.setState(CLOSED);
+    area.want('preview', []);
+  }
+
+  const subscriptions = [
+    settings.subscribe(({ avoidTolls, avoidHighways }, before) => {
+      if (avoidTolls !== before.avoidTolls || avoidHighways !== before.avoidHighways)
+        reloadRoutes();
+    }),
+    device.network.online.subscribe((isOnline) => {
+      if (isOnline && preview.getState().failure) reloadRoutes();
+    }),
+    engine.store.subscribe(({ car }, before) => {
+      if (car && !before.car) reloadRoutes();
+    }),
+  ];
+  subscriptions.forEach(account.onDispose);
+
+  return {
+    preview,
+    showRoutes: (destination: Destination) => void showRoutes(destination),
+    reloadRoutes,
+    closeRoutes,
+    chooseRoute: (chosenIndex: number) => preview.setState({ chosenIndex }),
+
+    startRoute: () => {
+      const { destination, routes, chosenIndex } = preview.getState();
+      const route = routes[chosenIndex];
+      if (!destination || !route) return;
+      setOff({ route, destination, ...avoided() });
+      closeRoutes();
+    },
+
+    /** Starts on the fastest route. It throws an error whose message can be spoken. */
+    navigateTo: async (destination: Destination) => {
+      const request = { from: origin(), to: destination, ...avoided(), alternatives: 1 };
+      const { routes, failure } = await findRoutes(account, request);
+      const [route] = routes;
+      if (!route) throw new Error(ROUTE_FAILURES[failure ?? 'unavailable']);
+      setOff({ route, destination, ...avoided() });
+      closeRoutes();
+    },
+  };
+}
