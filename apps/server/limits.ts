@@ -35,5 +35,21 @@ export const SOCKET_LIMITS = {
   unreadBytes: 256 * 1024,
 };
 
+/** What one account may hold. The oldest unused uploads and unused pins make room for new ones. */
+export const PER_USER = { items: 500, pins: 1000, unusedPhotos: 100, blocks: 1000 } as const;
+
+/** The most that one reply carries. */
+export const PER_REPLY = {
+  itemsOnMap: 300,
+  businessesOnMap: 200,
+  itemsInList: 20,
+  conversations: 200,
+  messages: 50,
+  notices: 100,
+  cases: 50,
+  /** Of flags, and of actions. */
+  entriesInCase: 50,
+} as const;
+
 export const scaledLimit = (limit: number, settings: { RATE_LIMIT_FACTOR: number }): number =>
   Math.ceil(limit * settings.RATE_LIMIT_FACTOR);

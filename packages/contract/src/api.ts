@@ -1,7 +1,7 @@
 import { accountEndpoints } from './accounts';
 import { assistantEndpoints } from './assistant';
 import { businessEndpoints } from './businesses';
-import type { ReplyOf, RequestOf } from './endpoint';
+import type { ParsedRequestOf, ReplyOf, RequestOf } from './endpoint';
 import { hazardEndpoints } from './hazards';
 import { inboxEndpoints } from './inbox';
 import { itemEndpoints } from './items';
@@ -26,4 +26,5 @@ export const endpoints = {
 export type Endpoints = typeof endpoints;
 export type EndpointName = keyof Endpoints;
 export type ApiRequest<Name extends EndpointName> = RequestOf<Endpoints[Name]>;
+export type ParsedRequest<Name extends EndpointName> = ParsedRequestOf<Endpoints[Name]>;
 export type ApiReply<Name extends EndpointName> = ReplyOf<Endpoints[Name]>;

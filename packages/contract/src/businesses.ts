@@ -9,6 +9,7 @@ import {
   photoUrlSchema,
   pointSchema,
   timeSchema,
+  wholePoint,
 } from './fields';
 
 const clockSchema = z
@@ -91,7 +92,8 @@ export const businessEndpoints = {
     params: idParams,
     body: businessFieldsSchema
       .extend({ servingNow: z.boolean(), trackingOn: z.boolean() })
-      .partial(),
+      .partial()
+      .check(wholePoint),
     reply: businessReply,
   },
   moveBusiness: {

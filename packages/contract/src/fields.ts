@@ -12,6 +12,12 @@ const lngSchema = z.number().min(-180).max(180);
 export const pointSchema = z.object({ lat: latSchema, lng: lngSchema });
 export const headingSchema = z.number().min(0).max(360);
 
+/** For an edit, which may leave its point out, but not half of it. */
+export const wholePoint = z.refine<{ lat?: number; lng?: number }>(
+  ({ lat, lng }) => (lat === undefined) === (lng === undefined),
+  'Give both lat and lng',
+);
+
 export const photoUrlSchema = z.string().max(300);
 
 /** Control characters other than tab and line feed, and halves of surrogate pairs. */

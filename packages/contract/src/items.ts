@@ -12,6 +12,7 @@ import {
   queryNumber,
   queryPoint,
   timeSchema,
+  wholePoint,
 } from './fields';
 import { LIMITS } from './limits';
 
@@ -125,10 +126,7 @@ export const itemEndpoints = {
     body: itemFieldsSchema
       .extend({ state: z.enum(['active', 'sold']) })
       .partial()
-      .refine(
-        ({ lat, lng }) => (lat === undefined) === (lng === undefined),
-        'Give both lat and lng',
-      ),
+      .check(wholePoint),
     reply: itemReply,
   },
   deleteItem: {

@@ -21,11 +21,16 @@ export const flagReasonSchema = noteSchema.min(1, 'Give a reason');
 const actionSchema = z.enum(['dismiss', 'hide', 'remove', 'restore']);
 export type ModerationAction = z.infer<typeof actionSchema>;
 
+/** The owner of what is hidden may still mend it. A user who is not `visible` is suspended. */
+const standingSchema = z.enum(['visible', 'hidden', 'removed']);
+export type Standing = z.infer<typeof standingSchema>;
+
 /** One flagged thing, with every flag on it and all that moderators have done about it. */
 const caseSchema = targetSchema.extend({
-  standing: z.enum(['visible', 'hidden', 'removed']),
+  standing: standingSchema,
   /** Null once the account is deleted. For a flagged user, that user. */
   owner: z.object({ id: idSchema, displayName: z.string(), trustScore: z.int() }).nullable(),
+  /** The thing itself, unless its owner has deleted it. */
   hazard: hazardSchema.optional(),
   item: itemSchema.optional(),
   business: businessSchema.optional(),

@@ -1,5 +1,6 @@
+import type { Standing } from '@driver-alert/contract';
 import type { AlertPrefs, Units } from '@driver-alert/core';
-import type { JSONColumnType, Kysely } from 'kysely';
+import type { Generated, JSONColumnType, Kysely } from 'kysely';
 import { belongsTo, primaryKey, required } from '../columns';
 
 export interface Tables {
@@ -8,6 +9,7 @@ export interface Tables {
     email: string;
     displayName: string | null;
     trustScore: number;
+    standing: Generated<Standing>;
     alertPrefs: JSONColumnType<AlertPrefs>;
     units: Units;
     mailUnread: boolean;
@@ -26,6 +28,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('email', 'text', (column) => column.notNull().unique())
     .addColumn('displayName', 'text')
     .addColumn('trustScore', 'integer', required)
+    .addColumn('standing', 'text', (column) => column.notNull().defaultTo('visible'))
     .addColumn('alertPrefs', 'json', required)
     .addColumn('units', 'text', required)
     .addColumn('mailUnread', 'boolean', required)

@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@driver-alert/core';
 import type { Setup } from '../../context';
 import { DONE } from '../../http/routes';
+import { refreshItemsOf } from '../items/service';
 import { endSessions, sweepSessions } from './sessions';
 import { mailCode, sweepCodes, verifyCode } from './signIn';
 import { getUser, toUser, updateUser } from './users';
@@ -22,9 +23,13 @@ export function accountRoutes(setup: Setup): void {
 
   route('getMe', async ({ user }) => ({ user: toUser(await getUser(db, user.id), settings) }));
 
-  route('updateMe', async ({ user, body }) => ({
-    user: toUser(await writeAs(user, (tx) => updateUser(tx, user.id, body)), settings),
-  }));
+  route('updateMe', ({ user, body }) =>
+    writeAs(user, async (tx) => {
+      const updated = await updateUser(tx, user.id, body);
+      if (body.displayName !== undefined) await refreshItemsOf(tx, user.id);
+      return { user: toUser(updated, settings) };
+    }),
+  );
 
   schedule({ name: 'sweep sign-in codes', everyMs: 10 * MINUTE_MS, run: () => write(sweepCodes) });
   schedule({ name: 'sweep sessions', everyMs: HOUR_MS, run: () => write(sweepSessions) });

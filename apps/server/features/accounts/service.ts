@@ -1,4 +1,5 @@
 /** What other features may do to an account. */
+import type { Db } from '../../db/database';
 import type { Tx } from '../../db/writes';
 import { endSessions } from './sessions';
 import { forgetCodes } from './signIn';
@@ -21,3 +22,11 @@ export async function deleteUser(tx: Tx, userId: string): Promise<void> {
   await endSessions(tx, (eb) => eb('userId', '=', userId));
   await tx.db.deleteFrom('users').where('id', '=', userId).execute();
 }
+
+export { refuseSuspended, setUserStanding, standingOfListing } from './standing';
+
+/** What others see of a user. */
+export const publicName = (displayName: string | null): string => displayName ?? 'New user';
+
+export const findUser = (db: Db, id: string) =>
+  db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();

@@ -16,6 +16,7 @@ import {
 } from '@driver-alert/core';
 import type { Tx } from '../../db/writes';
 import { Refusal } from '../../refusal';
+import { refuseSuspended } from '../accounts/service';
 import { insertHazard, lockPlaces, saveHazard } from './changes';
 import {
   countReportsSince,
@@ -104,6 +105,7 @@ export async function fileReport(tx: Tx, userId: string, report: Report): Promis
   const { id, type, lat, lng, headingDeg } = report;
   const earlier = await earlierResult(tx, userId, id);
   if (earlier) return earlier;
+  await refuseSuspended(tx, userId);
   const createdAtMs = filingTimeMs(report, tx.nowMs);
   await checkAllowance(tx, userId);
 

@@ -2,6 +2,7 @@ import type { Hazard } from '@driver-alert/contract';
 import { withVote, type HazardVote } from '@driver-alert/core';
 import type { Tx } from '../../db/writes';
 import { Refusal } from '../../refusal';
+import { refuseSuspended } from '../accounts/service';
 import { lockHazard, saveHazard } from './changes';
 import { stateAt, toHazard, type HazardRow } from './queries';
 
@@ -36,6 +37,7 @@ export async function voteOnHazard(
   hazardId: string,
   vote: HazardVote,
 ): Promise<Hazard> {
+  await refuseSuspended(tx, userId);
   const hazard = await lockHazard(tx, hazardId);
   const earlier = await voteOf(tx, hazardId, userId);
   if (earlier === vote) return toHazard(hazard, tx.nowMs);

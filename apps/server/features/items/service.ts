@@ -1,0 +1,29 @@
+/** What other features may do to items. A writer holds the seller's lock. */
+import type { Standing } from '@driver-alert/contract';
+import type { Db } from '../../db/database';
+import type { Tx } from '../../db/writes';
+import { announceItemGone, findItemRow, saveItem, selectItems, toItem } from './rows';
+
+const itemsOf = (db: Db, sellerId: string) =>
+  selectItems(db).where('sellerId', '=', sellerId).execute();
+
+/** In any state. */
+export async function findItem(db: Db, id: string) {
+  const row = await findItemRow(db, id);
+  return row && { item: toItem(row), pickup: row.pickup };
+}
+
+export async function setItemStanding(tx: Tx, id: string, standing: Standing): Promise<void> {
+  const row = await findItemRow(tx.db, id);
+  if (row) await saveItem(tx, { ...row, standing });
+}
+
+/** After the seller's name or standing has changed. */
+export async function refreshItemsOf(tx: Tx, sellerId: string): Promise<void> {
+  for (const row of await itemsOf(tx.db, sellerId)) await saveItem(tx, row);
+}
+
+/** Before the seller's account is deleted, and the items with it. */
+export async function withdrawItemsOf(tx: Tx, sellerId: string): Promise<void> {
+  for (const row of await itemsOf(tx.db, sellerId)) announceItemGone(tx, row);
+}

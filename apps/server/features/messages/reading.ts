@@ -1,0 +1,62 @@
+import type { ApiReply, ParsedRequest } from '@driver-alert/contract';
+import type { Db } from '../../db/database';
+import type { Tx } from '../../db/writes';
+import { PER_REPLY } from '../../limits';
+import { readNoticeOfThread } from '../inbox/service';
+import { announceThreads, bothSidesOf, getSide, toMessage } from './threads';
+import { UNREAD_MAIL_DELAY_MS } from './unreadMail';
+
+/** `hasMore` looks the way that the caller is paging: forward with `after`, and else back. */
+export async function listMessages(
+  db: Db,
+  userId: string,
+  conversationId: string,
+  { before, after }: ParsedRequest<'listMessages'>['query'],
+): Promise<ApiReply<'listMessages'>> {
+  await getSide(db, userId, conversationId);
+  const isForward = after !== undefined;
+  let query = db.selectFrom('messages').selectAll().where('conversationId', '=', conversationId);
+  if (before !== undefined) query = query.where('seq', '<', before);
+  if (isForward) query = query.where('seq', '>', after);
+  const rows = await query
+    .orderBy('seq', isForward ? 'asc' : 'desc')
+    .limit(PER_REPLY.messages + 1)
+    .execute();
+  const page = rows.slice(0, PER_REPLY.messages).map(toMessage);
+  return { messages: isForward ? page : page.reverse(), hasMore: rows.length > page.length };
+}
+
+/** Receipts only ever move forward, so they may come late or twice. */
+export async function acknowledge(
+  tx: Tx,
+  userId: string,
+  conversationId: string,
+  receipt: ParsedRequest<'acknowledgeMessages'>['body'],
+): Promise<void> {
+  await tx.lock(`conversation:${conversationId}`);
+  const side = await getSide(tx.db, userId, conversationId);
+  const seq = Math.min(receipt.seq, side.lastSeq);
+  const deliveredSeq = Math.max(side.deliveredSeq, seq);
+  const readSeq = Math.max(side.readSeq, receipt.state === 'read' ? seq : 0);
+  if (deliveredSeq === side.deliveredSeq && readSeq === side.readSeq) return;
+
+  const firstUnread = await tx.db
+    .selectFrom('messages')
+    .select('createdAtMs')
+    .where('conversationId', '=', conversationId)
+    .where('seq', '>', readSeq)
+    .where('senderId', '<>', userId)
+    .orderBy('seq')
+    .limit(1)
+    .executeTakeFirst();
+  if (!firstUnread) await readNoticeOfThread(tx, userId, conversationId);
+  const isMailOwed = firstUnread && side.mailDueAtMs !== null;
+  const mailDueAtMs = isMailOwed ? firstUnread.createdAtMs + UNREAD_MAIL_DELAY_MS : null;
+
+  await tx.db
+    .updateTable('conversationSides')
+    .set({ deliveredSeq, readSeq, mailDueAtMs })
+    .where((eb) => eb.and({ conversationId, userId }))
+    .execute();
+  await announceThreads(tx, bothSidesOf(tx.db, conversationId));
+}

@@ -1,0 +1,63 @@
+import { SECOND_MS } from '@driver-alert/core';
+import type { Setup } from '../../context';
+import { DONE } from '../../http/routes';
+import { PER_REPLY } from '../../limits';
+import { block, listBlocked, unblock } from './blocks';
+import { openThread } from './opening';
+import { acknowledge, listMessages } from './reading';
+import { sendMessage } from './sending';
+import { getThread, readThreads, selectSides } from './threads';
+import { sendUnreadMails } from './unreadMail';
+
+export function messageRoutes(setup: Setup): void {
+  const { route, schedule, db, write, writeAs } = setup;
+
+  route('openConversation', async ({ user, body }) => {
+    const id = await write((tx) => openThread(tx, user.id, body));
+    return { conversation: await getThread(db, user.id, id) };
+  });
+
+  route('listConversations', async ({ user }) => {
+    const latest = selectSides(db)
+      .where('me.userId', '=', user.id)
+      .where('lastSeq', '>', 0)
+      .orderBy('lastMessageAtMs', 'desc')
+      .orderBy('conversations.id')
+      .limit(PER_REPLY.conversations);
+    const threads = await readThreads(db, latest);
+    return { conversations: threads.map(({ conversation }) => conversation) };
+  });
+
+  route('getConversation', async ({ user, params }) => ({
+    conversation: await getThread(db, user.id, params.id),
+  }));
+
+  route('sendMessage', async ({ user, params, body }) => ({
+    message: await writeAs(user, (tx) => sendMessage(tx, user.id, params.id, body)),
+  }));
+
+  route('listMessages', ({ user, params, query }) => listMessages(db, user.id, params.id, query));
+
+  route('acknowledgeMessages', async ({ user, params, body }) => {
+    await writeAs(user, (tx) => acknowledge(tx, user.id, params.id, body));
+    return { conversation: await getThread(db, user.id, params.id) };
+  });
+
+  route('listBlocks', async ({ user }) => ({ users: await listBlocked(db, user.id) }));
+
+  route('blockUser', async ({ user, params }) => {
+    await writeAs(user, (tx) => block(tx, user.id, params.id));
+    return DONE;
+  });
+
+  route('unblockUser', async ({ user, params }) => {
+    await writeAs(user, (tx) => unblock(tx, user.id, params.id));
+    return DONE;
+  });
+
+  schedule({
+    name: 'mail unread messages',
+    everyMs: 30 * SECOND_MS,
+    run: () => sendUnreadMails(setup),
+  });
+}

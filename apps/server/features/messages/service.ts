@@ -1,0 +1,58 @@
+/** What other features may do to threads. */
+import type { ParsedRequest } from '@driver-alert/contract';
+import { sql } from 'kysely';
+import type { Tx } from '../../db/writes';
+import { announceThreads, bothSidesOf, selectSides } from './threads';
+
+type Subject = ParsedRequest<'openConversation'>['body'];
+
+/** The key named the subject and the buyer, and nothing may be found by it any more. */
+const UNKEYED = { externalThreadId: sql.ref<string>('id') };
+const NO_SUBJECT = { ...UNKEYED, itemId: null, businessId: null };
+
+export async function announceThreadsById(tx: Tx, threads: { id: string }[]): Promise<void> {
+  for (const { id } of threads) await announceThreads(tx, bothSidesOf(tx.db, id));
+}
+
+/** Before an item or a business is deleted. The caller holds its owner's lock. */
+export async function closeThreadsAbout(tx: Tx, subject: Subject, formerSubject: string) {
+  const closed = await tx.db
+    .updateTable('conversations')
+    .set({ ...NO_SUBJECT, formerSubject })
+    .where((eb) => eb.and(subject))
+    .returning('id')
+    .execute();
+  await announceThreadsById(tx, closed);
+}
+
+/** After a moderator has changed the standing of a subject, or of a user. */
+export async function refreshThreads(tx: Tx, about: Subject | { 'me.counterpartId': string }) {
+  await announceThreads(
+    tx,
+    selectSides(tx.db).where((eb) => eb.and(about)),
+  );
+}
+
+/** Before an account is deleted. It gives the threads that live on with their other side. */
+export async function leaveThreads({ db, lock }: Tx, userId: string): Promise<{ id: string }[]> {
+  const own = db
+    .selectFrom('conversationSides')
+    .select('conversationId as id')
+    .where('userId', '=', userId);
+  await lock(...(await own.execute()).map(({ id }) => `conversation:${id}`));
+  await db
+    .deleteFrom('conversations')
+    .where('id', 'in', own.where('counterpartId', 'is', null))
+    .execute();
+  await db
+    .updateTable('conversations')
+    .set({ formerSubject: null })
+    .where('ownerId', '=', userId)
+    .execute();
+  return db
+    .updateTable('conversations')
+    .set(UNKEYED)
+    .where('id', 'in', own)
+    .returning('id')
+    .execute();
+}

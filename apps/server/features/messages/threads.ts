@@ -1,0 +1,120 @@
+/** A thread as each of its two sides sees it. */
+import type { Conversation, Message } from '@driver-alert/contract';
+import { toIsoTime } from '@driver-alert/core';
+import type { InferResult, Selectable } from 'kysely';
+import type { Db } from '../../db/database';
+import type { Tables } from '../../db/schema';
+import type { Tx } from '../../db/writes';
+import { Refusal } from '../../refusal';
+import { publicName } from '../accounts/service';
+
+export const toMessage = ({ createdAtMs, ...row }: Selectable<Tables['messages']>): Message => ({
+  ...row,
+  createdAt: toIsoTime(createdAtMs),
+});
+
+/** One row for each side of each thread. */
+export const selectSides = (db: Db) =>
+  db
+    .selectFrom('conversationSides as me')
+    .innerJoin('conversations', 'conversations.id', 'me.conversationId')
+    .leftJoin('conversationSides as other', (join) =>
+      join
+        .onRef('other.conversationId', '=', 'me.conversationId')
+        .onRef('other.userId', '=', 'me.counterpartId'),
+    )
+    .leftJoin('users as counterpart', 'counterpart.id', 'me.counterpartId')
+    .leftJoin('items', 'items.id', 'conversations.itemId')
+    .leftJoin('businesses', 'businesses.id', 'conversations.businessId')
+    .selectAll('conversations')
+    .select(['me.userId', 'me.counterpartId', 'me.deliveredSeq', 'me.readSeq', 'me.mailDueAtMs'])
+    .select(['other.deliveredSeq as otherDeliveredSeq', 'other.readSeq as otherReadSeq'])
+    .select(['counterpart.displayName', 'counterpart.standing as counterpartStanding'])
+    .select(['items.title', 'items.photoUrls', 'items.standing as itemStanding'])
+    .select(['businesses.name', 'businesses.photoUrl', 'businesses.standing as businessStanding'])
+    .select(({ selectFrom, fn }) => {
+      const messages = selectFrom('messages').whereRef('conversationId', '=', 'conversations.id');
+      const block = (from: 'me.userId' | 'me.counterpartId', to: typeof from) =>
+        selectFrom('blocks')
+          .select('blockedId')
+          .whereRef('blocks.userId', '=', from)
+          .whereRef('blockedId', '=', to);
+      return [
+        messages.select('messages.id').orderBy('seq', 'desc').limit(1).as('lastMessageId'),
+        messages
+          .select(fn.countAll<number>().as('count'))
+          .whereRef('seq', '>', 'me.readSeq')
+          .whereRef('senderId', '<>', 'me.userId')
+          .as('unreadCount'),
+        block('me.userId', 'me.counterpartId').as('myBlock'),
+        block('me.counterpartId', 'me.userId').as('theirBlock'),
+      ];
+    });
+
+type SidesQuery = ReturnType<typeof selectSides>;
+type Side = InferResult<SidesQuery>[number];
+
+export const isBlocked = (side: Side): boolean => (side.myBlock ?? side.theirBlock) !== null;
+
+/** Its subject or its other side is deleted, or a moderator has put a stop to one. */
+export function hasEnded(side: Side): boolean {
+  const subjectStanding = side.itemStanding ?? side.businessStanding ?? 'removed';
+  return subjectStanding === 'removed' || side.counterpartStanding !== 'visible';
+}
+
+const toConversation = (side: Side, lastMessage: Message | null): Conversation => ({
+  id: side.id,
+  itemId: side.itemId,
+  businessId: side.businessId,
+  buyerId: side.buyerId,
+  ownerId: side.ownerId,
+  externalThreadId: side.externalThreadId,
+  subject: side.title ?? side.name ?? side.formerSubject ?? 'Deleted listing',
+  photoUrl: side.photoUrls?.[0] ?? side.photoUrl,
+  counterpartName: side.counterpartId === null ? 'Deleted user' : publicName(side.displayName),
+  lastMessage,
+  lastMessageAt: side.lastMessageAtMs === null ? null : toIsoTime(side.lastMessageAtMs),
+  unreadCount: side.unreadCount ?? 0,
+  counterpartDeliveredSeq: side.otherDeliveredSeq ?? 0,
+  counterpartReadSeq: side.otherReadSeq ?? 0,
+  closed: hasEnded(side) || isBlocked(side),
+  blockedByMe: side.myBlock !== null,
+});
+
+export async function readThreads(db: Db, query: SidesQuery) {
+  const sides = await query.execute();
+  const lastIds = db.selectFrom(query.as('sides')).select('lastMessageId');
+  const rows = await db.selectFrom('messages').selectAll().where('id', 'in', lastIds).execute();
+  const lastMessages = new Map(rows.map((row) => [row.conversationId, toMessage(row)]));
+  return sides.map((side) => ({
+    userId: side.userId,
+    conversation: toConversation(side, lastMessages.get(side.id) ?? null),
+  }));
+}
+
+export const bothSidesOf = (db: Db, conversationId: string): SidesQuery =>
+  selectSides(db).where('me.conversationId', '=', conversationId);
+
+const sideOf = (db: Db, userId: string, conversationId: string) =>
+  bothSidesOf(db, conversationId).where('me.userId', '=', userId);
+
+/** To anyone but its two sides, moderators included, a thread does not exist. */
+const noSuchThread = () => new Refusal('not_found', 'There is no such conversation.');
+
+export const getSide = (db: Db, userId: string, conversationId: string): Promise<Side> =>
+  sideOf(db, userId, conversationId).executeTakeFirstOrThrow(noSuchThread);
+
+export async function getThread(db: Db, userId: string, conversationId: string) {
+  const [thread] = await readThreads(db, sideOf(db, userId, conversationId));
+  if (!thread) throw noSuchThread();
+  return thread.conversation;
+}
+
+/** Tells these sides how their threads now stand. Nobody hears of a thread with no message yet. */
+export async function announceThreads({ db, publish }: Tx, query: SidesQuery) {
+  const threads = await readThreads(db, query.where('lastSeq', '>', 0));
+  for (const { userId, conversation } of threads) {
+    publish({ to: 'user', userId, event: { type: 'conversationChanged', conversation } });
+  }
+  return threads;
+}
