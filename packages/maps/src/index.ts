@@ -5,3 +5,6 @@ export { importRegion, type ImportProgress } from './region/importRegion';
 export { readManifest, type Manifest } from './region/manifest';
 export { listedCategoriesOf, listedFilterOf, type ListedPlace } from './search/listed';
 export { openPlaces, type FoundPlace, type Places } from './search/places';
+export { mapAssets } from './style/mapAssets';
+export { mapStyle } from './style/mapStyle';
+export { openTiles, type Tiles } from './tiles/tiles';

@@ -1,4 +1,5 @@
 import { createPlaceBuilder } from '../search/build/builder';
+import { createMapBuilder } from '../tiles/mapBuilder';
 import type { PartBuilder } from './part';
 
 /** The parts of a region, by the words that the import shows while it completes each. */
@@ -7,5 +8,5 @@ export const PARTS: Record<string, (dir: string) => PartBuilder> = {
 
   'Indexing the places': createPlaceBuilder,
 
-  // 'Drawing the map': createMapBuilder,
+  'Drawing the map': createMapBuilder,
 };

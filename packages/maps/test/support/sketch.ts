@@ -40,15 +40,13 @@ const tagsXml = (tags: Tags = {}) =>
     .join('');
 
 function placeNodes({ drawing, gridM = 100, origin = DEFAULT_ORIGIN }: Sketch) {
-  const marks = drawing
-    .split('\n')
-    .flatMap((line, row) =>
-      [...line.matchAll(/[\p{L}\d]/gu)].map((match) => ({
-        name: match[0],
-        row,
-        column: match.index,
-      })),
-    );
+  const marks = drawing.split('\n').flatMap((line, row) =>
+    [...line.matchAll(/[\p{L}\d]/gu)].map((match) => ({
+      name: match[0],
+      row,
+      column: match.index,
+    })),
+  );
   const top = Math.min(...marks.map(({ row }) => row));
   const left = Math.min(...marks.map(({ column }) => column));
   const positions = new Map<string, LatLng>();
