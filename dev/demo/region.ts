@@ -6,6 +6,8 @@ import { montevideoExtract } from './montevideo';
 /** On Avenida 18 de Julio, where the buildings are densest, heading for the city's centre. */
 export const DEMO_START = { lat: -34.901665, lng: -56.175367, headingDeg: 245 };
 
+export const DEMO_REGION_DIR = join(import.meta.dirname, '../../.cache/montevideo');
+
 const IMPORTER_DIR = join(import.meta.dirname, '../../packages/maps/src');
 
 const changedAtMs = (path: string) => statSync(path, { throwIfNoEntry: false })?.mtimeMs ?? 0;

@@ -47,7 +47,11 @@ export function createSimulatedPhone(parts: PhoneParts) {
     storage = createMemoryStorage(),
     keychain = createMemoryStorage(),
   } = parts;
-  const store = createStore<PhoneState>(() => ({ ...NEW_PHONE, ...parts.state }));
+  const store = createStore<PhoneState>(() => ({
+    ...NEW_PHONE,
+    ...parts.state,
+    permissions: { ...NEW_PHONE.permissions, ...parts.state?.permissions },
+  }));
   const { location, moveTo } = simulateReceiver(store, clock);
   const { speech, recogniser, say } = simulateVoice(store, parts.loudspeaker ?? done);
   const tapListeners = new Set<(path: string) => void>();

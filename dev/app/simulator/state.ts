@@ -24,6 +24,8 @@ export interface PhoneState {
   position: Position | null;
   backgroundNeeds: Record<BackgroundNeed, boolean>;
   spoken: string[];
+  /** Whether lines go on to the loudspeaker. */
+  isAloud: boolean;
   isListening: boolean;
   notifications: SystemNotification[];
   wakeLocks: number;
@@ -45,6 +47,7 @@ export const NEW_PHONE: PhoneState = {
   position: null,
   backgroundNeeds: { drive: false, tracking: false },
   spoken: [],
+  isAloud: true,
   isListening: false,
   notifications: [],
   wakeLocks: 0,

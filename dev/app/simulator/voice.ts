@@ -7,9 +7,9 @@ export function simulateVoice(store: PhoneStore, loudspeaker: Voice['say']) {
   let listener: ((text: string) => void) | undefined;
 
   const voice = takeTurns({
-    say(text, signal) {
+    async say(text, signal) {
       store.setState(({ spoken }) => ({ spoken: [...spoken, text] }));
-      return loudspeaker(text, signal);
+      if (store.getState().isAloud) await loudspeaker(text, signal);
     },
     async hear(onPartial, signal) {
       if (store.getState().permissions.microphone !== 'granted') return { kind: 'failed' };

@@ -1,0 +1,41 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+
+export const DEV_APP_DIR = join(import.meta.dirname, 'app');
+export const PHONE_APP_DIR = join(import.meta.dirname, '../apps/mobile');
+
+const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
+
+/** No account, version check, telemetry, debugger window or Bonjour. */
+const QUIET = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+
+const running = new Set<ChildProcess>();
+process.on('exit', () => {
+  for (const child of running) child.kill();
+});
+
+/** Runs Expo's command line to its end or this process's. If it fails, the error holds its output. */
+export async function runExpo(
+  projectDir: string,
+  args: string[],
+  { env, showsErrors }: { env?: NodeJS.ProcessEnv; showsErrors?: boolean } = {},
+): Promise<void> {
+  const child = spawn(process.execPath, [EXPO_CLI, ...args], {
+    cwd: projectDir,
+    env: { ...process.env, ...QUIET, NODE_ENV: undefined, ...env },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  running.add(child);
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) {
+    stream
+      .setEncoding('utf8')
+      .on('data', (text: string) => (output = (output + text).slice(-8000)));
+  }
+  if (showsErrors) child.stderr.pipe(process.stderr);
+  await once(child, 'close');
+  running.delete(child);
+  if (child.exitCode !== 0) throw new Error(`expo ${args.join(' ')} failed:\n${output}`);
+}
