@@ -1,0 +1,122 @@
+/** One test's town: a real server with an empty database, and the phones that the test opens. */
+import type { Browser, Page } from '@playwright/test';
+import type { SavedWorld } from '../../../dev/app/simulation';
+import type { PhoneState } from '../../../dev/app/simulator/state';
+import { createMovableClock } from '../../../dev/clock';
+import { openGateway } from '../../../dev/gateway';
+import { openDevTown } from '../../../dev/town';
+import { renderFrugally } from './frugalRendering';
+import { look } from './look';
+import { holdPhone, type Place } from './phone';
+import { WEB_APP_DIR } from './webApp';
+
+interface PhoneOptions {
+  /** By default node A, or the demo's start in Montevideo. Null gives no fix. */
+  at?: Place | null;
+  /** The screen that it opens on. */
+  path?: string;
+  /** All are granted but these. */
+  permissions?: Partial<PhoneState['permissions']>;
+  promptAnswer?: PhoneState['promptAnswer'];
+  screen?: { width: number; height: number };
+  locale?: string;
+  /** For a test of the page itself with no network. */
+  serviceWorkers?: 'allow';
+}
+
+export async function openTown(
+  browser: Browser,
+  { region, timeZone, at },
+  { startTime, settings },
+) {
+  const clock = createMovableClock();
+  clock.setOffsetMs(Date.parse(startTime) - Date.now());
+  const gateway = await openGateway('127.0.0.1', 0);
+  const url = `http://127.0.0.1:${gateway.port}`;
+  const parts = { url, clock, region, settings, databaseFile: ':memory:', webAppDir: WEB_APP_DIR };
+  const server = await openDevTown(parts);
+  gateway.route(() => server.app);
+
+  const pages: Page[] = [];
+  const pageErrors: string[] = [];
+
+  async function advanceClock(byMs: number) {
+    clock.advance(byMs);
+    const setClock = (offsetMs) => window.simulation?.phone.clock.setOffsetMs(offsetMs);
+    const open = pages.filter((page) => !page.isClosed());
+    await Promise.all(open.map((page) => page.evaluate(setClock, clock.offsetMs())));
+  }
+
+  async function newPhone(options: PhoneOptions = {}) {
+    const context = await browser.newContext({
+      baseURL: url,
+      viewport: options.screen ?? look.screen,
+      locale: options.locale ?? 'en-US',
+      timezoneId: timeZone,
+      reducedMotion: 'reduce',
+      serviceWorkers: options.serviceWorkers ?? 'block',
+    });
+    const world: SavedWorld = {
+      clockOffsetMs: clock.offsetMs(),
+      car: { position: options.at === undefined ? at('A') : options.at, parksAtEnd: false },
+      phone: {
+        isAloud: false,
+        permissions: options.permissions,
+        promptAnswer: options.promptAnswer ?? 'granted',
+      },
+    };
+    await context.addInitScript((world) => {
+      if (location.host) sessionStorage.world ??= JSON.stringify(world);
+    }, world);
+    await context.addInitScript(renderFrugally);
+    const page = await context.newPage();
+    page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
+    pages.push(page);
+    await page.goto(options.path ?? '/');
+    return holdPhone(page, advanceClock);
+  }
+
+  return {
+    url,
+    clock,
+    pageErrors,
+    mailbox: server.mailbox,
+    db: server.context.db,
+    /** The position of a node of the map. */
+    at: at as (node: string) => { lat: number; lng: number },
+    /** Someone with no phone, who calls the API: far cheaper than a phone. Marta is a moderator. */
+    person: server.signIn,
+    /** A phone on which nobody has signed in. */
+    newPhone,
+
+    /** A person, signed in on a phone. */
+    async phone(name: string, { path, ...options }: PhoneOptions = {}) {
+      const [person, phone] = await Promise.all([server.signIn(name), newPhone(options)]);
+      const mailed = await server.requestCode(name);
+      await phone.page.evaluate(async (mailed) => {
+        await simulation.runtime.ready;
+        await simulation.runtime.session.signIn(mailed);
+      }, mailed);
+      if (path) await phone.page.goto(path);
+      await phone.page.waitForFunction(() =>
+        simulation.runtime.session.store.getState().account?.events.isLive(),
+      );
+      return { ...person, ...phone };
+    },
+
+    /** Moves the clock of the server and all phones, and runs the timed jobs that fall due. */
+    async pass(durationMs: number) {
+      await advanceClock(durationMs);
+      await server.runDueJobs();
+    },
+
+    async close() {
+      await Promise.all(pages.map((page) => page.context().close()));
+      await gateway.close();
+      await server.close();
+    },
+  };
+}
+
+export type Town = Awaited<ReturnType<typeof openTown>>;
+export type Phone = Awaited<ReturnType<Town['phone']>>;
