@@ -1,0 +1,102 @@
+/**
+ * A false report warns every driver behind for nothing, so naming a hazard is not enough. Anything
+ * that asks, denies, supposes, remembers or names a place is out. What remains is filed only if it
+ * reads as a scene on the road: the plainer it is that it does, the more strange words it may hold.
+ */
+import { wordsOf } from '../../text';
+import type { Intent } from '../intent';
+import { findHazard, isSceneWord, ROAD, type Mention } from './hazardWords';
+import { anywhere, either, opening, QUESTION_OPENING, type Utterance } from './utterance';
+
+const ORDER = either(`
+  report(?:ing)?|mark(?:ing)?|log|flag|add|file|submit|post|record|note|tag|pin|put (?:in|down)|
+  (?:send|make|create) (?:in )?an?(?= (?:\\w+ ){0,2}report)|
+  (?:warn|tell|alert|notify|let) (?:the )?(?:other |the )?(?:drivers|others|people|everyone|everybody|folks)(?: know)?`);
+const OPENS_WITH_ORDER = opening(
+  `(?:(?:i |we )?(?:would like|want|wanted|need|have|have got|got|am going) to |let (?:me|us) |i am )?${ORDER}(?: (?:an? )?report)?(?: about| of| for| that)?`,
+);
+const ENDS_WITH_ORDER = /\b(?:(?:can|could) you )?(?:report|mark|log|flag) (?:it|that|this|them)$/;
+
+const SIGHTING = opening(`
+  (?:(?:watch|look) out|heads up|(?:be )?careful|caution|beware(?: of)?|warning|danger|attention|slow down|look)(?: for (?:an?|the|that|this))?|
+  mind the|(?:it )?looks like|(?:there|their|here) (?:is|are|has been|have been|(?:seems|appears) to be)|
+  (?:i |we )?(?:have |can )?(?:just )?(?:see|saw|seen|spotted|noticed|found|got|hit|passed|past|(?:drove|driven|went|gone|ran) (?:past|by|over|through)|came across|witnessed)|
+  (?:i am |we are |were )?(?:just )?(?:seeing|passing|approaching|(?:driving|going) past|coming up (?:on|to))`);
+
+const HERE = anywhere(`
+  ahead|a head|(?<!(?:a?round|near) )here|coming up|in front of (?:me|us)|(?:north|south|east|west) ?bound|
+  (?:on|to) (?:the|my|our|your) (?:left|right)|(?:my|this|our|current) (?:location|position|spot)|
+  (?:the|this|that|left|right|middle|center|centre|fast|slow|hard|next|both|slip|two|on|in) ${ROAD}|
+  (?:other|opposite) side|blocking traffic`);
+
+/** "On Elm Street" and "on the M4" say where, whatever the name. */
+const NAMED_ROAD = /\b(?:on|at|near|by|off) (?:the )?(?:(?:\w+ ){1,2}(?:street|st|road|rd|avenue|ave|boulevard|drive)|[aim] ?\d+|route \d+)\b/g;
+
+const ASKS = anywhere(`
+  what|why|how|who|which|where|when|whether|any|anyone|wonder(?:ing)?|or not|(?<!there )(?:is|are|was) (?:there|it|that|they)$|
+  (?:is|are) there|(?:ahead|here|there) (?:right|yeah|correct)$`);
+const DENIES = anywhere(`
+  no|not(?! moving)|never|none|nothing|nobody|neither|nor|nope|nah|without|zero|free|false|fake|wrong|
+  mistake|kidding|joking|joke|test(?:ing)?|gone|clear(?:ed)?|fixed|filled|repaired|removed|towed|
+  (?:ha(?:ve|s)|just|already|police|cops?|they) left(?! lane| side| hand| shoulder)|(?:is|all) over$|
+  by accident|on accident|almost|nearly|(?:near|close) (?:miss|call)`);
+const SUPPOSES = anywhere(`
+  if|unless|in case|would(?! like to)|should|will|going to (?:be|have|crash|get|cause)|about to|hope(?:fully)?|
+  wish|imagine|suppose|pretend|bet|usually|always|often|sometimes|normally|every|hate|love|afraid|
+  scared|worried|i like|(?:i am|we are|he is|she is|you are) (?:an?|the)`);
+const IS_HEARSAY_OR_PAST = anywhere(`
+  heard|said|says?|told|according|apparently|news|radio|tv|movie|film|song|game|video|dream|reported|
+  yesterday|earlier|ago|last|used to|once|had|this morning|tomorrow|later|tonight|week(?:end)?|month|year|
+  (?:mon|tues|wednes|thurs|fri|satur|sun)days?|(?:was|were)(?! \\w+ing| just)|(?:at|my|our) (?:home|house|work|office|driveway)`);
+const WANTS_SOMETHING_ELSE = anywhere(`
+  call(?:ing)?|phone|dial|ring|text|contact|play|avoid|show|find|search|list|remind|explain|define|
+  (?:tell|warn|alert|notify|let) (?:me|us)(?! report)|(?:check|look|looking|scan) for|^check|^stop|^get|^send (?!an? |in )|
+  (?:need|want) (?:an?|the|police)|(?:turn|switch|put) (?:\\w+ ){0,3}o(?:n|ff)(?! the map)|enable|disable|open|mute|cancel|undo|
+  delete|remove|ignore|forget|scratch|alerts|warnings|reports|settings|navigate|directions to|(?:take|get) (?:me|us)`);
+
+/** After a hazard's word, these make it part of a name: Police Station, Crash Lane, hazard lights. */
+const NAME_ENDING = opening(`
+  stations?|departments?|dept|headquarters|hq|precinct|academy|office|museum|memorial|shop|store|club|
+  cafe|bar|grill|pub|inn|diner|restaurant|course|repairs?|cent(?:er|re)(?! lane)|clinic|(?:and )?emergency|
+  (?:state |national )?park|lake|creek|hill|county|(?:road|street|lane|bridge|corner|highway|junction|tunnel)(?! (?:is )?(?:blocked|closed))|
+  avenue|drive|way|lights?(?! on| flashing)|insurance|lawyer|rates?`);
+
+const STRANGE_WORDS_PER_SIGN = 2;
+
+const strangeIn = (text: string) => wordsOf(text).filter((word) => !isSceneWord(word));
+
+function readsAsScene(text: string, mention: Mention): boolean {
+  const before = mention.before.replace(OPENS_WITH_ORDER, '').trim().replace(SIGHTING, '').trim().replace(SIGHTING, '');
+  const isOrder = OPENS_WITH_ORDER.test(text) || ENDS_WITH_ORDER.test(text);
+  const after = mention.after.replace(ENDS_WITH_ORDER, '').replace(NAMED_ROAD, 'here').replace(isOrder ? /^report/ : '', '');
+  const isSighting = SIGHTING.test(text);
+  const isHere = HERE.test(text) || HERE.test(after);
+
+  // An unknown word right after the hazard's makes something else of it: "Crash Burger".
+  if (strangeIn(after.split(' ')[0]!).length > 0) return false;
+  if (!isOrder && !isSighting && !isHere) {
+    return strangeIn(`${before} ${after}`).length === 0 && !/^(?:the|that|this|my|our|i|we|to|it)\b/.test(text);
+  }
+  if (/\b(?:my|our|your)$/.test(before) || (!isOrder && !isSighting && strangeIn(before).length > 1)) return false;
+  const signs = isHere ? 1 + Number(isOrder) + Number(isSighting) : Number(/\breport/.test(text));
+  return strangeIn(`${before} ${after}`).length <= signs * STRANGE_WORDS_PER_SIGN;
+}
+
+const HEDGES = anywhere('think|thought|guess|reckon|believe|maybe|perhaps|possibl[ey]|probably|might|may|could be');
+const ASKS_LEAVE = opening('(?:can|could|may) (?:i|we) report');
+
+/** A report, or a doubt that the driver can settle, or nothing where no report can be meant. */
+export function readReport({ text, hasQuestionMark, isRequest }: Utterance): Intent | undefined {
+  const mention = findHazard(text);
+  if (!mention || NAME_ENDING.test(mention.after)) return undefined;
+  const vetoes = [ASKS, DENIES, SUPPOSES, IS_HEARSAY_OR_PAST, WANTS_SOMETHING_ELSE];
+  if (vetoes.some((veto) => veto.test(text))) return undefined;
+
+  const doubt: Intent = { kind: 'unknown', perhaps: mention.type };
+  if (ASKS_LEAVE.test(text)) return doubt;
+  const isOrder = OPENS_WITH_ORDER.test(text) || ENDS_WITH_ORDER.test(text);
+  if (QUESTION_OPENING.test(text) || (isRequest ? !isOrder : hasQuestionMark)) return undefined;
+  // "A crash, I mean police" leaves it open which of the two was meant.
+  if (HEDGES.test(text) || /\b(?:i meant?|sorry|or)\b/.test(text)) return doubt;
+  return readsAsScene(text, mention) ? { kind: 'report', hazardType: mention.type } : doubt;
+}
