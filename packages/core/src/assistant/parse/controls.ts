@@ -8,7 +8,9 @@ const THE = '(?:(?:the|this|that|my|our|your|all|all the) )?';
 const TRIP = `${THE}(?:current )?${either('navigation|navigating|route|root|routing|trip|journey|drive|directions|guidance|gps|sat ?nav(?:igation)?|destination')}(?: guidance)?`;
 const VOICE = `${THE}(?:voice |spoken )?${either('voice|sounds?|audio|volume|prompts|speech|alerts|announcements|instructions|(?<=voice |spoken )(?:guidance|directions|navigation)')}`;
 const REPORT = `${THE}(?:last |previous |latest )?(?:\\w+ ){0,2}report(?: i (?:just )?(?:made|sent|filed))?`;
-const STOP = either('end|stop|cancel|exit|quit|finish|close|clear|abort|terminate|kill|forget|(?:turn|switch|shut) off');
+const STOP = either(
+  'end|stop|cancel|exit|quit|finish|close|clear|abort|terminate|kill|forget|(?:turn|switch|shut) off',
+);
 
 const CONTROLS = [
   [
@@ -23,7 +25,7 @@ const CONTROLS = [
     'undo',
     whole(`
       (?:no )?(?:undo|un do|undue)(?: .*)?|(?:.* )(?<!not |i |to )undo(?: it| that)?|(?:scratch|strike|scrap|retract|delete|remove|revert) (?:that|it)(?: last one)?|
-      take (?:that|it|${REPORT}) back|i take (?:that|it) back|(?:no )?(?:cancel|delete|remove|retract|withdraw|scrap|scratch|erase|take back|get rid of) ${REPORT}|
+      take (?:that|it|${REPORT}) back|i take (?:that|it) back|(?:no )?(?:cancel|delete|remove|retract|withdraw|scrap|scratch|erase|take back|get rid of|never mind|forget|ignore) ${REPORT}|
       (?:i )?did not mean (?:that|it|to(?: (?:report|send|do|file).*)?)|(?:that|it|${REPORT}) was (?:a mistake|wrong)|
       i made a mistake|my (?:mistake|bad)|wrong report|false alarm|(?:i )?reported (?:that|it) by (?:mistake|accident)`),
   ],
@@ -43,24 +45,29 @@ const CONTROLS = [
   [
     'repeat',
     whole(`
-      (?:.* )?(?<!not )repeat(?:ing)?(?: .*)?|(?:.* )?(?:say|read|tell me|play) (?:\\w+ ){0,3}(?:again|one more time|once more)|(?:come )?again|
-      one more time|once more|(?:i beg your )?pardon(?: me)?|sorry|huh|(?:say )?what|what (?:was that|did you(?: just)? say)(?: again| last \\w+)?|
-      what (?:was|were) (?:the|those) (?:last \\w+|options|choices)(?: again| you said)?|(?:i )?(?:(?:did|could) not (?:quite )?(?:hear|catch|get|understand)|missed)(?: that| you| it| what you said)?`),
+      (?:.* )?(?<!not |to )(?:repeat(?:ing|ed)?|restate)(?: .*)?|(?:.* )?(?:say|read|tell me|play|ask|hear|run|list) (?:\\w+ ){0,4}(?:again|one more time|once more)|(?:come )?again|
+      one more time|once more|(?:i beg your )?pardon(?: me)?|sorry|huh|(?:say )?what|what (?:was that|did you(?: just)? say)(?: again| last \\w+| you (?:just )?said)?|
+      what (?:was|were) (?:the|those) (?:last \\w+|options|choices)(?: again| you said)?|(?:i )?(?:(?:did|could|can) not (?:quite )?(?:hear|catch|get|understand)|missed)(?: that| you| it| what you said)?`),
   ],
   [
     'cancel',
     whole(`
-      (?:no |nah )?(?:cancel|never mind|forget(?: about)?|stop|close|dismiss|exit|quit|abort|leave|skip|ignore|disregard)(?: (?:it|that|this|listening|(?:the )?(?:assistant|search)|i (?:asked|said anything)|cancel(?: that)?|forget it|never mind))?|
+      (?:no |nah )?(?:cancel|never mind|forget(?: about)?|stop|close|dismiss|exit|quit|abort|leave|skip|ignore|disregard)(?: (?:it|that|this|listening|doing that|what (?:i said|you (?:are|were) doing)|(?:that|the|my) (?:request|command)|(?:the )?(?:assistant|search)|i (?:asked|said anything)|cancel(?: that)?|forget it|never mind))?|
       (?:no )?nothing(?: else| never mind)?|go (?:away|back)|(?:none|neither)(?: of (?:them|those|these))?|that is (?:all|it)|that will be all|
       (?:it )?does not matter|do not (?:worry|bother)(?: about it)?|i (?:have )?changed my mind|(?:no )?i am (?:good|fine|done)|(?:good ?)?bye|thanks|thank you`),
   ],
   [
     'yes',
     whole(`
-      yes|yeah|yea|yep|yup|aye|sure|ok|okay|alright|correct|absolutely|of course|affirmative|that is (?:right|fine)|sounds good|
+      yes|yeah|yea|yep|yup|aye|sure|ok|okay|alright|correct|absolutely|of course|affirmative|that is (?:right|correct|true|fine)|sounds good|
       do(?: it)?|(?:let us )?go(?: ahead| on| there| for it)?|start(?: ${TRIP})?|(?:take (?:me|us)|navigate) there|that one|report it`),
   ],
-  ['no', whole('(?:no|nope|nah|negative)(?: no| do not)?|not(?: really| that one)?|do not(?: report (?:it|that))?')],
+  [
+    'no',
+    whole(
+      '(?:no|nope|nah|negative)(?: no| do not)?|(?:absolutely )?not(?: really| that one)?|(?:no )?do not(?: (?:do|report) (?:it|that))?',
+    ),
+  ],
 ] as const;
 
 export function readControl({ text }: Utterance): Intent | undefined {
@@ -70,7 +77,7 @@ export function readControl({ text }: Utterance): Intent | undefined {
 
 /** Each number with its ordinal, and the words that a recogniser takes it for. */
 const NUMBERS = [
-  'one|1|first|1st|won|juan|top|nearest|closest',
+  'one|1|first|1st|won|juan|top',
   'two|2|second|2nd|to|too|middle',
   'three|3|third|3rd|tree|free',
   'four|4|fourth|4th|for|fore',
@@ -84,12 +91,17 @@ const CHOICE = whole(
     '(?: (?:one|1|won|option|choice|result|place|(?:gas |petrol )?station))?(?: on the list| sounds good| is (?:fine|good)| works| will do| it is)?',
 );
 
+const NEAREST_ONE = whole(`(?:${PICK} )?(?:the )?(?:nearest|closest)(?: one)?`);
+
 export function readChoice({ text }: Utterance): Intent | undefined {
+  if (NEAREST_ONE.test(text)) return { kind: 'choose', number: 1 };
   const word = CHOICE.exec(text)?.[1];
   // "Go to" and "I want to" were cut short.
   if (!word || /(?<!^|number |option |choice )\b(?:to|for)$/.test(text)) return undefined;
   const number = NUMBERS.findIndex((words) => words.split('|').includes(word)) + 1;
-  return number > 0 ? { kind: 'choose', number } : { kind: 'choose', number: MAX_SPOKEN_PLACES, isLast: true };
+  return number > 0
+    ? { kind: 'choose', number }
+    : { kind: 'choose', number: MAX_SPOKEN_PLACES, isLast: true };
 }
 
 const GONE = anywhere(`
@@ -102,7 +114,8 @@ const STILL_THERE = anywhere(`
   (?:still see|can see) (?:it|them|him)$|not gone|^(?:i )?(?:can )?confirm(?:ed)?(?: it| that| the \\w+)?$|^(?:it is|they are) there(?: still)?$`);
 
 export function readVote({ text, hasQuestionMark }: Utterance): Intent | undefined {
-  if (hasQuestionMark || /\b(?:if|whether|(?:i am|we are) (?:still|not))\b/.test(text)) return undefined;
+  if (hasQuestionMark || /\b(?:if|whether|(?:i am|we are) (?:still|not))\b/.test(text))
+    return undefined;
   if (QUESTION_OPENING.test(text) && !/^\w+ not see/.test(text)) return undefined;
   const vote = GONE.test(text) ? 'gone' : STILL_THERE.test(text) ? 'still_there' : undefined;
   const about = findHazard(text)?.type;

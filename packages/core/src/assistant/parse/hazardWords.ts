@@ -9,7 +9,9 @@ export const ROAD = either(`
   overpass|underpass|flyover|tunnel|roadside|verge|lay ?by|curb|kerb|bend|curve|corner|pavement|
   tarmac|asphalt|ditch`);
 
-const VEHICLE = either('cars?|vehicles?|trucks?|lorry|lorries|vans?|bus|semi|suv|trailer|motor(?:cycle|bike)');
+const VEHICLE = either(
+  'cars?|vehicles?|trucks?|lorry|lorries|vans?|bus|semi|suv|trailer|motor(?:cycle|bike)',
+);
 const POLICE = either(`
   police(?:m[ae]n|woman)?|cops?|coppers?|officers?|troopers?|sheriffs?|deputy|deputies|
   (?:highway|state) patrol|(?:patrol|squad|panda) cars?|cruisers?|law enforcement|smokey|po ?po|
@@ -32,24 +34,24 @@ const HAZARD_NAMES: Record<HazardType, RegExp> = {
     (?:taped|cordoned|taping|cordoning|roped)(?: \\w+){0,2} off|crime|shooting|stabbing|robbery|forensics?`),
   crash: anywhere(`
     crash(?:es)?|accidents?|collisions?|wrecks?|pile ?ups?|fender bender|smash(?: up)?|prang|shunt|
-    rt[ac]|roll ?over|rear end(?:ed|er)|t boned|collided|jack ?knifed|overturned|hit and run|
-    (?:${VEHICLE}|someones?|somebodys?) (?:\\w+ ){0,2}(?:crashed|wrecked|smashed|flipped|rolled over|spun out|hit (?:an?|the|each|another)|ran into)`),
+    rt[ac]|roll ?over|rear end(?:ed|er)?|t boned|collided|jack ?knifed|overturned|hit and run|
+    (?:${VEHICLE}|someones?|somebodys?) (?:\\w+ ){0,2}(?:crashed|wrecked|smashed|flipped|rolled over|spun out|hit (?:an?|the|each|another)|ran into|(?:gone|went|come|run|ran) off the road)`),
   mobile_camera: anywhere(`
     (?:speed(?:ing)?|mobile|traffic|safety|enforcement|radar) (?:cam(?:era)?s?|vans?)|cameras?|speedcam|
-    photo (?:radar|enforcement)|gatso|(?<!${POLICE}\\b.*)(?:radar(?: trap| gun)?|speed (?:gun|check))`),
+    photo (?:radar|enforcement)|mobile speed ?trap|gatso|(?<!${POLICE}\\b.*)(?:radar(?: trap| gun)?|speed (?:gun|check))`),
   hidden_police: anywhere(`
     ${HIDING} (?:\\w+ ){0,2}${POLICE}|${POLICE} (?:\\w+ ){0,5}${HIDING}|(?:unmarked|ghost) (?:cars?|vehicle|unit)`),
   police: anywhere(POLICE),
   pothole: anywhere(`
     (?:pot|chuck|pott|pod) ?(?:w?holes?|hold)|craters?|holes?(?= in (?:\\w+ ){0,4}${ROAD})`),
   road_hazard: anywhere(`
-    hazards?|hazzard|debris|obstructions?|obstacles?|road ?kill|road ?works?|construction|sink ?hole|
+    hazard|(?<!the )hazards|hazzard|debris|obstructions?|obstacles?|road ?kill|road ?works?|construction|sink ?hole|
     (?:land|mud|rock) ?(?:slide|slip|fall)|flood(?:ing|ed)?|black ice|(?:icy|ice) patch|standing water|
     (?:icy|slippery|blocked) ${ROAD}|${ROAD} (?:is |are )?(?:\\w+ )?(?:icy|slippery|blocked|closed|closure|washed out|under ?water)|
     (?:oil|fuel|diesel) (?:spill|slick)|spill(?:age)?|break ?down|(?:traffic lights?|signals?) (?:is |are )?(?:out|down|broken)|
     (?:broken down|broke down|stalled|disabled|stranded|abandoned|stopped|burning) ${VEHICLE}|
     (?:${VEHICLE}|someones?|somebodys?) (?:is |has )?(?:broken down|broke down|stalled|stopped|stranded|(?:on )?fire)|
-    (?:fallen|downed|dead|loose|stray|blown|shredded|shed|spilled) (?:${OBJECT}|power lines?)|
+    (?:fallen|downed|dead|loose|stray|blown|shredded|shed(?: it is)?|spilled) (?:${OBJECT}|power lines?)|
     (?:trees?|branch|power lines?|wires?) (?:is |are |has )?(?:come )?(?:down|fallen|fell)|
     ${OBJECT}(?= (?:\\w+ ){0,3}(?:in|on|onto|into|across|over|blocking|crossing|covering) (?:\\w+ ){0,4}${ROAD})|
     (?<=^report (?:an? |some )?)(?!something|stuff)${OBJECT}`),
@@ -57,6 +59,7 @@ const HAZARD_NAMES: Record<HazardType, RegExp> = {
 
 export interface Mention {
   type: HazardType;
+  name: string;
   before: string;
   after: string;
 }
@@ -66,7 +69,12 @@ export function findHazard(text: string): Mention | undefined {
     const found = HAZARD_NAMES[type].exec(text);
     if (!found) continue;
     const before = text.slice(0, found.index).trim();
-    return { type, before, after: text.slice(found.index + found[0].length).trim() };
+    return {
+      type,
+      name: found[0],
+      before,
+      after: text.slice(found.index + found[0].length).trim(),
+    };
   }
   return undefined;
 }
@@ -80,9 +88,12 @@ const SCENE_WORDS = wordSet(`
   from coming oncoming northbound southbound eastbound westbound north south east west bound all again
   about like half quarter hundred mile miles meters metres yards feet everywhere nearby close too
   big huge massive giant enormous large small little deep nasty bad terrible awful horrible serious major
-  minor dangerous really very pretty quite great bloody damn freaking fucking active fresh new marked visible
+  minor dangerous really very pretty quite great bloody damn freaking fucking active fresh marked visible
   state local city county traffic mobile speed radar gun laser trap patrol unit presence activity
-  checkpoint check stop tripod tape light lights sign surface scene site spot location position area block
+  checkpoint check stop tripod tape light lights sign surface scene site spot location position area block map
+  bush bushes hedge billboard wall barrier guardrail rail pole grass hill top bottom edge marker
+  portable temporary yellow blue black white silver red grey gray piece pieces bit bits chunk pile patch
+  tread full old team place dropped rode streets
   parked sitting sat waiting standing stopped set setting lying laying blocking blocked covering crossing
   running checking clocking watching pulling pulled doing catching flashing patrolling directing involving
   happened spotted sighted someone somebody people drivers everyone others speeds alert warning looks`);

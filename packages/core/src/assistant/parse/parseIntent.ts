@@ -31,5 +31,8 @@ export function parseIntent(text: string): Intent {
     if (intent && intent.kind !== 'unknown') return intent;
     doubt ??= intent;
   }
-  return doubt ?? (isOpenQuestion(utterance) ? { kind: 'question', text: text.trim() } : { kind: 'unknown' });
+  return (
+    doubt ??
+    (isOpenQuestion(utterance) ? { kind: 'question', text: text.trim() } : { kind: 'unknown' })
+  );
 }

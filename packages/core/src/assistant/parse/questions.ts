@@ -9,8 +9,8 @@ const SKY = either(`
 const WEATHER = anywhere(`
   weathers?|wether|(?:the|^) ?whether(?! or| i | we )|forecast|umbrella|brolly|(?:need|bring|take|wear) (?:an?|my) (?:jacket|coat|raincoat)|
   (?:^|the |current |outside )temp(?:erature)?(?! of)|what temperature (?:is it|will it)|how many degrees (?:is it|out|outside|will it)|
-  (?:is it|will it|it is going to|it going to|if it is) (?:\\w+ ){0,4}${SKY}(?! to )|how ${SKY} (?:is it|will it|it is)|
-  (?:chance of|any|expect(?:ing)?|there be|there an?|is there) (?:rain|snow|storms?|fog|showers)|(?:is it|it be) like (?:out|outside)`);
+  (?:is it|will it|it is going to|it going to|if it (?:is|will)) (?:\\w+ ){0,4}${SKY}(?! to )|how ${SKY} (?:is it|will it|it is)|
+  (?:chance of|any|expect(?:ing)?|there be|there an?|is there) (?:rain|snow|storms?|fog|showers)|(?:is it|it be) (?:like|looking) (?:out|outside|where|when)|is the sun (?:out|shining)`);
 const AT_DESTINATION = anywhere(`
   destinations?|arrive|arrival|arriving|where (?:\\w+ ){1,2}(?:going|headed|heading|driving)|(?:other|far|journeys) end|
   end of (?:the|my|our|this)|at the end|(?<!is |will |are |out )(?:there|their)`);
@@ -26,13 +26,13 @@ export function readWeather({ text }: Utterance): Intent | undefined {
 }
 
 const LIMIT = anywhere(`
-  speed ?limits?(?! in (?!this|here))|(?:^|the |current |posted )limit(?! of)|(?:max|maximum|legal|allowed|posted) speed(?! of)|
-  how fast (?:can|may|should|am|are) (?:i|we|you)(?! going| driving)|how fast (?:i|we) (?:can|am allowed)|
-  what speed (?:can|should|am|is)|the speed (?:here|on this|along)|(?:am i|are we) (?:speeding|(?:going|driving) too fast)`);
+  speed ?limits?(?! in (?!this|here))|(?:^|the |current |posted )limit(?! of| (?:is )?(?:on|for) my)|(?:max|maximum|legal|allowed|posted) speed(?! of)|
+  how fast (?:can|may|should|am|are) (?:i|we|you)(?! going| driving| get)|how fast (?:i|we) (?:can|am allowed)|
+  what speed (?:can|should|am|is)|the speed (?:here|on this|along)|is (?:this|it) an? \\w+ zone|(?:am i|are we) (?:speeding|(?:going|driving) too fast)`);
 
 const ETA = anywhere(`
-  eta|e t a|arrival(?: time|$)|time of arrival|(?:when|what time|how soon|how long|how far)\\b.*\\b(?:(?:i|we|you) (?:\\w+ ){0,3}arriv(?:e|ing)|(?:get|be|getting|are|am|were) (?:there|their|in$)|destination)|
-  how much (?:longer|further|farther|more time)|(?:are we|am i|we) (?:\\w+ )?(?:there|close)(?: yet)?$|
+  eta|e t a|arrival(?: time|$)|time of arrival|(?:when|what time|how soon|how long|how far)\\b.*\\b(?:(?:i|we|you) (?:\\w+ ){0,3}arriv(?:e|ing)|(?:get|be|getting|are|am|were) (?:there|their|in$|home|to work)|destination)|
+  how (?:far|close) (?:away |out )?(?:are we|am i)$|how much (?:longer|further|farther|more time)|(?:are we|am i|we) (?:\\w+ )?(?:there|close)(?: yet)?$|
   (?:how (?:long|far)|time|distance|miles|kilomet(?:er|re)s|minutes) (?:\\w+ ){0,4}(?:left|remaining|to go)(?! to)|
   remaining (?:time|distance)|time to (?:the )?destination|how many more (?:miles|minutes|kilomet(?:er|re)s)|
   ^how (?:long|far)(?: (?:is|will) (?:it|this|(?:the|this) (?:trip|drive|journey))(?: going to)?(?: take| be)?)?$`);
@@ -42,11 +42,13 @@ const ON_THE_WAY = anywhere(`
   (?:on|along) (?:the|my|our|this) (?:way|route|root|road)|reported|(?:watch|look) out for|(?:know|worry) about$|aware of`);
 const OF_THE_ROAD = anywhere(`
   anything|alerts?|reports?|warnings?|incidents?|problems?|trouble|issues|delays?|traffic|clear|dangers?|
-  the (?:road|route)s?|^what (?:is|lies|else is|have we got|do we have)(?: there| up| coming| happening| going on)? (?:ahead|a head|coming up|up|down|on|along|in front|been)|^what has been`);
+  (?<!on |along )the (?:road|route)s?|^what (?:is|lies|else is|have we got|do we have)(?: there| up| coming| happening| going on)? (?:ahead|a head|coming up|up|down|on|along|in front|been)|^what has been`);
 const WHAT_IS_AHEAD = whole(`
   what is (?:next|coming|up next)|(?:are there )?any (?:alerts|reports|warnings|incidents|traffic|delays)|road conditions|
   (?:how|what) (?:is|are|does) (?:the )?(?:roads?|route|traffic)(?: look| looking| like| look like)?|is the (?:road|way|route|coast) clear`);
-const AROUND = anywhere('^(?:is|are|was|were|has) there|any|near ?by|near (?:me|us)|around|here|next|still|^where (?:is|are) the|how far');
+const AROUND = anywhere(
+  '^(?:is|are|was|were|has) there|any|near ?by|near (?:me|us)|around|here|next|still|^where (?:is|are) the|how far',
+);
 const A_PLACE = anywhere('stations?|departments?|shop|store|museum');
 const ASKS_TO_HEAR = opening('tell|show|check|list|read|give|let me know');
 
@@ -55,9 +57,12 @@ export function readDriveQuestion({ text, hasQuestionMark }: Utterance): Intent 
   if (ETA.test(text)) return { kind: 'eta' };
   const asked = text.replace(/^(?:tell (?:me|us)|let me know|show me|do you know) /, '');
   if (WHAT_IS_AHEAD.test(asked)) return { kind: 'ahead' };
-  if (!hasQuestionMark && !QUESTION_OPENING.test(text) && !ASKS_TO_HEAR.test(text)) return undefined;
+  if (!hasQuestionMark && !QUESTION_OPENING.test(text) && !ASKS_TO_HEAR.test(text))
+    return undefined;
   const isOfHazard = findHazard(text) !== undefined && !A_PLACE.test(text);
-  const isAhead = ON_THE_WAY.test(text) ? isOfHazard || OF_THE_ROAD.test(asked) : isOfHazard && AROUND.test(asked);
+  const isAhead = ON_THE_WAY.test(text)
+    ? isOfHazard || OF_THE_ROAD.test(asked)
+    : isOfHazard && AROUND.test(asked);
   return isAhead && !/\b(?:i|to|you|not) report\b/.test(text) ? { kind: 'ahead' } : undefined;
 }
 
@@ -69,4 +74,6 @@ const WANTS_AN_ANSWER = opening(`
 /** "Do not report that" opens like a question, and one word alone is more likely a mishearing. */
 export const isOpenQuestion = ({ text, hasQuestionMark }: Utterance): boolean =>
   text.includes(' ') &&
-  (hasQuestionMark || WANTS_AN_ANSWER.test(text) || (QUESTION_OPENING.test(text) && !/^\w+ not\b/.test(text)));
+  (hasQuestionMark ||
+    WANTS_AN_ANSWER.test(text) ||
+    (QUESTION_OPENING.test(text) && !/^\w+ not\b/.test(text)));

@@ -9,9 +9,9 @@ import { findHazard, isSceneWord, ROAD, type Mention } from './hazardWords';
 import { anywhere, either, opening, QUESTION_OPENING, type Utterance } from './utterance';
 
 const ORDER = either(`
-  report(?:ing)?|mark(?:ing)?|log|flag|add|file|submit|post|record|note|tag|pin|put (?:in|down)|
+  report(?:ing|s(?! of))?(?! on )|mark(?:ing)?|log|flag|add|file|submit|post|record|note|tag|pin|put (?:in|down)|
   (?:send|make|create) (?:in )?an?(?= (?:\\w+ ){0,2}report)|
-  (?:warn|tell|alert|notify|let) (?:the )?(?:other |the )?(?:drivers|others|people|everyone|everybody|folks)(?: know)?`);
+  (?:warn|tell|alert|notify|let) (?:the )?(?:other |the )?(?:drivers|others|people|everyone|everybody|folks|them)(?: know)?`);
 const OPENS_WITH_ORDER = opening(
   `(?:(?:i |we )?(?:would like|want|wanted|need|have|have got|got|am going) to |let (?:me|us) |i am )?${ORDER}(?: (?:an? )?report)?(?: about| of| for| that)?`,
 );
@@ -20,26 +20,27 @@ const ENDS_WITH_ORDER = /\b(?:(?:can|could) you )?(?:report|mark|log|flag) (?:it
 const SIGHTING = opening(`
   (?:(?:watch|look) out|heads up|(?:be )?careful|caution|beware(?: of)?|warning|danger|attention|slow down|look)(?: for (?:an?|the|that|this))?|
   mind the|(?:it )?looks like|(?:there|their|here) (?:is|are|has been|have been|(?:seems|appears) to be)|
-  (?:i |we )?(?:have |can )?(?:just )?(?:see|saw|seen|spotted|noticed|found|got|hit|passed|past|(?:drove|driven|went|gone|ran) (?:past|by|over|through)|came across|witnessed)|
+  (?:i |we )?(?:have |can )?(?:just )?(?:(?<!^)see|saw|(?<!^)seen|spotted|noticed|found|(?<!^i (?:have )?(?:just )?)got|hit|passed|past|(?:drove|driven|went|gone(?! off the)|ran) (?:past|by|over|through)|came across|witnessed)|
   (?:i am |we are |were )?(?:just )?(?:seeing|passing|approaching|(?:driving|going) past|coming up (?:on|to))`);
 
 const HERE = anywhere(`
   ahead|a head|(?<!(?:a?round|near) )here|coming up|in front of (?:me|us)|(?:north|south|east|west) ?bound|
   (?:on|to) (?:the|my|our|your) (?:left|right)|(?:my|this|our|current) (?:location|position|spot)|
   (?:the|this|that|left|right|middle|center|centre|fast|slow|hard|next|both|slip|two|on|in) ${ROAD}|
-  (?:other|opposite) side|blocking traffic`);
+  (?:other|opposite) side|blocking traffic|parked|at the lights`);
 
 /** "On Elm Street" and "on the M4" say where, whatever the name. */
-const NAMED_ROAD = /\b(?:on|at|near|by|off) (?:the )?(?:(?:\w+ ){1,2}(?:street|st|road|rd|avenue|ave|boulevard|drive)|[aim] ?\d+|route \d+)\b/g;
+const NAMED_ROAD =
+  /\b(?:on|at|near|by|off) (?:the )?(?:(?:\w+ ){1,2}(?:street|st|road|rd|avenue|ave|boulevard|drive)|[aim] ?\d+|route \d+)\b/g;
 
 const ASKS = anywhere(`
-  what|why|how|who|which|where|when|whether|any|anyone|wonder(?:ing)?|or not|(?<!there )(?:is|are|was) (?:there|it|that|they)$|
+  what|why|how|who|which|where|when|whether|any|anyone|wonder(?:ing)?|or not|huh|you say|(?<!there )(?:is|are|was) (?:there|it|that|they)$|
   (?:is|are) there|(?:ahead|here|there) (?:right|yeah|correct)$`);
 const DENIES = anywhere(`
   no|not(?! moving)|never|none|nothing|nobody|neither|nor|nope|nah|without|zero|free|false|fake|wrong|
   mistake|kidding|joking|joke|test(?:ing)?|gone|clear(?:ed)?|fixed|filled|repaired|removed|towed|
   (?:ha(?:ve|s)|just|already|police|cops?|they) left(?! lane| side| hand| shoulder)|(?:is|all) over$|
-  by accident|on accident|almost|nearly|(?:near|close) (?:miss|call)`);
+  by accident|on accident|(?:almost|nearly) (?:had|got|caused|crashed|wrecked|collided|hit|an?)|(?:near|close) (?:miss|call)`);
 const SUPPOSES = anywhere(`
   if|unless|in case|would(?! like to)|should|will|going to (?:be|have|crash|get|cause)|about to|hope(?:fully)?|
   wish|imagine|suppose|pretend|bet|usually|always|often|sometimes|normally|every|hate|love|afraid|
@@ -52,7 +53,7 @@ const WANTS_SOMETHING_ELSE = anywhere(`
   call(?:ing)?|phone|dial|ring|text|contact|play|avoid|show|find|search|list|remind|explain|define|
   (?:tell|warn|alert|notify|let) (?:me|us)(?! report)|(?:check|look|looking|scan) for|^check|^stop|^get|^send (?!an? |in )|
   (?:need|want) (?:an?|the|police)|(?:turn|switch|put) (?:\\w+ ){0,3}o(?:n|ff)(?! the map)|enable|disable|open|mute|cancel|undo|
-  delete|remove|ignore|forget|scratch|alerts|warnings|reports|settings|navigate|directions to|(?:take|get) (?:me|us)`);
+  delete|remove|ignore|forget|scratch|alerts|warnings|(?<!^)reports|settings|navigate|directions to|(?:take|get) (?:me|us)`);
 
 /** After a hazard's word, these make it part of a name: Police Station, Crash Lane, hazard lights. */
 const NAME_ENDING = opening(`
@@ -61,28 +62,63 @@ const NAME_ENDING = opening(`
   (?:state |national )?park|lake|creek|hill|county|(?:road|street|lane|bridge|corner|highway|junction|tunnel)(?! (?:is )?(?:blocked|closed))|
   avenue|drive|way|lights?(?! on| flashing)|insurance|lawyer|rates?`);
 
+/** "More on the crash" and "my camera" speak of something known, not of something just seen. */
+const IS_KNOWN_THING =
+  /. (?:the|that|this)$|\b(?:my|our|your|his|her)\b(?! (?:left|right|lane|side))/;
+/** "Police are great" is an opinion; "police are parked here" is a sighting. */
+const IS_OPINION =
+  /^(?:is|are) (?!(?:\w+ing|\w+ed|sat|set|up|out|on|at|in|by|here|ahead|just|right|all|everywhere)\b)/;
+const IS_OFF_THE_ROAD =
+  /\b(?:in|on|of|with) (?:my|our|your|his|her) (?!left|right|lane|side|way|route|direction)/;
+/** It was cut short, or it asks for something to be switched: "hazards on". */
+const DANGLES = /(?:^|(?<!lights) )(?:on|off|in|at|is|are|an?|the)$/;
+const MAY_BE_A_SEARCH = anywhere(
+  '^next|near ?by|near (?:me|us|here)|a?round(?: here)?$|(?:my|our|the) (?:route|way)$|area',
+);
+/** A strange word between these and the hazard can only describe it: "a whopping pothole". */
+const ADJECTIVES = /\b(?:an?|some|another)(?: (?!(?:the|of|for|with|about|on|in|to)\b)\w+){0,3}$/;
+
 const STRANGE_WORDS_PER_SIGN = 2;
 
-const strangeIn = (text: string) => wordsOf(text).filter((word) => !isSceneWord(word));
+const countStrange = (text: string) => wordsOf(text).filter((word) => !isSceneWord(word)).length;
+const isOrder = (text: string) => OPENS_WITH_ORDER.test(text) || ENDS_WITH_ORDER.test(text);
+const without = (text: string, ...parts: RegExp[]) =>
+  parts.reduce((rest, part) => rest.replace(part, '').trim(), text);
 
 function readsAsScene(text: string, mention: Mention): boolean {
-  const before = mention.before.replace(OPENS_WITH_ORDER, '').trim().replace(SIGHTING, '').trim().replace(SIGHTING, '');
-  const isOrder = OPENS_WITH_ORDER.test(text) || ENDS_WITH_ORDER.test(text);
-  const after = mention.after.replace(ENDS_WITH_ORDER, '').replace(NAMED_ROAD, 'here').replace(isOrder ? /^report/ : '', '');
-  const isSighting = SIGHTING.test(text);
-  const isHere = HERE.test(text) || HERE.test(after);
+  const before = without(mention.before, OPENS_WITH_ORDER, SIGHTING, SIGHTING, NAMED_ROAD);
+  const after = without(
+    mention.after,
+    ENDS_WITH_ORDER,
+    NAMED_ROAD,
+    ...(isOrder(text) ? [/^report/] : []),
+  );
+  const isAnnounced = isOrder(text) || SIGHTING.test(text);
+  const isHere = HERE.test(text) || text.search(NAMED_ROAD) >= 0;
 
-  // An unknown word right after the hazard's makes something else of it: "Crash Burger".
-  if (strangeIn(after.split(' ')[0]!).length > 0) return false;
-  if (!isOrder && !isSighting && !isHere) {
-    return strangeIn(`${before} ${after}`).length === 0 && !/^(?:the|that|this|my|our|i|we|to|it)\b/.test(text);
-  }
-  if (/\b(?:my|our|your)$/.test(before) || (!isOrder && !isSighting && strangeIn(before).length > 1)) return false;
-  const signs = isHere ? 1 + Number(isOrder) + Number(isSighting) : Number(/\breport/.test(text));
-  return strangeIn(`${before} ${after}`).length <= signs * STRANGE_WORDS_PER_SIGN;
+  if (
+    IS_KNOWN_THING.test(before) ||
+    [IS_OPINION, IS_OFF_THE_ROAD, DANGLES].some((fault) => fault.test(after))
+  )
+    return false;
+  // A strange word right after the hazard's makes something else of it: "Crash Burger".
+  if (countStrange(without(before, ADJECTIVES)) + countStrange(after.split(' ')[0]!) > 0)
+    return false;
+  if (!isAnnounced && MAY_BE_A_SEARCH.test(text)) return false;
+  if (
+    !isAnnounced &&
+    !isHere &&
+    /^(?:the|that|this|i|we|to|it)\b/.test(before) &&
+    !/ (?:is|are) /.test(mention.name)
+  )
+    return false;
+  const signs = isHere ? 1 + Number(isAnnounced) : Number(/\breport/.test(text));
+  return countStrange(`${before} ${after}`) <= signs * STRANGE_WORDS_PER_SIGN;
 }
 
-const HEDGES = anywhere('think|thought|guess|reckon|believe|maybe|perhaps|possibl[ey]|probably|might|may|could be');
+const HEDGES = anywhere(
+  'think|thought|guess|reckon|believe|maybe|perhaps|possibl[ey]|probably|might|may|could be',
+);
 const ASKS_LEAVE = opening('(?:can|could|may) (?:i|we) report');
 
 /** A report, or a doubt that the driver can settle, or nothing where no report can be meant. */
@@ -94,8 +130,10 @@ export function readReport({ text, hasQuestionMark, isRequest }: Utterance): Int
 
   const doubt: Intent = { kind: 'unknown', perhaps: mention.type };
   if (ASKS_LEAVE.test(text)) return doubt;
-  const isOrder = OPENS_WITH_ORDER.test(text) || ENDS_WITH_ORDER.test(text);
-  if (QUESTION_OPENING.test(text) || (isRequest ? !isOrder : hasQuestionMark)) return undefined;
+  if (QUESTION_OPENING.test(text) || (isRequest ? !isOrder(text) : hasQuestionMark))
+    return undefined;
+  // "Can you report potholes?" may ask only whether that is possible.
+  if (isRequest && text === `report ${mention.name}` && text.endsWith('s')) return doubt;
   // "A crash, I mean police" leaves it open which of the two was meant.
   if (HEDGES.test(text) || /\b(?:i meant?|sorry|or)\b/.test(text)) return doubt;
   return readsAsScene(text, mention) ? { kind: 'report', hazardType: mention.type } : doubt;

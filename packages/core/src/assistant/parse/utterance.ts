@@ -12,7 +12,11 @@ export interface Utterance {
 }
 
 /** A group of alternatives. A list may run over several lines, each ending in `|`. */
-export const either = (...lists: string[]): string => `(?:${lists.join('|').trim().replace(/\|\s+/g, '|')})`;
+export const either = (...lists: string[]): string =>
+  `(?:${lists
+    .join('|')
+    .trim()
+    .replace(/\|\n\s*/g, '|')})`;
 
 export const whole = (...lists: string[]): RegExp => new RegExp(`^${either(...lists)}$`);
 export const opening = (...lists: string[]): RegExp => new RegExp(`^${either(...lists)}\\b`);
@@ -34,6 +38,8 @@ const LONG_FORMS = new Map(
 
 const FILLER = whole('u+[hm]+|e+r+m*|a+h+|h?m{2,}|hm|eh|please|pls|plz|kindly');
 
+const MISHEARD_POLICE = /^(?:hidden|unmarked|undercover) please | please (?:cars?|officers?)$/;
+
 const REQUEST = either(`
   (?:can|could|would|will) you(?: mind| be able to| possibly| maybe)?|do you mind|
   (?:i was wondering if|do you think) you (?:can|could)|i (?:would like|want|need) you to`);
@@ -42,11 +48,11 @@ const HAS_REQUEST = anywhere(REQUEST);
 
 const LEAD_IN = opening(
   REQUEST,
-  `(?:oh|wait|actually) no(?= there| an? |$)|no wait|oh my(?: god| gosh)?|oh (?:man|boy|dear|great)|
+  `(?:oh|wait|actually) no(?= there| an? |$)|no wait|oh my(?: god| gosh)?|oh (?:man|boy|dear|great)|holy \\w+|blimey|
   (?:hey|hi|hello)(?: there(?! is| are))?(?: car| app| google| siri| waze| driver alert)?|yo|oi|
   ok|okay|o k|alright|all right|right(?: then)?(?! lane| here| now| there| side| ahead| shoulder| hand)|
   so|well|oh|ooh|whoa|woah|wow|ugh|ouch|oof|oops|whoops|yikes|jeez|geez|damn|dang|crap|man|dude|
-  and|also|then|now|actually|basically|anyway|like|listen|sorry|excuse me|assistant|computer|
+  and|also|then|now|actually|basically|anyway|like|listen|(?:i am )?sorry|excuse me|assistant|computer|
   good (?:morning|afternoon|evening)|quick question|quick(?:ly)?(?! bite)|real quick|you know|i mean|
   by the way|fyi|wait|hang on|hold on|yes|yeah|yep|yup|sure|great|thanks|thank you|
   just(?: so you know| to let you know)?|go ahead and|do me a favou?r(?: and)?|help me`,
@@ -67,6 +73,10 @@ export function utteranceOf(said: string): Utterance {
         .flatMap((word) => (LONG_FORMS.get(word) ?? word).split(' '))
         .map((word) => ({ word, start, end: start + written.length })),
     )
+    .map((token, at, all) => {
+      const around = `${all[at - 1]?.word ?? ''} ${token.word} ${all[at + 1]?.word ?? ''}`;
+      return MISHEARD_POLICE.test(around) ? { ...token, word: 'police' } : token;
+    })
     // "The ER" is a hospital's.
     .filter(({ word, start, end }) => !FILLER.test(word) || said.slice(start, end) === 'ER');
 
