@@ -8,6 +8,8 @@ const serverTests = (database) => ({
     setupFiles: ['test/support/seedProperties.ts'],
     // Each test has a server of its own, so the files can share the loading of its modules.
     isolate: false,
+    // The region's threads load TypeScript by themselves.
+    execArgv: ['--import', 'tsx'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -1,7 +1,12 @@
 /** The server's own limits. Those that a client has to know are in the contract. */
 import type { EndpointName } from '@driver-alert/contract';
+import { MINUTE_MS } from '@driver-alert/core';
 
 export const MAX_BODY_BYTES = 64 * 1024;
+/** To receive a request: enough for the largest photo over a poor connection. */
+export const MAX_REQUEST_MS = 3 * MINUTE_MS;
+/** Routes, searches or tiles that wait for their thread. */
+export const MAX_WAITING_REGION_CALLS = 1000;
 
 export const MAX_HAZARDS_PER_REPLY = 2000;
 export const MAX_OWN_REPORTS = 200;
@@ -22,6 +27,7 @@ export const REQUESTS_PER_MINUTE: Partial<Record<EndpointName, number>> = {
   ask: 10,
 };
 
+export const TILES_PER_MINUTE = 12_000;
 export const SIGN_IN_MAILS_PER_HOUR = 6;
 
 export const SOCKET_LIMITS = {

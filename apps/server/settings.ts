@@ -8,6 +8,24 @@ type Environment = Record<string, string | undefined>;
 /** A fault that the host can mend. A command prints its message and no stack. */
 export class SetupError extends Error {}
 
+function reasonOf(error: unknown): string {
+  if (error instanceof AggregateError) return reasonOf(error.errors[0]);
+  if (!(error instanceof Error)) return String(error);
+  return error.cause === undefined ? error.message : reasonOf(error.cause);
+}
+
+/** Opens what a setting names. A failure becomes one line that names the setting. */
+export async function blame<Part>(
+  setting: string,
+  open: () => Part | Promise<Part>,
+): Promise<Part> {
+  try {
+    return await open();
+  } catch (error) {
+    throw new SetupError(`${setting} can't be used. ${reasonOf(error)}`);
+  }
+}
+
 const listOf = <Entry extends z.ZodType<unknown, string>>(entry: Entry) =>
   z
     .string()

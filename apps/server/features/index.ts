@@ -4,6 +4,9 @@ import { businessRoutes } from './businesses/routes';
 import { deletionRoutes } from './deletion/routes';
 import { eventRoutes } from './events/routes';
 import { hazardRoutes } from './hazards/routes';
+import { operationRoutes } from './operations/routes';
+import { routingRoutes } from './routing/routes';
+import { townRoutes } from './town/routes';
 import { inboxRoutes } from './inbox/routes';
 import { itemRoutes } from './items/routes';
 import { messageRoutes } from './messages/routes';
@@ -15,6 +18,9 @@ export const FEATURES: ((setup: Setup) => void | Promise<void>)[] = [
   accountRoutes,
   eventRoutes,
   hazardRoutes,
+  operationRoutes,
+  routingRoutes,
+  townRoutes,
   photoRoutes,
   itemRoutes,
   businessRoutes,

@@ -1,51 +1,60 @@
-import cors from '@fastify/cors';
+import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@driver-alert/core';
+import { MINUTE_MS, SECOND_MS } from '@driver-alert/core';
 import fastify, { LogController, type FastifyInstance } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
-import { MAX_BODY_BYTES, SOCKET_LIMITS } from '../limits';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { MAX_BODY_BYTES, MAX_REQUEST_MS, SOCKET_LIMITS } from '../limits';
 import type { ServerParts } from '../parts';
 import { Refusal } from '../refusal';
 import { sendRefusal } from './errors';
+import { addHeaders } from './headers';
 import { loggerOptions } from './logging';
+import { OPENAPI_OPTIONS } from './openApi';
+import { serveWebApp } from './webApp';
+
+/** Compressing a driver's poll would cost several times what answering it does. */
+const COMPRESS_FROM_BYTES = 64 * 1024;
+/** For each endpoint, the clients whose request rates are remembered. */
+const COUNTED_CLIENTS = 50_000;
+/** A phone in a tunnel never answers a close, and must not hold up a stop. */
+const SOCKET_CLOSE_MS = 2 * SECOND_MS;
 
 /** Fastify with all that every route shares. */
 export async function createApp(parts: ServerParts): Promise<FastifyInstance> {
+  const { TRUSTED_PROXIES } = parts.settings;
   const app = fastify({
     logger: loggerOptions(parts),
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
-    trustProxy: parts.settings.TRUSTED_PROXIES,
+    requestTimeout: MAX_REQUEST_MS,
+    trustProxy: TRUSTED_PROXIES.length > 0 && TRUSTED_PROXIES,
     frameworkErrors: sendRefusal,
+    // During a stop, a request on a connection that is still open is served.
+    return503OnClosing: false,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendRefusal);
 
-  await app.register(websocket, {
-    options: { maxPayload: SOCKET_LIMITS.frameBytes },
-    // A client's broken frame or lost signal is no news for the log.
-    errorHandler: (_error, socket) => socket.terminate(),
-  });
-  // Any town's web app may call: a session is a bearer token, which no browser sends by itself.
-  await app.register(cors, {
-    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    // The app sets its clock by it.
-    exposedHeaders: 'date',
-    maxAge: DAY_MS / SECOND_MS,
-  });
+  const options = { maxPayload: SOCKET_LIMITS.frameBytes, closeTimeout: SOCKET_CLOSE_MS };
+  // A client's broken frame or lost signal is no news for the log.
+  await app.register(websocket, { options, errorHandler: (_error, socket) => socket.close() });
+  await addHeaders(app, parts.settings);
   await app.register(rateLimit, {
     global: false,
     timeWindow: MINUTE_MS,
+    cache: COUNTED_CLIENTS,
     errorResponseBuilder: (_request, { after }) =>
       new Refusal('rate_limited', `Too many requests. Try again in ${after}.`),
   });
-  await app.register(swagger, { openapi: {}, transform: jsonSchemaTransform });
+  await app.register(compress, {
+    threshold: COMPRESS_FROM_BYTES,
+    encodings: ['gzip'],
+    globalDecompression: false,
+  });
+  await app.register(swagger, OPENAPI_OPTIONS);
+  await serveWebApp(app, parts.webAppDir);
   return app;
 }

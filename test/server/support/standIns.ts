@@ -5,22 +5,36 @@ import {
   encodePolyline,
   type RoutingProvider,
 } from '@driver-alert/core';
-import type { Mail } from '@driver-alert/server/parts';
+import type { Region } from '@driver-alert/server/region/region';
 
 export const CENTRE = { lat: 40.705, lng: -74.015 };
 
-export const fixedRegion = {
-  town: {
-    name: 'Testville',
-    regionId: 'fixed',
-    bounds: bboxAround(CENTRE, 50_000),
-    centre: CENTRE,
-    countryCode: 'US',
-    drivingSide: 'right',
-    units: 'imperial',
-    currency: 'USD',
-  },
+const locality = {
+  bounds: bboxAround(CENTRE, 50_000),
+  centre: CENTRE,
+  countryCode: 'US',
+  timeZone: 'America/New_York',
+  drivingSide: 'right',
+  units: 'imperial',
 } as const;
+const identity = { name: 'Testville', currency: 'USD' };
+const none = async () => [];
+
+/** A town with nothing on its map, which takes no time to open. */
+export const fixedRegion: Region = {
+  manifest: { ...identity, id: 'fixed', format: 1, files: [], counts: {}, locality },
+  town: { ...identity, ...locality, regionId: 'fixed' },
+  places: {
+    search: none,
+    nearest: none,
+    postalCodes: none,
+    warningsIn: none,
+    at: async () => null,
+  },
+  tile: async () => new Uint8Array(),
+  travelTimesS: async (trips) => trips.map(({ from, to }) => distanceBetweenM(from, to) / 10),
+  setCrashes: () => undefined,
+};
 
 /** One straight road from anywhere in Testville to anywhere else, driven at 10 m/s. */
 export const fixedRoutes: RoutingProvider = {
@@ -44,15 +58,3 @@ export const fixedRoutes: RoutingProvider = {
     return { routes: [route] };
   },
 };
-
-export const codeIn = (mailText: string) => /[#&]code=(\w+)/.exec(mailText)![1]!;
-
-export function createMailbox() {
-  const mails: Mail[] = [];
-  const mailsTo = (email: string) => mails.filter(({ to }) => to === email);
-  return {
-    send: async (mail: Mail) => void mails.push(mail),
-    mailsTo,
-    lastCode: (email: string) => codeIn(mailsTo(email).at(-1)!.text),
-  };
-}

@@ -9,9 +9,10 @@ import { readSettings } from '@driver-alert/server/settings';
 import { onTestFinished } from 'vitest';
 import { createMovableClock } from '../../../dev/clock';
 import { fixedAssistant } from '../../../dev/fixedAssistant';
+import { createMailbox } from '../../../dev/mailbox';
 import { createSchema, ON_POSTGRES } from './databases';
 import { openSocket } from './socket';
-import { createMailbox, fixedRegion, fixedRoutes } from './standIns';
+import { fixedRegion, fixedRoutes } from './standIns';
 
 export const MODERATOR_EMAIL = 'moderator@example.org';
 /** A Wednesday, at noon in Testville. */

@@ -1,0 +1,51 @@
+import { extname } from 'node:path';
+import { Piscina } from 'piscina';
+import { MAX_WAITING_REGION_CALLS } from '../limits';
+import { Refusal } from '../refusal';
+import type { Call, Parts, WorkerData } from './worker';
+
+/** The methods of something in another thread. */
+export type Remote<Part> = {
+  [Name in keyof Part]: Part[Name] extends (...args: infer Args) => infer Result
+    ? (...args: Args) => Promise<Result>
+    : never;
+};
+
+/** It lies beside this code, as TypeScript in the source and as JavaScript in the build. */
+const WORKER_URL = new URL(`./worker${extname(import.meta.url)}`, import.meta.url);
+
+/** On a busy machine, the thread that sends the alerts goes first. Only Linux ranks threads. */
+const NICENESS = process.platform === 'linux' ? 19 : 0;
+
+export function startPart<Name extends keyof Parts>(
+  workerData: WorkerData & { part: Name },
+  threads: number,
+) {
+  const pool = new Piscina<Call, unknown>({
+    filename: WORKER_URL.href,
+    workerData,
+    minThreads: threads,
+    maxThreads: threads,
+    niceIncrement: NICENESS,
+    stricterFIFO: true,
+  });
+  // A thread that dies fails the call that it had, and the pool starts another.
+  pool.on('error', () => undefined);
+
+  const call = async (method: string, args: unknown[]) => {
+    if (pool.queueSize >= MAX_WAITING_REGION_CALLS) {
+      throw new Refusal('rate_limited', 'The server is busy. Try again shortly.');
+    }
+    return pool.run({ method, args });
+  };
+  const get =
+    (_: unknown, method: string) =>
+    (...args: unknown[]) =>
+      call(method, args);
+
+  return {
+    remote: new Proxy({}, { get }) as Remote<Parts[Name]>,
+    opened: Promise.all(Array.from({ length: threads }, () => pool.run({}))),
+    close: () => pool.destroy(),
+  };
+}
