@@ -7,7 +7,15 @@ import ts from 'typescript-eslint';
 const IMPURE = 'core is pure: take the time or the random source as an argument.';
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '**/.cache', 'test-results', 'apps/mobile/{ios,android}']),
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    '**/.cache',
+    '**/public',
+    '**/*.generated.js',
+    'test-results',
+    'apps/mobile/{ios,android}',
+  ]),
   js.configs.recommended,
   ts.configs.strictTypeChecked,
   {

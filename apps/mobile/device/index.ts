@@ -1,1 +1,2 @@
+export type * from './map/types';
 export type * from './types';

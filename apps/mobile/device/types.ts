@@ -1,6 +1,7 @@
 /** All that the app asks of the phone. An entry point builds one `Device` and hands it in. */
 import type { Fix } from '@driver-alert/core';
 import type { ComponentType, Ref } from 'react';
+import type { MapKit } from './map/types';
 
 export type Unsubscribe = () => void;
 
@@ -183,4 +184,5 @@ export interface DeviceServices {
 
 export interface Device extends DeviceServices {
   CameraView: ComponentType<CameraViewProps>;
+  map: MapKit;
 }

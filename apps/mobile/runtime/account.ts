@@ -3,6 +3,7 @@ import { createEvents } from './events';
 import { createArea } from './nearby/area';
 import { createNearbyThings } from './nearby/kinds';
 import { createOutbox } from './outbox/outbox';
+import { createPostalCodes } from './postalCodes';
 import { createPreferences } from './preferences';
 import { createReports } from './reports';
 import type { Scope } from './scope';
@@ -21,6 +22,7 @@ function connect(scope: Scope) {
     area,
     nearby,
     whereabouts: createWhereabouts(scope),
+    postalCodes: createPostalCodes(scope, events),
     preferences: createPreferences(scope, events, outbox),
     reports: createReports(scope, events, outbox),
   };

@@ -1,13 +1,10 @@
-import type { ApiRequest } from '@driver-alert/contract';
-import { toIsoTime, type HazardType, type Sighting } from '@driver-alert/core';
+import { toIsoTime, type HazardType, type HazardVote, type Sighting } from '@driver-alert/core';
 import type { Events } from './events';
 import type { Outbox } from './outbox/outbox';
 import type { Scope } from './scope';
 
 /** More than anyone reports or votes on within a hazard's life. */
 const MAX_REMEMBERED = 500;
-
-type Vote = ApiRequest<'voteOnHazard'>['body']['vote'];
 
 /** Hazards say nothing of who reported them, so the phone remembers its user's own. */
 interface OwnHazards {
@@ -62,7 +59,7 @@ export function createReports(scope: Scope, events: Events, outbox: Outbox) {
       if (queued?.wasTried !== false) outbox.enqueue('undoReport', { params: { id: reportId } });
     },
 
-    vote: (hazardId: string, vote: Vote) => {
+    vote: (hazardId: string, vote: HazardVote) => {
       rememberVotes([hazardId]);
       outbox.enqueue('voteOnHazard', { params: { id: hazardId }, body: { vote } });
     },

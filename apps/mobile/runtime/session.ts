@@ -13,12 +13,19 @@ interface SavedSession {
   signIn: Omit<SignIn, 'token'> | null;
 }
 
+interface Credentials {
+  email: string;
+  code: string;
+  /** Another server than the current one, which becomes current if it takes the code. */
+  serverUrl?: string;
+}
+
 interface SessionState {
   isRestored: boolean;
   serverUrl: string | null;
   account: Account | null;
   /** Set where it was the server that ended the last session. */
-  endedByServer: { unsentCount: number } | null;
+  endedByServer: { hadUnsentWrites: boolean } | null;
 }
 
 export function createSession(phone: Phone, stored: OpenStored) {
@@ -40,9 +47,15 @@ export function createSession(phone: Phone, stored: OpenStored) {
     return serverUrl;
   }
 
+  function setServer(serverUrl: string) {
+    if (serverUrl === store.getState().serverUrl) return;
+    saved.setState({ chosenServerUrl: serverUrl });
+    store.setState({ serverUrl });
+  }
+
   function open(signIn: SignIn) {
     const scope = createScope(phone, signIn, () => {
-      void close({ unsentCount: account.outbox.store.getState().pending.length });
+      void close({ hadUnsentWrites: account.outbox.store.getState().pending.length > 0 });
     });
     const save = () =>
       saved.setState({ signIn: { serverUrl: scope.serverUrl, profile: scope.profile.getState() } });
@@ -77,19 +90,17 @@ export function createSession(phone: Phone, stored: OpenStored) {
       store.setState({ isRestored: true });
     },
 
-    /** Resolves to the name of the town that a server covers. */
-    greetServer: async (serverUrl: string) => (await clientFor(serverUrl)('health', {})).town,
-
-    chooseServer: (serverUrl: string) => {
-      saved.setState({ chosenServerUrl: serverUrl });
-      store.setState({ serverUrl });
+    /** Takes a server once it has answered, and resolves to the name of its town. */
+    chooseServer: async (serverUrl: string) => {
+      const { town } = await clientFor(serverUrl)('health', {});
+      setServer(serverUrl);
+      return town;
     },
 
     requestCode: (email: string) =>
       clientFor(currentServerUrl())('requestLink', { body: { email } }),
 
-    signIn: async (body: { email: string; code: string }) => {
-      const serverUrl = currentServerUrl();
+    signIn: async ({ serverUrl = currentServerUrl(), ...body }: Credentials) => {
       const attempt = JSON.stringify([serverUrl, body.email, body.code]);
       if (verified?.attempt !== attempt) {
         verified = { attempt, reply: await clientFor(serverUrl)('verifyCode', { body }) };
@@ -99,6 +110,7 @@ export function createSession(phone: Phone, stored: OpenStored) {
       if (store.getState().account) await close(null);
       await device.secrets.set(TOKEN_KEY, token);
       verified = undefined;
+      setServer(serverUrl);
       open({ serverUrl, token, profile: { user, town } });
     },
 

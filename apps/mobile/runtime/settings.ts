@@ -1,3 +1,5 @@
+import type { PermissionName } from '../device';
+
 export type MapLayerName = 'hazards' | 'food' | 'businesses' | 'market';
 
 /** What belongs to this phone. What follows the user from phone to phone is in `User`. */
@@ -10,14 +12,17 @@ export interface Settings {
   avoidTolls: boolean;
   avoidHighways: boolean;
   driveByAlerts: boolean;
+  /** Those that the app has brought up by itself, which it does once. */
+  offeredPermissions: PermissionName[];
 }
 
 export const DEFAULT_SETTINGS: Settings = {
   voice: 'all',
   theme: 'auto',
   layers: { hazards: true, food: true, businesses: true, market: true },
-  roadWarnings: true,
   avoidTolls: false,
   avoidHighways: false,
   driveByAlerts: true,
+  roadWarnings: true,
+  offeredPermissions: [],
 };

@@ -2,7 +2,7 @@
  * Sheets that wait for an answer, over any screen. They share one native modal, because iOS
  * drops a modal that is presented while another is up.
  */
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,11 +34,12 @@ export function presentSheet<Answer = never>(
   });
 }
 
-/** Mounted once, inside every provider that a sheet may need. */
+/** Mounted once, inside every provider that a sheet may need. Its sheets go when it does. */
 export function ModalSheets() {
   const styles = useStyles();
   const { top: notch } = useSafeAreaInsets();
   const sheets = useStore(openSheets);
+  useEffect(() => () => openSheets.getState().forEach((sheet) => sheet.dismiss()), []);
   const front = sheets.at(-1);
   if (!front) return null;
   return (

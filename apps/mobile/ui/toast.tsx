@@ -47,10 +47,11 @@ function ToastCard({ text, detail, leading, action }: ToastOptions & { text: str
   );
 }
 
+/** Returns a function that takes the toast away early. */
 export function showToast(
   text: string,
   { action, durationMs = 4 * SECOND_MS, ...rest }: ToastOptions = {},
-): void {
+): () => void {
   const actAndDismiss = action && {
     label: action.label,
     onPress() {
@@ -63,6 +64,7 @@ export function showToast(
     { duration: durationMs },
   );
   AccessibilityInfo.announceForAccessibility(text);
+  return () => toast.dismiss(id);
 }
 
 /** Says what failed, and why. */

@@ -1,5 +1,5 @@
 import { LIMITS } from '@driver-alert/contract';
-import { bboxAround, cellsIn } from '@driver-alert/core';
+import { bboxAround, cellsIn, type BBox, type LatLng } from '@driver-alert/core';
 import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import type { Events } from '../events';
@@ -7,6 +7,9 @@ import type { Scope } from '../scope';
 
 /** Beyond the alert distance: half a minute of motorway, in which a new cell has time to load. */
 const CAR_MARGIN_M = 1200;
+
+/** A map that is zoomed out further shows the things this near its centre. */
+const MAX_VIEW_RADIUS_M = 30_000;
 
 /** Why cells are wanted: around the car, ahead on its route, on screen, or along offered routes. */
 export type Interest = 'car' | 'route' | 'view' | 'preview';
@@ -38,5 +41,16 @@ export function createArea(scope: Scope, events: Events) {
     }),
   );
 
-  return { store, want };
+  function view({ centre, bounds }: { centre: LatLng; bounds: BBox }) {
+    const most = bboxAround(centre, MAX_VIEW_RADIUS_M);
+    const box = {
+      west: Math.max(bounds.west, most.west),
+      south: Math.max(bounds.south, most.south),
+      east: Math.min(bounds.east, most.east),
+      north: Math.min(bounds.north, most.north),
+    };
+    want('view', cellsIn(box));
+  }
+
+  return { store, want, view };
 }

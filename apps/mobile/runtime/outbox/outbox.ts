@@ -170,7 +170,7 @@ export function createOutbox(scope: Scope, events: Events) {
       request: ApiRequest<Name>,
       options?: WriteOptions,
     ) =>
-      new Promise((resolve, reject) =>
+      new Promise<unknown>((resolve, reject) =>
         add(name, request, options?.id, { resolve, reject }),
       ) as Promise<ApiReply<Name> | null>,
 

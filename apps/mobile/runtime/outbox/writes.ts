@@ -1,5 +1,5 @@
 import type { ApiRequest, EndpointName } from '@driver-alert/contract';
-import { MINUTE_MS } from '@driver-alert/core';
+import { MAX_REPORT_AGE_MS, MINUTE_MS } from '@driver-alert/core';
 
 interface WriteRule {
   /** What the user is told if it is given up. Null where the next such write makes up for it. */
@@ -18,7 +18,7 @@ const RULES = {
   reportHazard: {
     failure: "Your report wasn't sent",
     outdates: ['listMyReports'],
-    maxAgeMs: 15 * MINUTE_MS,
+    maxAgeMs: MAX_REPORT_AGE_MS,
   },
   undoReport: { failure: "Your report wasn't taken back", outdates: ['listMyReports'] },
   voteOnHazard: { failure: "Your vote wasn't counted", outdates: [] },

@@ -1,0 +1,90 @@
+import {
+  Camera,
+  Layer,
+  Map,
+  type CameraStop,
+  type ViewStateChangeEvent,
+} from '@maplibre/maplibre-react-native';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { fromLngLat, toEdges, toLngLat } from './coordinates';
+import type { CameraMove, MapViewProps, PointCamera, Viewport } from './types';
+
+const toViewState = ({ centre, zoom, bearingDeg, pitchDeg }: PointCamera) => ({
+  center: toLngLat(centre),
+  zoom,
+  bearing: bearingDeg,
+  pitch: pitchDeg,
+});
+
+const toStop = (move: CameraMove): CameraStop => ({
+  ...('bounds' in move
+    ? { bounds: toEdges(move.bounds), bearing: 0, pitch: 0 }
+    : toViewState(move)),
+  padding: move.padding,
+  duration: move.durationMs,
+  easing: move.easing,
+});
+
+function toViewport({ center, zoom, bearing, pitch, bounds }: ViewStateChangeEvent): Viewport {
+  const [west, south, east, north] = bounds;
+  return {
+    centre: fromLngLat(center),
+    zoom,
+    bearingDeg: bearing,
+    pitchDeg: pitch,
+    bounds: { west, south, east, north },
+  };
+}
+
+/**
+ * `userInteraction` is also set for the app's own animations: on Android always, on iOS when one
+ * cuts off another. A finger's move is the one that is not `animated`.
+ */
+const isGesture = ({ userInteraction, animated }: ViewStateChangeEvent) =>
+  userInteraction && !animated;
+
+export function MapView(props: MapViewProps) {
+  const { move, isStill, styleLayers = {}, onGesture, onViewport, onPress, onLongPress } = props;
+  const [initialViewState] = useState(() => toViewState(props.start));
+  // As props, a move waits for the native map; through the camera's ref an early one is lost.
+  const stop = useMemo(() => move && toStop(move), [move]);
+
+  return (
+    <Map
+      aria-label={props.label}
+      style={StyleSheet.absoluteFill}
+      mapStyle={props.styleUrl}
+      // A surface cannot be clipped to round corners, and lags behind a scrolling page.
+      androidView={isStill ? 'texture' : 'surface'}
+      attribution={false}
+      logo={false}
+      compass={false}
+      dragPan={!isStill}
+      touchZoom={!isStill}
+      doubleTapZoom={!isStill}
+      doubleTapHoldZoom={!isStill}
+      touchRotate={!isStill}
+      touchPitch={!isStill}
+      onRegionWillChange={({ nativeEvent }) => {
+        if (isGesture(nativeEvent)) onGesture?.();
+        // While the camera follows a car each move cuts off the last, and iOS tells of no end.
+        onViewport?.(toViewport(nativeEvent));
+      }}
+      onRegionDidChange={({ nativeEvent }) => onViewport?.(toViewport(nativeEvent))}
+      onPress={() => onPress?.()}
+      onLongPress={({ nativeEvent }) => onLongPress?.(fromLngLat(nativeEvent.lngLat))}
+    >
+      <Camera initialViewState={initialViewState} {...stop} />
+      {Object.entries(styleLayers).map(([id, isShown]) => (
+        <Layer
+          key={id}
+          id={id}
+          type="symbol"
+          layout={{ visibility: isShown ? 'visible' : 'none' }}
+        />
+      ))}
+      {props.children}
+    </Map>
+  );
+}

@@ -1,0 +1,15 @@
+import type { BBox, LatLng } from '@driver-alert/core';
+
+export const toLngLat = ({ lat, lng }: LatLng): [number, number] => [lng, lat];
+
+export const fromLngLat = ([lng = 0, lat = 0]: number[]): LatLng => ({ lat, lng });
+
+export const toEdges = (box: BBox): [number, number, number, number] => [
+  box.west,
+  box.south,
+  box.east,
+  box.north,
+];
+
+/** From a whole town on the screen, down to the tiles that hold every detail. */
+export const MIN_OFFLINE_ZOOM = 10;

@@ -1,0 +1,37 @@
+import { router, Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+import { AccountContext, useRuntime } from '../../runtime';
+import { ModalSheets, PALETTES, ThemeContext, Toasts } from '../../ui';
+import { SignedIn } from '../account';
+import { useAutoTheme } from './useAutoTheme';
+
+/** What surrounds every screen: the account, the theme, the stack, modal sheets and toasts. */
+export function AppFrame() {
+  const { session, device } = useRuntime();
+  const account = useStore(session.store, (state) => state.account);
+  const theme = useAutoTheme(account);
+  const ground = { flex: 1, backgroundColor: PALETTES[theme].ground };
+
+  useEffect(() => device.notifications.onTap((path) => router.navigate(path)), [device]);
+
+  return (
+    <AccountContext value={account}>
+      <ThemeContext value={theme}>
+        <GestureHandlerRootView style={ground}>
+          <StatusBar style={theme === 'night' ? 'light' : 'dark'} />
+          <Stack
+            screenOptions={{ headerShown: false, contentStyle: ground }}
+            screenLayout={({ route, children }) =>
+              route.name === 'sign-in' ? children : <SignedIn>{children}</SignedIn>
+            }
+          />
+          {account && <ModalSheets />}
+          <Toasts />
+        </GestureHandlerRootView>
+      </ThemeContext>
+    </AccountContext>
+  );
+}

@@ -1,0 +1,75 @@
+import { MAP_IMAGES } from '@driver-alert/contract';
+import { HAZARD_KINDS } from '@driver-alert/core';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
+import type { MapLayer } from '../../device';
+import { useAccount, useSetting, writesTo } from '../../runtime';
+import { showToast } from '../../ui';
+import { MapSource, openMapSheet, Pins, toPointFeatures, type PinLook } from '../map';
+import { HazardSheet } from './HazardSheet';
+
+const HAZARD_LOOK: PinLook = {
+  layout: { 'icon-image': ['get', 'image'], 'icon-anchor': 'bottom', 'icon-allow-overlap': true },
+  paint: { 'icon-opacity': ['case', ['get', 'isQueued'], 0.6, 1] },
+};
+
+const WARNING_LAYERS: MapLayer[] = [
+  { id: 'warnings', type: 'symbol', minzoom: 13, layout: { 'icon-image': ['get', 'image'] } },
+];
+
+function RoadWarnings({ isShown }: { isShown: boolean }) {
+  const warnings = useStore(useAccount().nearby.warnings, ({ things }) => things);
+  const data = useMemo(() => {
+    const signs = warnings.map(({ lat, lng, type }) => ({
+      lat,
+      lng,
+      image: MAP_IMAGES.warning(type),
+    }));
+    return toPointFeatures(isShown ? signs : []);
+  }, [warnings, isShown]);
+  return <MapSource id="warnings" data={data} layers={WARNING_LAYERS} />;
+}
+
+/** The Hazards layer: fixed warnings, drivers' reports, and, fainter, the user's unsent ones. */
+export function HazardPins() {
+  const { nearby, outbox } = useAccount();
+  const [{ hazards: isShown }] = useSetting('layers');
+  const hazards = useStore(nearby.hazards, ({ things }) => things);
+  const queued = useStore(
+    outbox.store,
+    useShallow(({ pending }) =>
+      writesTo('reportHazard', pending).map(({ request }) => request.body),
+    ),
+  );
+
+  const pins = useMemo(
+    () =>
+      (isShown ? [...queued, ...hazards] : []).map(({ id, lat, lng, type }, index) => ({
+        id,
+        lat,
+        lng,
+        image: MAP_IMAGES.hazard(type),
+        isQueued: index < queued.length,
+      })),
+    [hazards, queued, isShown],
+  );
+
+  function open(id: string) {
+    if (hazards.some((hazard) => hazard.id === id)) openMapSheet(<HazardSheet id={id} />);
+    else showToast('Your report is waiting for a connection');
+  }
+
+  return (
+    <>
+      <RoadWarnings isShown={isShown} />
+      <Pins
+        id="hazards"
+        pins={pins}
+        look={HAZARD_LOOK}
+        clusterColor={HAZARD_KINDS.road_hazard.color}
+        onPress={open}
+      />
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { distanceBetweenM, formatAge, HAZARD_KINDS } from '@driver-alert/core';
+import IconCheck from '@tabler/icons-react-native/IconCheck';
+import IconClock from '@tabler/icons-react-native/IconClock';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { useAccount, useFormatDistance, useHere, useNowMs } from '../../runtime';
+import { Banner, Button, Row, Sheet, SymbolDisc, Tag } from '../../ui';
+import { closeMapSheet } from '../map';
+import { describeConfirms, describeExpiry } from './words';
+
+function Votes({ id }: { id: string }) {
+  const { reports } = useAccount();
+  const { reportedAtMs, votedIds } = useStore(reports.own);
+  if (id in reportedAtMs) return <Banner text="You reported this" icon={IconCheck} />;
+  if (votedIds.includes(id)) return <Banner text="Thanks for your vote" icon={IconCheck} />;
+  return (
+    <Row gap="sm" wrap>
+      <Button
+        label="Still there"
+        kind="secondary"
+        driving
+        style={styles.vote}
+        onPress={() => reports.vote(id, 'still_there')}
+      />
+      <Button
+        label="Gone"
+        kind="neutral"
+        driving
+        style={styles.vote}
+        onPress={() => reports.vote(id, 'gone')}
+      />
+    </Row>
+  );
+}
+
+/** Follows its hazard as others vote, and closes when the hazard ends. */
+export function HazardSheet({ id }: { id: string }) {
+  const { nearby } = useAccount();
+  const hazard = useStore(nearby.hazards, ({ things }) => things.find((each) => each.id === id));
+  const nowMs = useNowMs();
+  const here = useHere();
+  const formatDistance = useFormatDistance();
+
+  useEffect(() => {
+    if (!hazard) closeMapSheet();
+  }, [hazard]);
+  if (!hazard) return null;
+
+  const kind = HAZARD_KINDS[hazard.type];
+  const age = formatAge(nowMs - Date.parse(hazard.createdAt));
+  return (
+    <Sheet
+      title={kind.label}
+      subtitle={`Reported ${age} · ${formatDistance(distanceBetweenM(here, hazard))}`}
+      leading={<SymbolDisc symbol={kind} size={48} />}
+      onClose={closeMapSheet}
+    >
+      <Row gap="sm" wrap>
+        <Tag label={describeExpiry(hazard, nowMs)} icon={IconClock} />
+        <Tag
+          label={describeConfirms(hazard)}
+          tone={hazard.confirmCount > 0 ? 'success' : 'neutral'}
+        />
+        {hazard.goneCount > 0 && <Tag label={`${hazard.goneCount} voted gone`} tone="warning" />}
+      </Row>
+      <Votes id={id} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ vote: { flexGrow: 1 } });

@@ -1,0 +1,33 @@
+import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
+import { useAccount } from '../../runtime';
+import { Button, showToast } from '../../ui';
+import { openMapSheet, useMapSheet } from '../map';
+import { useAskForLocation } from '../permissions';
+import { ReportSheet } from './ReportSheet';
+
+/** The first of a report's two taps, which fixes where the hazard is. */
+export function ReportButton() {
+  const { device, drive } = useAccount();
+  const askForLocation = useAskForLocation();
+  const isSheetOpen = useMapSheet()?.type === ReportSheet;
+
+  async function open() {
+    if (!(await askForLocation())) return;
+    const car = drive.car.getState();
+    device.haptic('tap');
+    if (car) openMapSheet(<ReportSheet sighting={car} />);
+    else showToast('Waiting for GPS', { detail: 'A report needs your position.' });
+  }
+
+  // The sheet stands in for the button, and needs its room on a small screen.
+  if (isSheetOpen) return null;
+  return (
+    <Button
+      label="Report"
+      icon={IconAlertTriangle}
+      kind="report"
+      driving
+      onPress={() => void open()}
+    />
+  );
+}

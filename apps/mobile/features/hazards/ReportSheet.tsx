@@ -1,0 +1,81 @@
+import { HAZARD_KINDS, SECOND_MS, type HazardType, type Sighting } from '@driver-alert/core';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAccount, useTown } from '../../runtime';
+import {
+  radius,
+  Sheet,
+  showFailure,
+  showToast,
+  space,
+  SymbolDisc,
+  Text,
+  touch,
+  Touchable,
+} from '../../ui';
+import { closeMapSheet } from '../map';
+
+const UNDO_MS = 5 * SECOND_MS;
+
+/** In a moving car, a sheet that is left open would hide the road. */
+const AUTO_CLOSE_MS = 15 * SECOND_MS;
+const MOVING_MPS = 2;
+
+function useAutoClose() {
+  const { device, clock } = useAccount();
+  useEffect(() => {
+    const closeAtMs = clock.steadyMs() + AUTO_CLOSE_MS;
+    return device.location.watch(({ speedMps }) => {
+      if ((speedMps ?? 0) >= MOVING_MPS && clock.steadyMs() >= closeAtMs) closeMapSheet();
+    });
+  }, [device, clock]);
+}
+
+export function ReportSheet({ sighting }: { sighting: Sighting }) {
+  const { device, reports } = useAccount();
+  const { hazardTypes } = useTown();
+  useAutoClose();
+
+  function file(type: HazardType) {
+    const kind = HAZARD_KINDS[type];
+    const { id, outcome } = reports.file(type, sighting);
+    closeMapSheet();
+    device.haptic('success');
+    const dismissToast = showToast(`${kind.label} reported`, {
+      detail: device.network.online.get() ? undefined : "It's sent once you're back online.",
+      leading: <SymbolDisc symbol={kind} size={36} />,
+      action: { label: 'Undo', onPress: () => reports.undo(id) },
+      durationMs: UNDO_MS,
+    });
+    outcome.catch((error: unknown) => {
+      dismissToast();
+      showFailure("Your report wasn't sent", error);
+    });
+  }
+
+  return (
+    <Sheet title="What do you see?" driving onClose={closeMapSheet}>
+      <View style={styles.tiles}>
+        {hazardTypes.map((type) => (
+          <Touchable key={type} onPress={() => file(type)} style={styles.tile}>
+            <SymbolDisc symbol={HAZARD_KINDS[type]} size={56} />
+            <Text variant="label" centred maxFontSizeMultiplier={1.3}>
+              {HAZARD_KINDS[type].label}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: space.sm },
+  tile: {
+    width: '25%',
+    minHeight: touch.driving,
+    alignItems: 'center',
+    gap: space.xs,
+    borderRadius: radius.lg,
+  },
+});

@@ -1,0 +1,7 @@
+export { HomeMap } from './HomeMap';
+export { closeMapSheet, openMapSheet, useMapSheet } from './mapSheet';
+export { recentre, setMapCovered, useDrivingView, useMapFrame } from './mapView';
+export { LABEL_FONT, Pins, toPointFeatures, type PinLook } from './Pins';
+export { RecentreButton } from './RecentreButton';
+export { MapPreview, pickPoint } from './SmallMaps';
+export { MapCredit, MapSource, OPENSTREETMAP_URL } from './TownMap';

@@ -1,0 +1,76 @@
+import type { LatLng } from '@driver-alert/core';
+import { useMemo } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
+import type { CameraMove, Padding, PointCamera } from '../../device';
+import { mapView } from './mapView';
+import type { Pose } from './pose';
+
+const TRANSITION_MS = 600;
+const FRAME_MARGIN_DP = 40;
+
+/** `carAt` is how far down the uncovered map the car stands. */
+const BROWSING = { zoom: 15.8, pitchDeg: 45, carAt: 0.62 };
+const DRIVING = { zoom: 16.8, pitchDeg: 55, carAt: 0.84 };
+
+/** At this speed the camera has drawn back by `FAST_ZOOM_OUT`, to show as many seconds ahead. */
+const FAST_MPS = 33;
+const FAST_ZOOM_OUT = 1.5;
+
+export const browsingCamera = (centre: LatLng): PointCamera => ({
+  centre,
+  zoom: BROWSING.zoom,
+  pitchDeg: BROWSING.pitchDeg,
+  bearingDeg: 0,
+});
+
+function behindCar(pose: Pose, isDriving: boolean): PointCamera {
+  const camera = { ...browsingCamera(pose), bearingDeg: pose.headingDeg ?? 0 };
+  if (!isDriving) return camera;
+  const zoom = DRIVING.zoom - FAST_ZOOM_OUT * Math.min(1, pose.paceMps / FAST_MPS);
+  return { ...camera, zoom, pitchDeg: DRIVING.pitchDeg };
+}
+
+const withMargin = ({ top, right, bottom, left }: Padding): Padding => ({
+  top: top + FRAME_MARGIN_DP,
+  right: right + FRAME_MARGIN_DP,
+  bottom,
+  left: left + FRAME_MARGIN_DP,
+});
+
+/** The move that the map should make now. It stays the same object until there is another. */
+export function useCameraMove(pose: Pose | null, here: LatLng): CameraMove | null {
+  const { isLetGo, target, frame, isDriving, covered } = useStore(
+    mapView,
+    useShallow(({ viewport, ...wishes }) => wishes),
+  );
+  const { height } = useSafeAreaFrame();
+  const durationMs = useReducedMotion() ? 0 : TRANSITION_MS;
+  const { right, bottom, left } = covered;
+  const subject = (pose ?? here) as Pose | LatLng;
+
+  const following = useMemo((): CameraMove => {
+    // Banners come and go at the top; the car's place does not depend on them.
+    const top = (height - bottom) * (2 * (isDriving ? DRIVING : BROWSING).carAt - 1);
+    const padding = { top: Math.max(0, Math.round(top)), right, bottom, left };
+    return 'glideMs' in subject
+      ? { ...behindCar(subject, isDriving), padding, durationMs: subject.glideMs, easing: 'linear' }
+      : { ...browsingCamera(subject), padding, durationMs: 0, easing: 'ease' };
+  }, [subject, isDriving, height, right, bottom, left]);
+
+  const framing = useMemo(
+    (): CameraMove | null =>
+      frame && { bounds: frame, padding: withMargin(covered), durationMs, easing: 'ease' },
+    [frame, covered, durationMs],
+  );
+
+  const sent = useMemo(
+    (): CameraMove | null =>
+      target && { ...target, padding: mapView.getState().covered, durationMs, easing: 'ease' },
+    [target, durationMs],
+  );
+
+  return isLetGo ? sent : (framing ?? following);
+}

@@ -1,0 +1,67 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useAccount } from '../../runtime';
+import { Button, Sheet, Text, TextField } from '../../ui';
+import { recentre } from '../map';
+import { findPostalCode } from './postalCodes';
+import { usePermission } from './usePermission';
+
+const loadUsTable = async () => (await import('./usPostalCodes.generated')).US_POSTAL_CODES;
+
+/** What a user without location can do: name a place for the map, or think again. */
+export function PostalCodeSheet({ onClose }: { onClose: () => void }) {
+  const { device, permissions, postalCodes, whereabouts } = useAccount();
+  const { openSettings } = device.permissions;
+  const canAsk = usePermission('location').state === 'undetermined';
+  const turnOn = canAsk ? () => permissions.request('location') : openSettings;
+  const [typed, setTyped] = useState(whereabouts.getState().postalCode ?? '');
+
+  const centre = useMutation({
+    async mutationFn() {
+      const found = await findPostalCode(typed, await postalCodes.list(), loadUsTable);
+      if (!found) throw new Error("This postal code isn't known here. Try one nearby.");
+      whereabouts.setState({ here: { lat: found.lat, lng: found.lng }, postalCode: found.code });
+      recentre();
+      onClose();
+    },
+  });
+
+  return (
+    <Sheet
+      title="Location is off"
+      onClose={onClose}
+      footer={
+        <>
+          <Button label="Show on map" busy={centre.isPending} onPress={() => centre.mutate()} />
+          {turnOn && (
+            <Button
+              label="Turn on location"
+              kind="plain"
+              onPress={() => {
+                onClose();
+                void turnOn();
+              }}
+            />
+          )}
+        </>
+      }
+    >
+      <Text color="muted">
+        Alerts, reports and guidance need your location
+        {turnOn ? '' : ", which you can allow in the browser's settings for this site"}. You can
+        still look around from a postal code.
+      </Text>
+      <TextField
+        label="Postal code"
+        value={typed}
+        onChangeText={setTyped}
+        error={centre.error?.message}
+        autoComplete="postal-code"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={() => centre.mutate()}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,3 @@
+export { LocationBanner, useAskForLocation } from './LocationBanner';
+export { PermissionsSection } from './PermissionsSection';
+export { usePermission } from './usePermission';

@@ -1,0 +1,2 @@
+export { AlertTypesScreen } from './AlertSettings';
+export { SettingsScreen } from './SettingsScreen';

@@ -1,0 +1,1 @@
+module.exports = require('./scripts/metroConfig').metroConfig(__dirname);

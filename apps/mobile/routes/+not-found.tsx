@@ -1,0 +1,1 @@
+export { BackToMap as default } from '../features/account';

@@ -1,0 +1,1 @@
+export { AlertTypesScreen as default } from '../features/settings';

@@ -1,0 +1,40 @@
+/** `node exportWeb.mjs PROJECT_DIR OUT_DIR` builds the web app, which then opens with no network. */
+import { execFileSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { join, relative, resolve, sep } from 'node:path';
+import { build } from 'esbuild';
+
+const [projectDir, outDir] = process.argv.slice(2).map((path) => resolve(path));
+const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
+
+const bundle = (name, define) =>
+  build({
+    entryPoints: [join(import.meta.dirname, '../web', name)],
+    outdir: outDir,
+    bundle: true,
+    minify: true,
+    define,
+  });
+
+execFileSync(process.execPath, [expoCli, 'export', '--platform', 'web', '--output-dir', outDir], {
+  cwd: projectDir,
+  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  stdio: 'inherit',
+});
+
+// Only a build has the service worker: under Metro's own server it would hide each edit.
+await bundle('registerServiceWorker.ts');
+const page = join(outDir, 'index.html');
+const script = '<script src="/registerServiceWorker.js" defer></script>';
+writeFileSync(page, readFileSync(page, 'utf8').replace('</body>', `${script}</body>`));
+
+const files = readdirSync(outDir, { recursive: true, withFileTypes: true })
+  .filter((entry) => entry.isFile())
+  .map((entry) => join(entry.parentPath, entry.name))
+  .map((path) => ({
+    url: `/${relative(outDir, path).replaceAll(sep, '/')}`,
+    revision: createHash('sha256').update(readFileSync(path)).digest('hex'),
+  }));
+await bundle('serviceWorker.ts', { APP_FILES: JSON.stringify(files) });

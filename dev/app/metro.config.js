@@ -1,0 +1,1 @@
+module.exports = require('@driver-alert/mobile/scripts/metroConfig').metroConfig(__dirname);
