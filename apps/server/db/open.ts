@@ -1,17 +1,26 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
-import { blame, type StorageSettings } from '../settings';
+import { blame, SetupError, type StorageSettings } from '../settings';
 import type { Database } from './database';
 import { openPostgres } from './postgres';
 import { openSqlite } from './sqlite';
 
+/** In a restart, the last server may still be on its way out. */
+const HANDOVER_MS = 1000;
+
 export const sqliteFileIn = (dir: string): string => join(dir, 'driver-alert.sqlite');
+
+export function existingSqliteFileIn(dir: string): string {
+  const file = sqliteFileIn(dir);
+  if (!existsSync(file)) throw new SetupError(`DATA_DIR is wrong. There is no ${file}.`);
+  return file;
+}
 
 /** Makes the file, if need be, so that only its owner can read it. */
 export function ensurePrivateFile(file: string): void {
-  mkdirSync(join(file, '..'), { recursive: true, mode: 0o700 });
+  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
   writeFileSync(file, '', { flag: 'a', mode: 0o600 });
 }
 
@@ -20,7 +29,7 @@ export function ensurePrivateFile(file: string): void {
  * lock of the operating system's, so it ends with the process, however that ends.
  */
 function claim(dir: string): Sqlite.Database {
-  const lock = new Sqlite(join(dir, 'lock'), { timeout: 2000 });
+  const lock = new Sqlite(join(dir, 'lock'), { timeout: HANDOVER_MS });
   try {
     return lock.exec('pragma journal_mode=memory; begin exclusive');
   } catch (cause) {

@@ -1,7 +1,9 @@
+import { HOUR_MS } from '@driver-alert/core';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
   Kysely,
+  sql,
   SqliteDialect,
   SqliteDriver,
   type DatabaseConnection,
@@ -15,8 +17,12 @@ import type { Tables } from './schema';
 
 const KEPT_STATEMENTS = 500;
 
-/** An acknowledged write survives a power cut, and a deleted row leaves no bytes behind. */
+/** An acknowledged write survives a power cut, and a deleted row is overwritten. */
 const PRAGMAS = ['journal_mode=WAL', 'synchronous=FULL', 'foreign_keys=ON', 'secure_delete=ON'];
+/** The write-ahead log still holds what a deleted row said, until it is emptied. */
+const EMPTY_LOG_EVERY_MS = HOUR_MS;
+/** Only a backup ever holds the file, and waiting for it stops the whole server. */
+const BUSY_TIMEOUT_MS = 50;
 
 type Row = Record<string, unknown>;
 
@@ -67,7 +73,7 @@ class ImmediateDriver extends SqliteDriver {
 
 /** `file` may be `:memory:`. One server uses a file at a time. */
 export function openSqlite(file: string): Database {
-  const connection = new Sqlite(file);
+  const connection = new Sqlite(file, { timeout: BUSY_TIMEOUT_MS });
   for (const pragma of PRAGMAS) connection.pragma(pragma);
 
   const statements = new LRUCache<string, SqliteStatement>({
@@ -81,6 +87,9 @@ export function openSqlite(file: string): Database {
   const dialect = new SqliteDialect({ database });
   dialect.createDriver = () => new ImmediateDriver({ database });
   const db = new Kysely<Tables>({ dialect });
+
+  const emptyLog = () => sql`pragma wal_checkpoint(truncate)`.execute(db).catch(() => undefined);
+  const timer = setInterval(() => void emptyLog(), EMPTY_LOG_EVERY_MS).unref();
 
   let listener: Bus | undefined;
   return {
@@ -97,6 +106,9 @@ export function openSqlite(file: string): Database {
       bus.setLive(true);
       return Promise.resolve();
     },
-    close: () => db.destroy(),
+    close() {
+      clearInterval(timer);
+      return db.destroy();
+    },
   };
 }
