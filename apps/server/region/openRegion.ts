@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import type { RoutingProvider } from '@driver-alert/core';
-import { readManifest } from '@driver-alert/maps';
+import { mapAssets, readManifest } from '@driver-alert/maps';
 import type { Region } from './region';
 import { startPart } from './threads';
 
@@ -22,18 +22,18 @@ export async function openRegion(
 
   const parts = [roads, places, map];
   const close = async () => void (await Promise.all(parts.map((part) => part.close())));
-  try {
-    await Promise.all(parts.map((part) => part.opened));
-  } catch (error) {
+  const opening = Promise.all([mapAssets(), ...parts.map((part) => part.opened)]);
+  const [mapFiles] = await opening.catch(async (error: unknown) => {
     await close();
     throw error;
-  }
+  });
 
   let crashesJson = '[]';
   return {
     manifest,
     town: { ...locality, regionId: id, name, currency },
     places: places.remote,
+    mapFiles,
     tile: map.remote.tile,
     route: (from, to, options) => roads.remote.route(crashesJson, { from, to }, options),
     travelTimesS: (trips, options) => roads.remote.travelTimesS(crashesJson, trips, options),

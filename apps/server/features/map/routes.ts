@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { MAP_PATHS, MAP_THEMES, MAX_TILE_ZOOM } from '@driver-alert/contract';
-import { mapAssets, mapStyle } from '@driver-alert/maps';
+import { mapStyle } from '@driver-alert/maps';
 import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
@@ -63,7 +63,7 @@ function tileRoute({ app, region, settings }: Setup): void {
   );
 }
 
-export async function mapRoutes(setup: Setup): Promise<void> {
+export function mapRoutes(setup: Setup): void {
   const { app, region, settings } = setup;
   const styles = MAP_THEMES.map((theme) => ({
     path: MAP_PATHS.style(theme),
@@ -73,7 +73,7 @@ export async function mapRoutes(setup: Setup): Promise<void> {
     ),
   }));
 
-  for (const { path, contentType, body } of [...styles, ...(await mapAssets())]) {
+  for (const { path, contentType, body } of [...styles, ...region.mapFiles]) {
     const etag = `W/"${hash('sha1', body)}"`;
     let gzipped: Promise<Buffer> | undefined;
     app.get(path, { schema: { summary: 'Read a file of the map' } }, async (request, reply) => {
