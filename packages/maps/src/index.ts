@@ -1,4 +1,5 @@
 export type * from './osm/elements';
+export { createRoadBuilder } from './routing/builder';
 export * from './routing/router';
 export { RegionError, type Extract, type OsmVisitor } from './osm/extract';
 export { importRegion, type ImportProgress } from './region/importRegion';

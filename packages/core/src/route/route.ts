@@ -69,7 +69,7 @@ export type SpeedLimit = z.infer<typeof speedLimitSchema>;
 
 export const routeSchema = z.object({
   id: z.string(),
-  /** The main road, which tells this route from its alternatives. */
+  /** The main road, which tells this route from its alternatives. Empty if no road has a name. */
   name: z.string(),
   polyline: z.string(),
   durationS: z.number().nonnegative(),
@@ -104,6 +104,7 @@ export interface RouteOptions extends TripOptions {
   alternatives: number;
 }
 
+/** What a confirmed crash adds to a route that passes it. */
 export const CRASH_DELAY_S = 300;
 
 /** A confirmed crash. It delays the road of each sighting, in that sighting's direction. */
@@ -112,7 +113,11 @@ export interface Crash {
   sightings: readonly RouteOrigin[];
 }
 
-export type RoutingResult = { routes: Route[] } | { refusal: 'no_route' | 'outside_region' };
+export interface RoutingRefusal {
+  refusal: 'no_route' | 'outside_region';
+}
+
+export type RoutingResult = { routes: Route[] } | RoutingRefusal;
 
 export interface RoutingProvider {
   /** Routes come fastest first. */

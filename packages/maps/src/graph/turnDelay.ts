@@ -1,0 +1,45 @@
+import type { Locality } from '../region/part';
+import { armsAfter, isDrivable, roadOf, turnBetweenDeg, type RoadNetwork } from './network';
+import { Rank } from './tags/roadClass';
+
+export const TURN_ROUND_S = 25;
+const BOARD_FERRY_S = 600;
+/** Keeps routes from cutting corners through forecourts and car parks. */
+const ENTER_SERVICE_ROAD_S = 8;
+const GIVE_WAY_S = 2;
+/** For a right angle. A turn across the oncoming lane waits for a gap. */
+const NEAR_TURN_S = 2.5;
+const CROSS_TURN_S = 5;
+const STRAIGHT_DEG = 25;
+
+function junctionDelayS(network: RoadNetwork, from: number, to: number, crossingSign: number) {
+  const [before, after] = [roadOf(network, from), roadOf(network, to)];
+  if (after.level === 'ferry') return before.level === 'ferry' ? 0 : BOARD_FERRY_S;
+  const arms = armsAfter(network, from);
+  if (arms.length === 1 || (before.isRoundabout && after.isRoundabout)) return 0;
+
+  let delayS = 0;
+  const turnDeg = turnBetweenDeg(network, from, to);
+  if (Math.abs(turnDeg) > STRAIGHT_DEG) {
+    delayS += (Math.abs(turnDeg) / 90) * (turnDeg * crossingSign > 0 ? CROSS_TURN_S : NEAR_TURN_S);
+  }
+  const hasPriority = (arm: number) => {
+    const { rank, isLink, isRoundabout } = roadOf(network, arm);
+    return isDrivable(network, arm ^ 1) && (isRoundabout || (rank < before.rank && !isLink));
+  };
+  if (!before.isRoundabout && arms.some(hasPriority)) delayS += GIVE_WAY_S;
+  if (before.rank < Rank.service && after.rank >= Rank.service) delayS += ENTER_SERVICE_ROAD_S;
+  return delayS;
+}
+
+/** The time lost in going from one edge to the next, with the first one's signals and gates. */
+export function turnDelayS(
+  network: RoadNetwork,
+  from: number,
+  to: number,
+  drivingSide: Locality['drivingSide'],
+): number {
+  const crossingSign = drivingSide === 'right' ? -1 : 1;
+  const delayS = to === (from ^ 1) ? TURN_ROUND_S : junctionDelayS(network, from, to, crossingSign);
+  return network.waitS[from]! + delayS;
+}

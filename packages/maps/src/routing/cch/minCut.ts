@@ -1,0 +1,84 @@
+/**
+ * The smallest set of segments that parts the two ends of a cell, as a maximum flow. Each round is
+ * one breadth-first search that augments along every path of its tree that still has room.
+ */
+import type { RoadNetwork } from '../../graph/network';
+
+/** How much of a cell, at either end, is bound to its side. */
+const TERMINAL_SHARE = 0.25;
+
+const [UNREACHED, SOURCE, SINK] = [-1, -2, -3];
+
+export class MinCut {
+  /** By junction: the edge by which the search came to it, or one of the marks above. */
+  private readonly cameBy: Int32Array;
+  private readonly queue: Int32Array;
+  /** By edge. That of an edge's reverse is its negative. */
+  private readonly flow: Int8Array;
+  private readonly flowing: number[] = [];
+
+  /** `capacity` is by segment. Those that leave a cell must have none. */
+  constructor(
+    private readonly network: RoadNetwork,
+    private readonly capacity: Uint8Array,
+  ) {
+    this.cameBy = new Int32Array(network.firstArm.length - 1);
+    this.queue = new Int32Array(network.firstArm.length - 1);
+    this.flow = new Int8Array(2 * capacity.length);
+  }
+
+  /**
+   * Cuts the cell whose junctions are `line[from]` up to `line[to]`, in order along some direction.
+   * Gives the cut's capacity for each junction of its smaller side, or Infinity as soon as that
+   * cannot be under `toBeat`.
+   */
+  cut(line: Int32Array, from: number, to: number, toBeat: number): number {
+    const { cameBy, queue, flow, flowing, capacity } = this;
+    const { firstArm, arms, startJunction } = this.network;
+    const size = to - from;
+    const terminals = Math.max(1, Math.floor(size * TERMINAL_SHARE));
+    for (let i = 0; i < size; i++) {
+      cameBy[line[from + i]!] = i < terminals ? SOURCE : i < size - terminals ? UNREACHED : SINK;
+      if (i < terminals) queue[i] = line[from + i]!;
+    }
+    while (flowing.length > 0) flow[flowing.pop()!] = 0;
+
+    for (let total = 0; total < (toBeat * size) / 2;) {
+      const before = total;
+      let reached = terminals;
+      for (let i = 0; i < reached; i++) {
+        const junction = queue[i]!;
+        for (let arm = firstArm[junction]!; arm < firstArm[junction + 1]!; arm++) {
+          const edge = arms[arm]!;
+          if (flow[edge] === capacity[edge >> 1]) continue;
+          const next = startJunction[edge ^ 1]!;
+          if (cameBy[next] === SINK) total += this.augment(edge);
+          else if (cameBy[next] === UNREACHED) cameBy[(queue[reached++] = next)] = edge;
+        }
+      }
+      if (total === before) return total / Math.min(reached, size - reached);
+      for (let i = terminals; i < reached; i++) cameBy[queue[i]!] = UNREACHED;
+    }
+    return Infinity;
+  }
+
+  /** After a cut that was completed. */
+  isOnSourceSide(junction: number): boolean {
+    return this.cameBy[junction] !== UNREACHED && this.cameBy[junction] !== SINK;
+  }
+
+  private augment(lastEdge: number): number {
+    const { cameBy, flow, capacity } = this;
+    const { startJunction } = this.network;
+    let room = capacity[lastEdge >> 1]! - flow[lastEdge]!;
+    for (let edge = lastEdge; edge >= 0 && room > 0; edge = cameBy[startJunction[edge]!]!) {
+      room = Math.min(room, capacity[edge >> 1]! - flow[edge]!);
+    }
+    for (let edge = lastEdge; edge >= 0 && room > 0; edge = cameBy[startJunction[edge]!]!) {
+      flow[edge]! += room;
+      flow[edge ^ 1]! -= room;
+      this.flowing.push(edge, edge ^ 1);
+    }
+    return room;
+  }
+}

@@ -1,0 +1,147 @@
+/**
+ * The elimination-tree query. A shortest path climbs the hierarchy and then descends, and all that
+ * a vertex can climb to are its ancestors. So each side relaxes the arcs of its ancestors in order,
+ * with no priority queue, and the best path runs through the vertex where the two sum least.
+ */
+import { UNREACHABLE } from './customize';
+import { withAncestors, type Hierarchy } from './hierarchy';
+
+/** The two halves of a search. Each climbs by the rows of the side with its number. */
+export const Side = { source: 0, target: 1 } as const;
+export type Side = (typeof Side)[keyof typeof Side];
+
+/** A vertex, with the cost between its start and one end of the trip. */
+export interface Label {
+  vertex: number;
+  cost: number;
+}
+
+/** Holds one search at a time: each `run` forgets the last. */
+export class Search {
+  /** At 2 × vertex + side, as is `previous`: the neighbour that the cost came from, or -1. */
+  private readonly costs: Int32Array;
+  private readonly previous: Int32Array;
+  private weights: Int32Array = new Int32Array();
+  private visited: number[] = [];
+
+  constructor(private readonly hierarchy: Hierarchy) {
+    this.costs = new Int32Array(2 * hierarchy.parent.length).fill(UNREACHABLE);
+    this.previous = new Int32Array(2 * hierarchy.parent.length);
+  }
+
+  /** The highest vertex of the best path, with that path's cost; null if none is under `limit`. */
+  run(weights: Int32Array, sources: Label[], targets: Label[], limit = UNREACHABLE): Label | null {
+    const { costs, previous } = this;
+    const { firstArc, upper } = this.hierarchy;
+    for (const vertex of this.visited) costs[2 * vertex] = costs[2 * vertex + 1] = UNREACHABLE;
+    this.weights = weights;
+    this.visited = withAncestors(this.hierarchy, [
+      ...this.plant(sources, Side.source),
+      ...this.plant(targets, Side.target),
+    ]);
+
+    const best = { vertex: -1, cost: limit };
+    for (const vertex of this.visited) {
+      if (this.costVia(vertex) < best.cost) best.cost = this.costVia((best.vertex = vertex));
+      for (let row = 2 * vertex; row <= 2 * vertex + 1; row++) {
+        const cost = costs[row]!;
+        if (cost >= limit) continue;
+        for (let arc = firstArc[row]!, end = firstArc[row + 1]!; arc < end; arc++) {
+          const at = 2 * upper[arc]! + (row & 1);
+          if (cost + weights[arc]! >= costs[at]!) continue;
+          costs[at] = cost + weights[arc]!;
+          previous[at] = vertex;
+        }
+      }
+    }
+    return best.vertex < 0 ? null : best;
+  }
+
+  /**
+   * The vertices that the search visited and that lie on a path of at most `limit`. Climbing gives
+   * only upper bounds, so this goes back down the same vertices and makes both their costs exact.
+   */
+  settleWithin(limit: number): number[] {
+    const { costs, previous, weights, visited } = this;
+    const { firstArc, upper } = this.hierarchy;
+    for (let i = visited.length - 1; i >= 0; i--) {
+      for (let at = 2 * visited[i]!; at <= 2 * visited[i]! + 1; at++) {
+        let least = costs[at]!;
+        for (let arc = firstArc[at ^ 1]!, end = firstArc[(at ^ 1) + 1]!; arc < end; arc++) {
+          const cost = costs[2 * upper[arc]! + (at & 1)]! + weights[arc]!;
+          if (cost >= least) continue;
+          least = cost;
+          previous[at] = upper[arc]!;
+        }
+        costs[at] = least;
+      }
+    }
+    return visited.filter((vertex) => this.costVia(vertex) <= limit);
+  }
+
+  costOf(side: Side, vertex: number): number {
+    return this.costs[2 * vertex + side]!;
+  }
+
+  costVia(vertex: number): number {
+    return this.costs[2 * vertex]! + this.costs[2 * vertex + 1]!;
+  }
+
+  /** The other end of the arc by which a side reached a vertex; -1 at the side's own end. */
+  previousOf(side: Side, vertex: number): number {
+    return this.previous[2 * vertex + side]!;
+  }
+
+  /**
+   * The vertices of the turn graph from the one after `vertex` to a side's end, or else to the
+   * first for which `isLast` holds. Each arc is split into the triangle that gave it its weight.
+   */
+  trace(side: Side, vertex: number, isLast?: (vertex: number) => boolean): Label[] {
+    const path: Label[] = [];
+    const ahead: Label[] = [];
+    for (let near: Label = { vertex, cost: this.costOf(side, vertex) }; ;) {
+      if (ahead.length === 0) {
+        const next = this.previousOf(side, near.vertex);
+        if (next < 0) return path;
+        ahead.push({ vertex: next, cost: this.costOf(side, next) });
+      }
+      const middle = this.split(side, near, ahead[ahead.length - 1]!);
+      if (middle) {
+        ahead.push(middle);
+        continue;
+      }
+      path.push((near = ahead.pop()!));
+      if (isLast?.(near.vertex)) return path;
+    }
+  }
+
+  private plant(labels: Label[], side: Side): number[] {
+    return labels.map(({ vertex, cost }) => {
+      this.costs[2 * vertex + side] = Math.min(cost, this.costOf(side, vertex));
+      this.previous[2 * vertex + side] = -1;
+      return vertex;
+    });
+  }
+
+  /** Null where the arc is a turn. The middle tends to rank high, so the scan starts at the top. */
+  private split(side: Side, near: Label, far: Label): Label | null {
+    const { weights } = this;
+    const { firstBelow, belowArc, belowVertex } = this.hierarchy;
+    const nearAt = 2 * near.vertex + side;
+    const farAt = 2 * far.vertex + (side ^ 1);
+    const nearFirst = firstBelow[nearAt]!;
+    const farFirst = firstBelow[farAt]!;
+    let i = firstBelow[nearAt + 1]! - 1;
+    let j = firstBelow[farAt + 1]! - 1;
+    while (i >= nearFirst && j >= farFirst) {
+      const vertex = belowVertex[i]!;
+      if (vertex > belowVertex[j]!) i--;
+      else if (vertex < belowVertex[j]!) j--;
+      else {
+        const cost = near.cost - weights[belowArc[i--]!]!;
+        if (cost - weights[belowArc[j--]!]! === far.cost) return { vertex, cost };
+      }
+    }
+    return null;
+  }
+}
