@@ -9,7 +9,7 @@ import { findHazard, isSceneWord, ROAD, type Mention } from './hazardWords';
 import { anywhere, either, opening, QUESTION_OPENING, type Utterance } from './utterance';
 
 const ORDER = either(`
-  report(?:ing|s(?! of))?(?! on )|mark(?:ing)?|log|flag|add|file|submit|post|record|note|tag|pin|put (?:in|down)|
+  report(?:ing|s(?! of))?(?! on\\b)|mark(?:ing)?|log|flag|add|file|submit|post|record|note|tag|pin|put (?:in|down)|
   (?:send|make|create) (?:in )?an?(?= (?:\\w+ ){0,2}report)|
   (?:warn|tell|alert|notify|let) (?:the )?(?:other |the )?(?:drivers|others|people|everyone|everybody|folks|them)(?: know)?`);
 const OPENS_WITH_ORDER = opening(
@@ -20,7 +20,7 @@ const ENDS_WITH_ORDER = /\b(?:(?:can|could) you )?(?:report|mark|log|flag) (?:it
 const SIGHTING = opening(`
   (?:(?:watch|look) out|heads up|(?:be )?careful|caution|beware(?: of)?|warning|danger|attention|slow down|look)(?: for (?:an?|the|that|this))?|
   mind the|(?:it )?looks like|(?:there|their|here) (?:is|are|has been|have been|(?:seems|appears) to be)|
-  (?:i |we )?(?:have |can )?(?:just )?(?:(?<!^)see|saw|(?<!^)seen|spotted|noticed|found|(?<!^i (?:have )?(?:just )?)got|hit|passed|past|(?:drove|driven|went|gone(?! off the)|ran) (?:past|by|over|through)|came across|witnessed)|
+  (?:i |we )?(?:have |can )?(?:just )?(?:(?<!^)see|saw|(?<!^)seen|spotted|noticed|found|(?<!^i (?:have )?(?:just )?)got|hit|passed|past|(?:drove|driven|went|gone|ran) (?:past|by|over|through)|came across|witnessed)|
   (?:i am |we are |were )?(?:just )?(?:seeing|passing|approaching|(?:driving|going) past|coming up (?:on|to))`);
 
 const HERE = anywhere(`
@@ -38,7 +38,7 @@ const ASKS = anywhere(`
   (?:is|are) there|(?:ahead|here|there) (?:right|yeah|correct)$`);
 const DENIES = anywhere(`
   no|not(?! moving)|never|none|nothing|nobody|neither|nor|nope|nah|without|zero|free|false|fake|wrong|
-  mistake|kidding|joking|joke|test(?:ing)?|gone|clear(?:ed)?|fixed|filled|repaired|removed|towed|
+  mistake|kidding|joking|joke|test(?:ing)?|gone(?! off the)|clear(?:ed)?|fixed|filled|repaired|removed|towed|
   (?:ha(?:ve|s)|just|already|police|cops?|they) left(?! lane| side| hand| shoulder)|(?:is|all) over$|
   by accident|on accident|(?:almost|nearly) (?:had|got|caused|crashed|wrecked|collided|hit|an?)|(?:near|close) (?:miss|call)`);
 const SUPPOSES = anywhere(`
