@@ -10,7 +10,7 @@ import { createShelf } from './stored';
 export type Runtime = ReturnType<typeof createRuntime>;
 
 /** All of the app that runs with no screen. */
-export function createRuntime(device: DeviceServices) {
+function createRuntime(device: DeviceServices) {
   const isStorageFull = createStore(() => false);
   const stored = createShelf(device.storage, 'phone.', () => isStorageFull.setState(true)).open;
   const phone: Phone = {

@@ -2,10 +2,11 @@ import {
   Camera,
   Layer,
   Map,
+  type CameraRef,
   type CameraStop,
   type ViewStateChangeEvent,
 } from '@maplibre/maplibre-react-native';
-import { useMemo, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { fromLngLat, toEdges, toLngLat } from './coordinates';
 import type { CameraMove, MapViewProps, PointCamera, Viewport } from './types';
@@ -47,8 +48,13 @@ const isGesture = ({ userInteraction, animated }: ViewStateChangeEvent) =>
 export function MapView(props: MapViewProps) {
   const { move, isStill, styleLayers = {}, onGesture, onViewport, onPress, onLongPress } = props;
   const [initialViewState] = useState(() => toViewState(props.start));
-  // As props, a move waits for the native map; through the camera's ref an early one is lost.
-  const stop = useMemo(() => move && toStop(move), [move]);
+  const camera = useRef<CameraRef>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+
+  // The native camera drops a move that comes before its map is there.
+  useEffect(() => {
+    if (isLoaded && move) void camera.current?.setStop(toStop(move));
+  }, [isLoaded, move]);
 
   return (
     <Map
@@ -66,6 +72,7 @@ export function MapView(props: MapViewProps) {
       doubleTapHoldZoom={!isStill}
       touchRotate={!isStill}
       touchPitch={!isStill}
+      onDidFinishLoadingStyle={() => setIsLoaded(true)}
       onRegionWillChange={({ nativeEvent }) => {
         if (isGesture(nativeEvent)) onGesture?.();
         // While the camera follows a car each move cuts off the last, and iOS tells of no end.
@@ -75,7 +82,7 @@ export function MapView(props: MapViewProps) {
       onPress={() => onPress?.()}
       onLongPress={({ nativeEvent }) => onLongPress?.(fromLngLat(nativeEvent.lngLat))}
     >
-      <Camera initialViewState={initialViewState} {...stop} />
+      <Camera ref={camera} initialViewState={initialViewState} />
       {Object.entries(styleLayers).map(([id, isShown]) => (
         <Layer
           key={id}

@@ -1,4 +1,4 @@
-import { HAZARD_KINDS, SECOND_MS, type HazardType, type Sighting } from '@driver-alert/core';
+import { HAZARD_KINDS, isMoving, SECOND_MS, type HazardType, type Sighting } from '@driver-alert/core';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount, useTown } from '../../runtime';
@@ -19,16 +19,15 @@ const UNDO_MS = 5 * SECOND_MS;
 
 /** In a moving car, a sheet that is left open would hide the road. */
 const AUTO_CLOSE_MS = 15 * SECOND_MS;
-const MOVING_MPS = 2;
 
 function useAutoClose() {
-  const { device, clock } = useAccount();
+  const { drive, clock } = useAccount();
   useEffect(() => {
     const closeAtMs = clock.steadyMs() + AUTO_CLOSE_MS;
-    return device.location.watch(({ speedMps }) => {
-      if ((speedMps ?? 0) >= MOVING_MPS && clock.steadyMs() >= closeAtMs) closeMapSheet();
+    return drive.car.subscribe((car) => {
+      if (car && isMoving(car) && clock.steadyMs() >= closeAtMs) closeMapSheet();
     });
-  }, [device, clock]);
+  }, [drive, clock]);
 }
 
 export function ReportSheet({ sighting }: { sighting: Sighting }) {
