@@ -30,13 +30,22 @@ function copyOf(storage) {
 export async function startApp(town, { skewMs = 0, ...parts } = {}) {
   /** A test may replace `fetch`, and may keep the socket's frames from arriving. */
   const wire = { fetch: transport.fetch, isDeaf: false, requests: [], sockets: 0 };
+  let underWay = 0;
+  const settle = () => eventually(() => underWay).toBe(0);
   const phone = createSimulatedPhone({
     serverUrl: town.url,
     clock: createMovableClock(() => town.clock.now() - town.clock.offsetMs() + skewMs),
     transport: {
-      fetch(url, init) {
+      async fetch(url, init) {
         wire.requests.push(`${init.method} ${decodeURIComponent(url.replace(town.url, ''))}`);
-        return wire.fetch(url, init);
+        underWay++;
+        try {
+          const response = await wire.fetch(url, init);
+          const body = await response.json();
+          return { ok: response.ok, status: response.status, json: async () => body };
+        } finally {
+          setImmediate(() => underWay--);
+        }
       },
       openSocket(url, listeners) {
         wire.sockets++;
@@ -51,7 +60,10 @@ export async function startApp(town, { skewMs = 0, ...parts } = {}) {
   const runtime = startRuntime(phone.device);
   await runtime.ready;
   const account = () => runtime.session.store.getState().account;
-  onTestFinished(() => account()?.dispose());
+  onTestFinished(() => {
+    account()?.dispose();
+    town.servers[0].app.server.closeAllConnections();
+  });
 
   const app = {
     phone,
@@ -70,7 +82,10 @@ export async function startApp(town, { skewMs = 0, ...parts } = {}) {
       await runtime.session.requestCode(email);
       await runtime.session.signIn({ email, code: town.mailbox.lastCode(email) });
       await app.next('pong');
-      await eventually(() => app.hazards().isLoaded).toBe(true);
+      await settle();
+      // What was under way as the socket opened is asked for again at the next tick.
+      phone.moveTo(CENTRE);
+      await settle();
       return app;
     },
 
