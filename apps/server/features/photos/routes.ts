@@ -17,15 +17,13 @@ const CACHE_CONTROL = `private, max-age=${(30 * DAY_MS) / SECOND_MS}, immutable`
 
 async function readUpload(request: FastifyRequest): Promise<Buffer> {
   const field = endpoints.uploadPhoto.upload;
-  try {
-    const file = await request.file();
-    const bytes = await file?.toBuffer();
-    if (bytes && file?.fieldname === field) return bytes;
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw new Refusal('too_large', `A photo can be at most ${LIMITS.photoBytes / 2 ** 20} MB.`);
-    }
+  // Whatever fails here is a form that is broken or cut off.
+  const part = await request.file({ throwFileSizeLimit: false }).catch(() => undefined);
+  const bytes = await part?.toBuffer().catch(() => undefined);
+  if (part?.file.truncated) {
+    throw new Refusal('too_large', `A photo can be at most ${LIMITS.photoBytes / 2 ** 20} MB.`);
   }
+  if (bytes && part?.fieldname === field) return bytes;
   throw new Refusal('invalid_request', `Send one file, as the multipart field "${field}".`);
 }
 
