@@ -1,9 +1,12 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { AlertBanner, AlertsSwitch, ForegroundOnlyNotice } from '../alerts';
 import { HazardPins, NoHazardsNote, ReportButton } from '../hazards';
 import { closeMapSheet, HomeMap, RecentreButton, useMapSheet } from '../map';
+import { Speedometer, TurnMarker, useDrivePanels, VoiceModeButton } from '../navigation';
 import { LocationBanner } from '../permissions';
+import { RouteLines, useRouteToPoint } from '../routes';
 import { Dock } from './Dock';
 import { HomeLayout } from './HomeLayout';
 import { LayerChips } from './LayerChips';
@@ -11,50 +14,69 @@ import { SearchPill } from './SearchPill';
 import { StatusBanners } from './StatusBanners';
 
 /** Android's Back closes an open sheet before it leaves the app. */
-function useBackClosesSheet(hasSheet: boolean) {
+function useBackCloses(close: (() => void) | null) {
   useFocusEffect(
     useCallback(() => {
-      if (!hasSheet || Platform.OS !== 'android') return;
+      if (!close || Platform.OS !== 'android') return;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        closeMapSheet();
+        close();
         return true;
       });
       return () => subscription.remove();
-    }, [hasSheet]),
+    }, [close]),
   );
 }
 
 /** Each feature puts its own components into the slots, and each decides when it shows. */
 export function HomeScreen() {
   const sheet = useMapSheet();
-  useBackClosesSheet(sheet !== null);
+  const { mode, top, bottom, closeBottom } = useDrivePanels();
+  const routeToPoint = useRouteToPoint();
+  useBackCloses(sheet ? closeMapSheet : closeBottom);
   return (
     <HomeLayout
       map={
-        <HomeMap>
+        <HomeMap onLongPress={mode === 'navigating' ? undefined : routeToPoint}>
+          <RouteLines />
+          <TurnMarker />
           <HazardPins />
         </HomeMap>
       }
       top={
-        <>
-          <SearchPill />
-          <LayerChips />
-        </>
+        mode === 'browsing' ? (
+          <>
+            <SearchPill />
+            <LayerChips />
+          </>
+        ) : (
+          top
+        )
       }
       banners={
         <>
+          <AlertBanner />
           <StatusBanners />
           <LocationBanner />
-          <NoHazardsNote />
+          <ForegroundOnlyNotice />
+          {mode === 'browsing' && <NoHazardsNote />}
         </>
       }
-      right={<RecentreButton />}
-      controls={
+      left={mode !== 'choosing' && <Speedometer />}
+      right={
         <>
-          <ReportButton />
+          <RecentreButton />
+          {mode === 'browsing' && <AlertsSwitch />}
+          {mode === 'navigating' && <VoiceModeButton />}
         </>
       }
-      bottom={<Dock />}
+      controls={
+        mode !== 'choosing' && (
+          <>
+            <ReportButton />
+          </>
+        )
+      }
+      bottom={bottom ?? <Dock />}
       sheet={sheet}
     />
   );

@@ -1,8 +1,14 @@
 /** An alert's life: raised once in a trip, counted down, passed, and soon after forgotten. */
 import { distanceBetweenM } from '../geo';
 import { MINUTE_MS, SECOND_MS, type Units } from '../units';
-import { ABEAM_DEG, aheadWithinDeg, locate, viewpointOf } from './ahead';
-import type { DangerAhead, Viewpoint } from './ahead';
+import {
+  ABEAM_DEG,
+  aheadWithinDeg,
+  locate,
+  viewpointOf,
+  type DangerAhead,
+  type Viewpoint,
+} from './ahead';
 import { DANGER_KINDS, isRoadWarning, type Danger } from './dangers';
 import type { Moment } from './events';
 import { isWaiting, type Line, type SpeechQueue } from './speech';

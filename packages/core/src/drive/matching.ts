@@ -45,8 +45,11 @@ export const isOffRoute = (progress: Progress): boolean => progress.offFixes >= 
 export const hasArrived = (path: Path, { match, alongM }: Progress): boolean =>
   match !== null && path.lengthM - alongM <= ARRIVAL_M;
 
-const turnedDeg = (car: Car, pass: Pass) =>
+const turnedDeg = (car: Car, pass: Pick<Pass, 'headingDeg'>) =>
   car.headingDeg === null ? 0 : angleBetweenDeg(car.headingDeg, pass.headingDeg);
+
+export const goesSameWay = (car: Car, pass: Pick<Pass, 'headingDeg'>): boolean =>
+  turnedDeg(car, pass) <= SAME_WAY_DEG;
 
 function matchAt(progress: Progress, car: Car, alongM: number, offsetM: number): Progress {
   const match = { lat: car.lat, lng: car.lng, offsetM };
@@ -85,7 +88,7 @@ export function matchFix(path: Path, progress: Progress, before: Car, car: Car):
 
   // A driver who keeps to another part of the route has taken a short cut, or gone back.
   const strayFixes = progress.strayFixes + 1;
-  const elsewhere = passes.find((pass) => turnedDeg(car, pass) <= SAME_WAY_DEG);
+  const elsewhere = passes.find((pass) => goesSameWay(car, pass));
   if (elsewhere && isMoving(car) && strayFixes >= OFF_ROUTE_FIXES) {
     return matchAt(progress, car, elsewhere.alongM, elsewhere.offsetM);
   }

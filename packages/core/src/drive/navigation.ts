@@ -4,7 +4,8 @@ import { isMoving, type Car } from './car';
 import type { Course } from './course';
 import type { Moment } from './events';
 import type { Detour } from './fasterRoute';
-import { isOffRoute, matchFix, NO_PROGRESS, type Progress } from './matching';
+import { goesSameWay, isOffRoute, matchFix, NO_PROGRESS, type Progress } from './matching';
+import { pointAlong } from './path';
 import { promptAt, type Prompted } from './prompts';
 import type { Rerouting } from './reroute';
 
@@ -41,25 +42,36 @@ export const navigationOn = (course: Course, progress: Progress, nowMs: number):
   weighedCrashIds: [],
 });
 
-function prompt(navigation: Navigation, moment: Moment, opening?: string): Navigation {
+function prompt(
+  navigation: Navigation,
+  moment: Moment,
+  opening: (string | null)[] = [],
+): Navigation {
   const at = { alongM: alongOf(navigation), speedMps: navigation.lastFix.speedMps };
   const due = promptAt(navigation.course, navigation.prompted, at, moment.prefs.units);
   if (due.prompted === navigation.prompted) return navigation;
-  const text = [opening, due.text].filter(Boolean).join(' ');
+  const text = [...opening, due.text].filter(Boolean).join(' ');
   // One id for all: a prompt that is still waiting when the next falls due is out of date.
   if (text) moment.say({ id: 'turn', channel: 'turn', text });
   return { ...navigation, prompted: due.prompted };
 }
 
-/** Starts on a course from where the car is, and says `opening` before the first prompt. */
+/**
+ * Starts on a course from where the car is. `news` says why it replaces another. The way to set off
+ * is left unsaid only where the car is already going that way.
+ */
 export function setOut(
   course: Course,
   car: Car | null,
-  opening: string,
+  news: string | null,
   moment: Moment,
 ): Navigation {
   const progress = (car && matchFix(course.path, NO_PROGRESS, car, car)) ?? NO_PROGRESS;
   const lastFix = { atMs: moment.nowMs, speedMps: car?.speedMps ?? 0 };
+  const departure = course.legs[0]?.step.instruction ?? 'Follow the route';
+  const { headingDeg } = pointAlong(course.path, progress.alongM);
+  const isUnderWay = news && car && progress.match && goesSameWay(car, { headingDeg });
+  const opening = [news, isUnderWay ? null : `${departure}.`];
   return prompt({ ...navigationOn(course, progress, moment.nowMs), lastFix }, moment, opening);
 }
 

@@ -35,11 +35,10 @@ export function startTrip(state: DriveState, plan: Plan | null, moment: Moment):
   moment.emit({ kind: 'tripStarted' });
   // What the driver was told of a moment ago is no news in the trip that follows.
   const alertedIds = new Set(state.alerts.map(({ id }) => id));
-  const opening = `${plan?.route.steps[0]?.instruction ?? 'Follow the route'}.`;
   return {
     ...state,
     trip: { startedAtMs: moment.nowMs, alertedIds },
-    navigation: plan && setOut(layOutCourse(plan), state.car, opening, moment),
+    navigation: plan && setOut(layOutCourse(plan), state.car, null, moment),
     pause: null,
     movedAtMs: moment.nowMs,
   };

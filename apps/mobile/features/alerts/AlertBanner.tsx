@@ -1,0 +1,130 @@
+import { DANGER_KINDS, isRoadWarning, type Alert, type HazardVote } from '@driver-alert/core';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useAccount, useFormatDistance } from '../../runtime';
+import {
+  Column,
+  floating,
+  radius,
+  Row,
+  showToast,
+  space,
+  SymbolDisc,
+  Text,
+  touch,
+  Touchable,
+  useColors,
+} from '../../ui';
+
+/** A hazard this close takes the banner from the question about one that was just passed. */
+const PRESSING_M = 300;
+const THANKS_MS = 1500;
+
+function Votes({ alert }: { alert: Alert }) {
+  const { reports, drive, device } = useAccount();
+  const { color } = DANGER_KINDS[alert.type];
+  const { onInverse } = useColors();
+
+  function cast(vote: HazardVote) {
+    reports.vote(alert.id, vote);
+    drive.dismissAlert(alert.id);
+    device.haptic('success');
+    showToast('Thanks for your vote', { durationMs: THANKS_MS });
+  }
+  const answer = (label: string, vote: HazardVote) => (
+    <Touchable onPress={() => cast(vote)} style={[styles.answer, { backgroundColor: onInverse }]}>
+      <Text variant="headline" style={{ color }}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+
+  return (
+    <Column gap="xs" style={styles.votes}>
+      <Text variant="caption" color="onInverse" centred>
+        Still there?
+      </Text>
+      <Row gap="sm">
+        {answer('Yes', 'still_there')}
+        {answer('Gone', 'gone')}
+      </Row>
+    </Column>
+  );
+}
+
+function Next({ alert }: { alert: Alert }) {
+  const formatDistance = useFormatDistance();
+  return (
+    <Text variant="label" color="onInverse" tabular numberOfLines={1} style={styles.next}>
+      Then {DANGER_KINDS[alert.type].label.toLowerCase()} · {formatDistance(alert.distanceM)}
+    </Text>
+  );
+}
+
+/** The nearest alert, in its type's own colour, so that it is known before it is read. */
+export function AlertBanner() {
+  const { drive, reports } = useAccount();
+  const alerts = useStore(drive.alerts);
+  const { reportedAtMs, votedIds } = useStore(reports.own);
+  const formatDistance = useFormatDistance();
+
+  const mayVote = ({ id, type }: Alert) =>
+    !isRoadWarning(type) && !(id in reportedAtMs) && !votedIds.includes(id);
+  const ahead = alerts.filter(({ passedAtMs }) => passedAtMs === null);
+  const alert =
+    ahead.find(({ distanceM }) => distanceM <= PRESSING_M) ??
+    alerts.find((each) => each.passedAtMs === null || mayVote(each));
+  if (!alert) return null;
+
+  const kind = DANGER_KINDS[alert.type];
+  const next = ahead.find((each) => each !== alert);
+  return (
+    <View
+      role="region"
+      aria-label="Hazard alert"
+      style={[styles.banner, { backgroundColor: kind.color }]}
+    >
+      <Row wrap>
+        <Row style={styles.what}>
+          <SymbolDisc symbol={kind} size={60} />
+          <Column style={styles.words}>
+            <Text variant="headline" color="onInverse" role="alert">
+              {kind.label}
+            </Text>
+            <Text
+              variant={alert.passedAtMs === null ? 'display' : 'title'}
+              color="onInverse"
+              tabular
+            >
+              {alert.passedAtMs === null ? formatDistance(alert.distanceM) : 'Passed'}
+            </Text>
+            {alert.isOtherSide && (
+              <Text variant="caption" color="onInverse">
+                On the other side
+              </Text>
+            )}
+          </Column>
+        </Row>
+        {mayVote(alert) && <Votes alert={alert} />}
+      </Row>
+      {next && <Next alert={next} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { ...floating, paddingVertical: space.sm, borderRadius: radius.xl },
+  what: { flexGrow: 100, flexShrink: 1 },
+  words: { flexShrink: 1 },
+  votes: { flexGrow: 1, paddingHorizontal: space.sm },
+  answer: {
+    flexGrow: 1,
+    minWidth: touch.driving,
+    minHeight: touch.driving,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.lg,
+  },
+  next: { paddingHorizontal: space.lg, paddingTop: space.xs },
+});

@@ -1,0 +1,3 @@
+export { AlertBanner } from './AlertBanner';
+export { AlertsSwitch } from './AlertsSwitch';
+export { ForegroundOnlyNotice } from './ForegroundOnlyNotice';

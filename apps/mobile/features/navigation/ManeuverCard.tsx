@@ -1,0 +1,180 @@
+import type { Guidance, Lane, RouteStep } from '@driver-alert/core';
+import IconRoute from '@tabler/icons-react-native/IconRoute';
+import IconSatelliteOff from '@tabler/icons-react-native/IconSatelliteOff';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useFormatDistance } from '../../runtime';
+import {
+  Column,
+  floating,
+  Icon,
+  radius,
+  Row,
+  space,
+  Text,
+  themedStyles,
+  useColors,
+} from '../../ui';
+import { LaneArrows, ManeuverArrow } from './ManeuverArrow';
+import { useGuidance } from './useGuidance';
+
+const LANES_WITHIN_M = 800;
+const NOW_WITHIN_M = 15;
+/** This type is large to begin with, and the card must leave the road in view. */
+const CARD_TEXT_SCALE = 1.3;
+
+function Distance() {
+  const formatDistance = useFormatDistance();
+  const distance = useGuidance(({ toStepM }) =>
+    toStepM < NOW_WITHIN_M ? 'Now' : formatDistance(toStepM),
+  );
+  return (
+    <Text variant="display" color="onInverse" tabular maxFontSizeMultiplier={CARD_TEXT_SCALE}>
+      {distance}
+    </Text>
+  );
+}
+
+function Maneuver({ step, destinationName }: { step: RouteStep; destinationName: string }) {
+  const styles = useStyles();
+  const exit = step.exitNumber ?? step.roundabout?.exit;
+  const isArrival = step.maneuver.startsWith('arrive');
+  return (
+    <Row gap="lg" style={styles.main}>
+      <View role="img" aria-label={isArrival ? 'Arrive' : step.instruction}>
+        <ManeuverArrow step={step} size={68} />
+      </View>
+      <Column grow>
+        <Row gap="md" wrap>
+          <Distance />
+          {exit !== undefined && (
+            <Text variant="label" color="onInverse" style={styles.exit}>
+              Exit {exit}
+            </Text>
+          )}
+        </Row>
+        <Text
+          variant="title"
+          color="accentOnInverse"
+          numberOfLines={2}
+          maxFontSizeMultiplier={CARD_TEXT_SCALE}
+        >
+          {isArrival ? destinationName : step.roadName || step.instruction}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+function Rerouting({ hasFailed }: { hasFailed: boolean }) {
+  const styles = useStyles();
+  const { onInverse } = useColors();
+  return (
+    <Row gap="lg" role="status" style={styles.main}>
+      {hasFailed ? (
+        <Icon icon={IconRoute} size={40} color="onInverse" />
+      ) : (
+        <ActivityIndicator aria-hidden size="large" color={onInverse} />
+      )}
+      <Column grow>
+        <Text variant="title" color="onInverse">
+          {hasFailed ? 'Off the route' : 'Rerouting…'}
+        </Text>
+        {hasFailed && (
+          <Text variant="detail" color="mutedOnInverse">
+            No new route yet. Still trying.
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+function Lanes({ lanes }: { lanes: Lane[] }) {
+  const styles = useStyles();
+  const usable = lanes.flatMap(({ follow }, index) => (follow ? index + 1 : []));
+  const label = `Use lane ${usable.join(' or ')} of ${lanes.length}, from the left`;
+  return (
+    <Row role="img" aria-label={label} style={[styles.strip, styles.lanes]}>
+      {lanes.map((lane, index) => (
+        <View key={index} style={styles.lane}>
+          <LaneArrows {...lane} />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+const lanesOf = ({ step, toStepM }: Guidance) => (toStepM <= LANES_WITHIN_M ? step?.lanes : null);
+
+/** One line at most, so that the card stays a glance: the signal, the lanes, or what follows. */
+function Footnote() {
+  const styles = useStyles();
+  const isGpsLost = useGuidance(({ status }) => status === 'gpsLost');
+  const lanes = useGuidance(lanesOf);
+  const thenStep = useGuidance((guidance) => guidance.thenStep);
+  if (isGpsLost) {
+    return (
+      <Row gap="sm" role="status" style={[styles.strip, styles.lost]}>
+        <Icon icon={IconSatelliteOff} color="warning" />
+        <Text variant="headline" color="warning">
+          GPS lost
+        </Text>
+      </Row>
+    );
+  }
+  if (lanes) return <Lanes lanes={lanes} />;
+  if (!thenStep) return null;
+  return (
+    <Row gap="sm" role="img" aria-label={`Then: ${thenStep.instruction}`} style={styles.strip}>
+      <Text variant="headline" color="onInverse">
+        Then
+      </Text>
+      <ManeuverArrow step={thenStep} size={28} />
+      <Text variant="headline" color="mutedOnInverse" numberOfLines={1} style={styles.thenRoad}>
+        {thenStep.roadName}
+      </Text>
+    </Row>
+  );
+}
+
+export function ManeuverCard({ destinationName }: { destinationName: string }) {
+  const styles = useStyles();
+  const step = useGuidance((guidance) => guidance.step);
+  const status = useGuidance((guidance) => guidance.status);
+  return (
+    <View role="region" aria-label="Next maneuver" style={styles.card}>
+      {status === 'rerouting' || status === 'offRoute' ? (
+        <Rerouting hasFailed={status === 'offRoute'} />
+      ) : (
+        <>
+          {step && <Maneuver step={step} destinationName={destinationName} />}
+          <Footnote />
+        </>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { ...floating, borderRadius: radius.xl, backgroundColor: colors.inverse },
+  main: { minHeight: 96, paddingHorizontal: space.lg, paddingVertical: space.md },
+  exit: {
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderWidth: 1.5,
+    borderRadius: radius.sm,
+    borderColor: colors.mutedOnInverse,
+  },
+  strip: {
+    minHeight: 46,
+    paddingHorizontal: space.lg,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.outline,
+    borderBottomLeftRadius: radius.xl,
+    borderBottomRightRadius: radius.xl,
+  },
+  lost: { backgroundColor: colors.warningSoft },
+  lanes: { justifyContent: 'center' },
+  lane: { flexBasis: 48, flexShrink: 1 },
+  thenRoad: { flexShrink: 1 },
+}));

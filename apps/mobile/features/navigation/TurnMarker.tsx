@@ -1,0 +1,60 @@
+import {
+  measurePath,
+  movePoint,
+  pointAlong,
+  type LatLng,
+  type Route,
+  type RouteStep,
+} from '@driver-alert/core';
+import type { MultiLineString } from 'geojson';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import type { MapLayer } from '../../device';
+import { toLngLat } from '../../device/map/coordinates';
+import { useAccount } from '../../runtime';
+import { PALETTES } from '../../ui';
+import { MapSource } from '../map';
+import { useGuidance } from './useGuidance';
+
+const ARROW_M = { before: 22, after: 26, barb: 7 };
+const BARB_DEG = 140;
+
+const stroke = (id: string, color: string, widthDp: number): MapLayer => ({
+  id,
+  type: 'line',
+  minzoom: 15,
+  layout: { 'line-cap': 'round', 'line-join': 'round' },
+  paint: {
+    'line-color': color,
+    'line-width': ['interpolate', ['linear'], ['zoom'], 15, widthDp / 2, 17, widthDp],
+  },
+});
+
+const LAYERS = [
+  stroke('turn-edge', PALETTES.day.inverse, 8),
+  stroke('turn', PALETTES.day.onInverse, 5),
+];
+
+function arrowThrough({ polyline }: Route, { pointIndex }: RouteStep): LatLng[][] {
+  const path = measurePath(polyline);
+  const turnM = path.pointsAlongM[pointIndex] ?? 0;
+  const [fromM, toM] = [turnM - ARROW_M.before, turnM + ARROW_M.after];
+  const bendsM = path.pointsAlongM.filter((alongM) => alongM > fromM && alongM < toM);
+  const tip = pointAlong(path, toM);
+  const barb = (deg: number) => movePoint(tip, ARROW_M.barb, tip.headingDeg + deg);
+  return [
+    [fromM, ...bendsM, toM].map((alongM) => pointAlong(path, alongM)),
+    [barb(BARB_DEG), tip, barb(-BARB_DEG)],
+  ];
+}
+
+/** The next maneuver as an arrow on the road, which tells one side street from the next. */
+export function TurnMarker() {
+  const route = useStore(useAccount().drive.trip, ({ plan }) => plan?.route);
+  const step = useGuidance((guidance) => guidance.step);
+  const data = useMemo((): MultiLineString => {
+    const lines = route && step && step !== route.steps.at(-1) ? arrowThrough(route, step) : [];
+    return { type: 'MultiLineString', coordinates: lines.map((line) => line.map(toLngLat)) };
+  }, [route, step]);
+  return <MapSource id="turn" data={data} layers={LAYERS} />;
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useAccount } from '../../runtime';
+import { useDrivingView } from '../map';
+import { RouteOptionsSheet } from '../routes';
+import { ArrivalSheet } from './ArrivalSheet';
+import { FasterRouteSheet } from './FasterRouteSheet';
+import { ManeuverCard } from './ManeuverCard';
+import { TripBar } from './TripBar';
+
+interface DrivePanels {
+  mode: 'browsing' | 'choosing' | 'navigating';
+  /** Each is null where the map's own panel stays. */
+  top: ReactElement | null;
+  bottom: ReactElement | null;
+  closeBottom: (() => void) | null;
+}
+
+/** What the stage of the drive puts over the map. No fix changes it. */
+export function useDrivePanels(): DrivePanels {
+  const { drive } = useAccount();
+  const { isOn, plan, offer, arrivedAt } = useStore(drive.trip);
+  const destination = useStore(drive.preview, (preview) => preview.destination);
+  useDrivingView(isOn);
+
+  function bottom() {
+    if (destination) return <RouteOptionsSheet destination={destination} />;
+    if (offer) {
+      return <FasterRouteSheet savedS={offer.savedS} roadName={offer.course.plan.route.name} />;
+    }
+    if (plan) return <TripBar route={plan.route} />;
+    return arrivedAt && <ArrivalSheet destination={arrivedAt} />;
+  }
+
+  return {
+    mode: destination ? 'choosing' : plan ? 'navigating' : 'browsing',
+    top: plan && <ManeuverCard destinationName={plan.destination.name} />,
+    bottom: bottom(),
+    closeBottom: destination && drive.closeRoutes,
+  };
+}
