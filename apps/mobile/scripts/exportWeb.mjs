@@ -1,4 +1,7 @@
-/** `node exportWeb.mjs PROJECT_DIR OUT_DIR` builds the web app, which then opens with no network. */
+/**
+ * `node exportWeb.mjs PROJECT_DIR OUT_DIR [EXPO_OPTION...]` builds the web app, which then opens
+ * with no network.
+ */
 import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
@@ -6,7 +9,8 @@ import { createRequire } from 'node:module';
 import { join, relative, resolve, sep } from 'node:path';
 import { build } from 'esbuild';
 
-const [projectDir, outDir] = process.argv.slice(2).map((path) => resolve(path));
+const [projectDir, outDir] = process.argv.slice(2, 4).map((path) => resolve(path));
+const options = ['--platform', 'web', '--output-dir', outDir, ...process.argv.slice(4)];
 const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 const bundle = (name, define) =>
@@ -18,9 +22,9 @@ const bundle = (name, define) =>
     define,
   });
 
-execFileSync(process.execPath, [expoCli, 'export', '--platform', 'web', '--output-dir', outDir], {
+execFileSync(process.execPath, [expoCli, 'export', ...options], {
   cwd: projectDir,
-  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
   stdio: 'inherit',
 });
 

@@ -3,7 +3,7 @@ import { endpoints, type Endpoint } from '@driver-alert/contract';
 import type { FastifySchema } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { version } from '../package.json';
+import manifest from '../package.json' with { type: 'json' };
 
 /** An upload is read as a stream, so its route has no schema of its own for the body. */
 function withUpload(schema: FastifySchema = {}): FastifySchema {
@@ -16,7 +16,7 @@ function withUpload(schema: FastifySchema = {}): FastifySchema {
 export const OPENAPI_OPTIONS: FastifyDynamicSwaggerOptions = {
   openapi: {
     openapi: '3.1.0',
-    info: { title: 'Driver Alert Navigation', version },
+    info: { title: 'Driver Alert Navigation', version: manifest.version },
     components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
   },
   transform: (route) => jsonSchemaTransform({ ...route, schema: withUpload(route.schema) }),

@@ -1,9 +1,10 @@
 /** Exports the app on its simulated phone before the browser tests, unless the last export is current. */
+import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
-import { DEV_APP_DIR, runExpo } from '../../../dev/expo';
+import { DEV_APP_DIR, PHONE_APP_DIR } from '../../../dev/expo';
 
 export const WEB_APP_DIR = join(DEV_APP_DIR, 'dist');
 
@@ -27,7 +28,8 @@ export default async function exportWebApp() {
   const [stamp, stampFile] = [hash.digest('hex'), join(WEB_APP_DIR, '.sources')];
   if (existsSync(stampFile) && readFileSync(stampFile, 'utf8') === stamp) return;
 
-  const workers = `--max-workers=${availableParallelism()}`;
-  await runExpo(DEV_APP_DIR, ['export', '--platform=web', '--no-minify', workers]);
+  const script = join(PHONE_APP_DIR, 'scripts/exportWeb.mjs');
+  const options = ['--no-minify', `--max-workers=${availableParallelism()}`];
+  execFileSync(process.execPath, [script, DEV_APP_DIR, WEB_APP_DIR, ...options]);
   writeFileSync(stampFile, stamp);
 }
