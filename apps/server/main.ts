@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { SECOND_MS } from '@driver-alert/core';
 import { createServer } from './createServer';
 import { openDatabase } from './db/open';
+import { createAssistantProvider } from './features/assistant/providers';
 import { runProgram } from './program';
 import { openRegion } from './region/openRegion';
 import { blame, readProcessSettings } from './settings';
@@ -10,8 +11,6 @@ import { createSmtpMailer } from './smtp';
 
 /** How long a stop waits for the requests under way. Docker waits 10 s before it kills. */
 const GRACE_MS = 8 * SECOND_MS;
-
-const unset = () => Promise.reject(new Error('No provider is set.'));
 
 await runProgram(async () => {
   const settings = readProcessSettings(process.env);
@@ -23,7 +22,7 @@ await runProgram(async () => {
     region,
     routing: region,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-    assistant: { weather: unset, ask: unset },
+    assistant: createAssistantProvider(settings, Date),
     clock: Date,
     webAppDir: join(import.meta.dirname, 'web'),
   });

@@ -39,6 +39,9 @@ const oneOf = <const Word extends string>(words: Word[]) =>
     .toLowerCase()
     .pipe(z.enum(words, `Expected ${words.join(', ')}`));
 
+const optionalUrl = (example: string) =>
+  z.url({ protocol: /^https?$/, error: `Expected an address such as ${example}` }).optional();
+
 const PUBLIC_URL_RULE = 'Expected an address with no path, such as https://alerts.example.org';
 
 const settingsSchema = z.object({
@@ -79,6 +82,10 @@ const processSchema = z.object({
     error: 'Expected an address such as smtps://user:password@mail.example.org',
   }),
   MAIL_FROM: z.string().regex(/\S@\S/, 'Expected an e-mail address'),
+  WEATHER_URL: optionalUrl('https://api.met.no/weatherapi/locationforecast/2.0/compact'),
+  CHAT_URL: optionalUrl('http://localhost:11434/v1'),
+  CHAT_MODEL: z.string().default('default'),
+  CHAT_API_KEY: z.string().optional(),
 });
 
 /** A blank setting counts as absent. The error has one line for each setting that is wrong. */

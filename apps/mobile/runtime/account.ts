@@ -1,3 +1,4 @@
+import { createAssistant } from './assistant/assistant';
 import { createDrive } from './drive/drive';
 import { createEvents } from './events';
 import { createArea } from './nearby/area';
@@ -34,8 +35,9 @@ export type Account = ReturnType<typeof openAccount>;
 /** Everything that runs while a user is signed in. A feature adds its part here. */
 export function openAccount(scope: Scope) {
   const connected = connect(scope);
+  const driving = { ...connected, drive: createDrive(connected) };
   return {
-    ...connected,
-    drive: createDrive(connected),
+    ...driving,
+    assistant: createAssistant(driving),
   };
 }

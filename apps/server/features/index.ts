@@ -1,5 +1,6 @@
 import type { Setup } from '../context';
 import { accountRoutes } from './accounts/routes';
+import { assistantRoutes } from './assistant/routes';
 import { businessRoutes } from './businesses/routes';
 import { deletionRoutes } from './deletion/routes';
 import { eventRoutes } from './events/routes';
@@ -11,6 +12,7 @@ import { messageRoutes } from './messages/routes';
 import { moderationRoutes } from './moderation/routes';
 import { operationRoutes } from './operations/routes';
 import { photoRoutes } from './photos/routes';
+import { placeRoutes } from './places/routes';
 import { routingRoutes } from './routing/routes';
 import { townRoutes } from './town/routes';
 
@@ -26,6 +28,8 @@ export const FEATURES: ((setup: Setup) => void | Promise<void>)[] = [
   messageRoutes,
   moderationRoutes,
   operationRoutes,
+  placeRoutes,
+  assistantRoutes,
   photoRoutes,
   routingRoutes,
   townRoutes,

@@ -37,7 +37,7 @@ export const townSchema = z.object({
 });
 export type Town = z.infer<typeof townSchema>;
 
-const placeSchema = pointSchema.extend({
+export const placeSchema = pointSchema.extend({
   id: z.string(),
   name: z.string(),
   /** Its street or town. */

@@ -14,6 +14,8 @@ export type Intent =
   | { kind: 'choose'; number: number; isLast?: true }
   | { kind: 'question'; text: string }
   | { kind: 'ahead' | 'eta' | 'limit' }
-  | { kind: 'repeat' | 'mute' | 'unmute' | 'undo' | 'cancel' | 'endNavigation' | 'yes' | 'no' }
+  | { kind: 'repeat' | 'mute' | 'unmute' | 'undo' | 'endNavigation' }
+  /** `done` is a goodbye. Unlike `cancel`, it takes nothing back. */
+  | { kind: 'cancel' | 'done' | 'yes' | 'no' }
   /** `perhaps` is a hazard that was spoken of, but not clearly enough to file it unasked. */
   | { kind: 'unknown'; perhaps?: HazardType };

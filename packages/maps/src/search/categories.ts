@@ -69,6 +69,9 @@ export const NEARBY_MAP_CATEGORIES: Record<NearbyCategory, string[]> = {
   pharmacy: ['pharmacy'],
 };
 
+export const isOfKind = (category: string, kind: NearbyCategory): boolean =>
+  NEARBY_MAP_CATEGORIES[kind].includes(category);
+
 /** What people type for a category, besides its own name. */
 const SYNONYMS: [categories: string[], phrases: string][] = [
   [

@@ -1,7 +1,7 @@
 /** Users' businesses live in the server's database, and are handed in with each query. */
 import { BUSINESS_CATEGORIES } from '@driver-alert/core';
 import type { BusinessCategory, LatLng, NearbyCategory } from '@driver-alert/core';
-import { categoryPhrases, NEARBY_MAP_CATEGORIES } from './categories';
+import { categoryPhrases, isOfKind } from './categories';
 import { categoryReadings, queryWordsOf } from './readings';
 import type { Candidate } from './search';
 import { contextOf, spellingsOf } from './spellings';
@@ -30,7 +30,7 @@ export const listedCandidate = ({ address, ...place }: ListedPlace): Candidate =
 });
 
 export const listedCategoriesOf = (kind: NearbyCategory): BusinessCategory[] =>
-  BUSINESS_CATEGORIES.filter((category) => NEARBY_MAP_CATEGORIES[kind].includes(category));
+  BUSINESS_CATEGORIES.filter((category) => isOfKind(category, kind));
 
 /**
  * Which businesses are worth handing in for a query: those whose name holds one of the fragments,

@@ -1,7 +1,7 @@
 import { distanceBetweenM, wordsOf } from '@driver-alert/core';
 import type { BBox, LatLng, NearbyCategory, RoadWarning } from '@driver-alert/core';
 import type { Locality } from '../region/part';
-import { NEARBY_MAP_CATEGORIES } from './categories';
+import { isOfKind, NEARBY_MAP_CATEGORIES } from './categories';
 import { parseCoordinates } from './coordinates';
 import { listedCandidate, type ListedPlace } from './listed';
 import { createOpenCheck } from './openNow';
@@ -12,6 +12,9 @@ const MAX_RESULTS = 10;
 /** A shop is often mapped twice, as a point and as its building, and may be listed besides. */
 const SAME_PLACE_M = 100;
 const SAME_STREET_M = 2000;
+const PER_POINT_AHEAD = 2;
+/** Of two places that are about as close to the route, the one that comes sooner is better. */
+const SOONER_WEIGHT = 0.1;
 const AT_VENUE_M = 20;
 const AT_HOUSE_M = 40;
 
@@ -31,10 +34,10 @@ export interface FoundPlace extends LatLng {
 export interface Places {
   /** Best first. */
   search(query: string, near: LatLng, nowMs: number, listed?: ListedPlace[]): FoundPlace[];
-  /** Nearest first. */
+  /** Nearest first. `way` is the car's position, and then any points on its route ahead. */
   nearest(
     category: NearbyCategory,
-    near: LatLng,
+    way: [LatLng, ...LatLng[]],
     nowMs: number,
     listed?: ListedPlace[],
   ): FoundPlace[];
@@ -111,14 +114,20 @@ export function openPlaces(dir: string, locality: Locality): Places {
       return firstDistinct(ranked).map((candidate) => present(candidate, near, nowMs, listed));
     },
 
-    nearest(kind, near, nowMs, listed = []) {
+    nearest(kind, way, nowMs, listed = []) {
+      const [near, ...ahead] = way;
       const categories = NEARBY_MAP_CATEGORIES[kind];
-      const ranked = [
-        ...listed.filter(({ category }) => categories.includes(category)).map(listedCandidate),
+      const found = [
+        ...listed.filter(({ category }) => isOfKind(category, kind)).map(listedCandidate),
         ...store.nearest(categories, near, MAX_RESULTS),
-      ]
-        .map((candidate) => ({ candidate, distanceM: distanceBetweenM(near, candidate) }))
-        .sort((a, b) => a.distanceM - b.distanceM)
+        ...ahead.flatMap((point) => store.nearest(categories, point, PER_POINT_AHEAD)),
+      ];
+      const ranked = [...new Map(found.map((candidate) => [candidate.id, candidate])).values()]
+        .map((candidate) => {
+          const distancesM = way.map((point) => distanceBetweenM(point, candidate));
+          return { candidate, cost: Math.min(...distancesM) + SOONER_WEIGHT * distancesM[0]! };
+        })
+        .sort((a, b) => a.cost - b.cost)
         .map(({ candidate }) => candidate);
       return firstDistinct(ranked).map((candidate) => present(candidate, near, nowMs, listed));
     },

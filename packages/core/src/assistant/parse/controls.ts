@@ -53,8 +53,14 @@ const CONTROLS = [
     'cancel',
     whole(`
       (?:no |nah )?(?:cancel|never mind|forget(?: about)?|stop|close|dismiss|exit|quit|abort|leave|skip|ignore|disregard)(?: (?:it|that|this|listening|doing that|what (?:i said|you (?:are|were) doing)|(?:that|the|my) (?:request|command)|(?:the )?(?:assistant|search)|i (?:asked|said anything)|cancel(?: that)?|forget it|never mind))?|
-      (?:no )?nothing(?: else| never mind)?|go (?:away|back)|(?:none|neither)(?: of (?:them|those|these))?|that is (?:all|it)|that will be all|
-      (?:it )?does not matter|do not (?:worry|bother)(?: about it)?|i (?:have )?changed my mind|(?:no )?i am (?:good|fine|done)|(?:good ?)?bye|thanks|thank you`),
+      (?:no )?nothing(?: else| never mind)?|go (?:away|back)|(?:none|neither)(?: of (?:them|those|these))?|
+      (?:it )?does not matter|do not (?:worry|bother)(?: about it)?|i (?:have )?changed my mind`),
+  ],
+  [
+    'done',
+    whole(
+      'that (?:is|will be) (?:all|it)|(?:no )?i am (?:good|fine|done)|(?:good ?)?bye|thanks|thank you',
+    ),
   ],
   [
     'yes',

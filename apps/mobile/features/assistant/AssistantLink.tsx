@@ -1,0 +1,10 @@
+import { useEffect } from 'react';
+import { BackToMap } from '../account';
+import { useOpenAssistant } from './useOpenAssistant';
+
+/** What a phone's shortcut or own voice assistant opens, to start ours with no touch at all. */
+export function AssistantLink() {
+  const open = useOpenAssistant();
+  useEffect(open, [open]);
+  return <BackToMap />;
+}

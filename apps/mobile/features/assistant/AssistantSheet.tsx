@@ -1,0 +1,79 @@
+import type { Reply } from '@driver-alert/core';
+import IconMicrophone from '@tabler/icons-react-native/IconMicrophone';
+import IconMicrophoneOff from '@tabler/icons-react-native/IconMicrophoneOff';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useAccount, type AssistantPhase } from '../../runtime';
+import { Icon, IconButton, Sheet, Text } from '../../ui';
+import { closeMapSheet } from '../map';
+import { usePermission } from '../permissions';
+import { PlaceChoices } from './PlaceChoices';
+import { RequestField } from './RequestField';
+
+const TITLES: Partial<Record<AssistantPhase, string>> = {
+  listening: 'Listening…',
+  thinking: 'One moment…',
+  unheard: 'Nothing heard',
+  deaf: "Can't listen now",
+};
+
+/** The sheet and the conversation end together, whichever of them is ended first. */
+function useClosesWithAssistant(isClosed: boolean) {
+  const { assistant } = useAccount();
+  useEffect(() => assistant.close, [assistant]);
+  useEffect(() => {
+    if (isClosed) closeMapSheet();
+  }, [isClosed]);
+}
+
+function Microphone({ isListening }: { isListening: boolean }) {
+  const { assistant } = useAccount();
+  if (usePermission('microphone').state !== 'granted') {
+    return <Icon icon={IconMicrophoneOff} color="muted" size={30} />;
+  }
+  return (
+    <IconButton
+      label={isListening ? 'Stop listening' : 'Speak'}
+      icon={IconMicrophone}
+      kind={isListening ? 'primary' : 'secondary'}
+      driving
+      onPress={isListening ? assistant.takeText : assistant.listen}
+    />
+  );
+}
+
+function Answer({ reply }: { reply: Reply | null }) {
+  if (!reply) {
+    return (
+      <Text color="muted">Try “nearest gas station”, “report a pothole” or “take me home”.</Text>
+    );
+  }
+  if (reply.question?.kind === 'whichPlace') return <PlaceChoices places={reply.question.places} />;
+  return (
+    <>
+      <Text variant="headline">{reply.text}</Text>
+      {reply.isWeather && (
+        <Text variant="caption" color="muted">
+          Weather from MET Norway, CC BY 4.0
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function AssistantSheet() {
+  const { phase, transcript, reply, takesText } = useStore(useAccount().assistant.store);
+  useClosesWithAssistant(phase === 'closed');
+  return (
+    <Sheet
+      title={TITLES[phase] ?? 'Assistant'}
+      driving
+      leading={<Microphone isListening={phase === 'listening'} />}
+      footer={takesText && <RequestField />}
+      onClose={closeMapSheet}
+    >
+      {!!transcript && <Text color={reply ? 'muted' : 'text'}>“{transcript}”</Text>}
+      {(reply !== null || !transcript) && <Answer reply={reply} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,2 @@
+export { AssistantButton } from './AssistantButton';
+export { AssistantLink } from './AssistantLink';

@@ -1,0 +1,1 @@
+export { AssistantLink as default } from '../features/assistant';

@@ -1,0 +1,17 @@
+import type { Setup } from '../../context';
+import { searchPlaces } from './service';
+
+export function placeRoutes(setup: Setup): void {
+  const { route, region, clock } = setup;
+
+  route('searchPlaces', async ({ query: { q, ...near } }) => ({
+    places: await searchPlaces(setup, q, near),
+  }));
+  route('describePoint', async ({ query }) => ({
+    place: await region.places.at(query, clock.now()),
+  }));
+  route('listPostalCodes', async () => ({ postalCodes: await region.places.postalCodes() }));
+  route('listRoadWarnings', async ({ query }) => ({
+    warnings: await region.places.warningsIn(query.bbox),
+  }));
+}
