@@ -8,10 +8,9 @@ import {
   freshSpot,
   listBusiness,
   on,
-  sharedTown,
   via,
 } from './support/market';
-import { outcomeOf, race } from './support/town';
+import { outcomeOf, race, sharedTown } from './support/town';
 
 const town = await sharedTown();
 const driver = await town.signIn();

@@ -15,11 +15,10 @@ import {
   on,
   say,
   sell,
-  sharedTown,
   upload,
   via,
 } from './support/market';
-import { race } from './support/town';
+import { race, sharedTown } from './support/town';
 
 const town = await sharedTown();
 

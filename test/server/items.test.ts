@@ -15,11 +15,10 @@ import {
   picture,
   say,
   sell,
-  sharedTown,
   upload,
   via,
 } from './support/market';
-import { outcomeOf, race } from './support/town';
+import { outcomeOf, race, sharedTown } from './support/town';
 
 // Small enough to reach in a few requests.
 vi.mock('@driver-alert/server/limits', async (original) => {

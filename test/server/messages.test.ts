@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '@driver-alert/core';
 import { describe, expect, test, vi } from 'vitest';
-import { askAbout, listBusiness, on, say, sell, sharedTown, via } from './support/market';
-import { outcomeOf, race } from './support/town';
+import { askAbout, listBusiness, on, say, sell, via } from './support/market';
+import { outcomeOf, race, sharedTown } from './support/town';
 
 const town = await sharedTown();
 const upTo = (last, first = 1) => Array.from({ length: last - first + 1 }, (_, i) => first + i);

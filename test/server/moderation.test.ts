@@ -12,10 +12,9 @@ import {
   on,
   say,
   sell,
-  sharedTown,
   via,
 } from './support/market';
-import { outcomeOf, race } from './support/town';
+import { outcomeOf, race, sharedTown } from './support/town';
 
 const town = await sharedTown();
 const [moderator, witness] = [await town.signIn('Moderator'), await town.signIn()];

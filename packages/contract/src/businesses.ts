@@ -1,4 +1,4 @@
-import { BUSINESS_CATEGORIES } from '@driver-alert/core';
+import { BUSINESS_CATEGORIES, CLOSES_TOO_SOON } from '@driver-alert/core';
 import { z } from 'zod';
 import { doneSchema, type Endpoint } from './endpoint';
 import {
@@ -21,7 +21,7 @@ const hoursSchema = z
   .array(
     z
       .object({ day: z.int().min(0).max(6), open: clockSchema, close: clockSchema })
-      .refine(({ open, close }) => close > open, 'Closing must be later than opening'),
+      .refine(({ open, close }) => close > open, CLOSES_TOO_SOON),
   )
   .max(42);
 

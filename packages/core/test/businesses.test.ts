@@ -11,6 +11,7 @@ import {
   movePoint,
   nextOpenChangeMs,
   parseClock,
+  parseOpening,
   splitAtMidnight,
   trackingEndsAtMs,
 } from '../src';
@@ -124,6 +125,13 @@ describe('a typed time', () => {
     expect(parseClock('5', 'en-US')).toEqual({ error: 'Add AM or PM' });
     expect(parseClock('05:00', 'en-US')).toEqual({ clock: '05:00' });
     expect(parseClock('17', 'en-US')).toEqual({ clock: '17:00' });
+  });
+
+  test('of midnight starts the day as an opening time and ends it as a closing time', () => {
+    const read = (open, close) => parseOpening({ open, close }, 'en-US');
+    expect(read('24:00', '12 am').opening).toEqual({ open: '00:00', close: '24:00' });
+    expect(read('9am', '9am').errors).toEqual({ close: 'Closing must be later than opening' });
+    expect(read('9am', '5').errors).toEqual({ close: 'Add AM or PM' });
   });
 
   test('reads back as the time that its field started with, in any locale', () => {

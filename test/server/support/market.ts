@@ -1,16 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { bboxAround, movePoint } from '@driver-alert/core';
 import sharp from 'sharp';
-import { afterAll } from 'vitest';
 import { CENTRE } from './standIns';
-import { openTown } from './town';
-
-/** One town, with two servers, for all the tests of a file. */
-export async function sharedTown(options = {}) {
-  const town = await openTown({ servers: 2, ...options });
-  afterAll(town.close);
-  return town;
-}
 
 let spots = 0;
 /** A place that no other test of the file has used, in Testville's time zone. */

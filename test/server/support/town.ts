@@ -6,7 +6,7 @@ import { openPostgres } from '@driver-alert/server/db/postgres';
 import { openSqlite } from '@driver-alert/server/db/sqlite';
 import type { ServerParts } from '@driver-alert/server/parts';
 import { readSettings } from '@driver-alert/server/settings';
-import { onTestFinished } from 'vitest';
+import { afterAll, onTestFinished } from 'vitest';
 import { createMovableClock } from '../../../dev/clock';
 import { fixedAssistant } from '../../../dev/fixedAssistant';
 import { createMailbox } from '../../../dev/mailbox';
@@ -109,6 +109,13 @@ export async function openTown(options: TownOptions = {}) {
 export async function startTown(options?: TownOptions) {
   const town = await openTown(options);
   onTestFinished(town.close);
+  return town;
+}
+
+/** One town, with two servers, for all the tests of a file. */
+export async function sharedTown(options = {}) {
+  const town = await openTown({ servers: 2, ...options });
+  afterAll(town.close);
   return town;
 }
 

@@ -1,6 +1,6 @@
 /** Times of day: stored as `HH:MM`, typed and shown in the user's own manner. */
 import { MINUTE_MS } from '../units';
-import { DAY_END } from './hours';
+import { CLOSES_TOO_SOON, DAY_END, DAY_START, type Hours } from './hours';
 
 export const clockToMinutes = (clock: string): number =>
   Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3));
@@ -31,7 +31,7 @@ const NAMED_TIMES = new Map([
 const TYPED_TIME = /^(\d{1,2}) ?[:.,h]? ?([0-5]\d)? ?(?:([ap])\.? ?(?:m\.?)?|h)?$/;
 
 /** Reads `9`, `930`, `9.30`, `21h`, `9:30 pm` or `noon`. */
-export function parseClock(text: string, locale: string): { clock: string } | { error: string } {
+export function parseClock(text: string, locale: string): { clock?: string; error?: string } {
   const typed = text.normalize('NFKC').trim().toLowerCase().replace(/\s+/g, ' ');
   const named = NAMED_TIMES.get(typed);
   if (named) return { clock: named };
@@ -47,4 +47,18 @@ export function parseClock(text: string, locale: string): { clock: string } | { 
     return { error: 'Add AM or PM' };
   }
   return { clock };
+}
+
+type Opening = Omit<Hours, 'day'>;
+
+/** A closing time before the opening time is on the next day. */
+export function parseOpening(
+  typed: Opening,
+  locale: string,
+): { opening?: Opening; errors?: Partial<Opening> } {
+  const [from, to] = [parseClock(typed.open, locale), parseClock(typed.close, locale)];
+  if (!from.clock || !to.clock) return { errors: { open: from.error, close: to.error } };
+  const open = from.clock === DAY_END ? DAY_START : from.clock;
+  const close = to.clock === DAY_START ? DAY_END : to.clock;
+  return open === close ? { errors: { close: CLOSES_TOO_SOON } } : { opening: { open, close } };
 }

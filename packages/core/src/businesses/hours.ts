@@ -20,6 +20,8 @@ export const DAY_NAMES = [
 export const DAY_START = '00:00';
 export const DAY_END = '24:00';
 
+export const CLOSES_TOO_SOON = 'Closing must be later than opening';
+
 const dayAfter = (day: number) => (day + 1) % DAY_NAMES.length;
 
 /** Sorts the entries, and makes one of those that overlap or meet within a day. */

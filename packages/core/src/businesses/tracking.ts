@@ -19,8 +19,8 @@ export function trackingEndsAtMs(schedule: Schedule, startedAtMs: number): numbe
 
 type TimedPoint = LatLng & { timeMs: number };
 
-/** Kept here because iOS has no timed updates. A clock that was set back makes a position due. */
+/** Kept here because iOS has no timed updates. */
 export const isPositionDue = (lastSent: TimedPoint | null, now: TimedPoint): boolean =>
   lastSent === null ||
-  Math.abs(now.timeMs - lastSent.timeMs) >= TRACKING_INTERVAL_MS ||
+  now.timeMs - lastSent.timeMs >= TRACKING_INTERVAL_MS ||
   distanceBetweenM(lastSent, now) >= TRACKING_DISTANCE_M;
