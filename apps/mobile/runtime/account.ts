@@ -1,6 +1,9 @@
 import { createAssistant } from './assistant/assistant';
+import { createChats } from './chats/chats';
 import { createDrive } from './drive/drive';
 import { createEvents } from './events';
+import { createInbox } from './inbox';
+import { createItemDrafts } from './itemDrafts';
 import { createArea } from './nearby/area';
 import { createNearbyThings } from './nearby/kinds';
 import { createOutbox } from './outbox/outbox';
@@ -36,8 +39,12 @@ export type Account = ReturnType<typeof openAccount>;
 export function openAccount(scope: Scope) {
   const connected = connect(scope);
   const driving = { ...connected, drive: createDrive(connected) };
+  const chats = createChats(connected);
   return {
     ...driving,
     assistant: createAssistant(driving),
+    chats,
+    inbox: createInbox(connected, chats),
+    itemDrafts: createItemDrafts(connected),
   };
 }

@@ -1,5 +1,7 @@
+import { Children, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon, type IconShape } from './Icon';
+import { Row } from './Stack';
 import { CountBadge } from './Tag';
 import { Text } from './Text';
 import { floating, radius, space, TONES, touch, type ColorName } from './theme';
@@ -67,6 +69,15 @@ export function Button({
   );
 }
 
+/** Buttons that share a line's width, and go one above the other where they don't fit. */
+export function ButtonRow({ children }: { children: ReactNode }) {
+  return (
+    <Row gap="sm" wrap>
+      {Children.map(children, (button) => button && <View style={styles.share}>{button}</View>)}
+    </Row>
+  );
+}
+
 interface IconButtonProps extends ButtonProps {
   icon: IconShape;
   unreadCount?: number;
@@ -111,6 +122,7 @@ const styles = StyleSheet.create({
   },
   driving: { minHeight: touch.driving, minWidth: touch.driving, paddingHorizontal: space.xl },
   label: { flexShrink: 1 },
+  share: { flexGrow: 1, flexShrink: 1 },
   round: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   badge: { position: 'absolute', top: -2, right: -2 },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { Field } from './Field';
 import { Icon, type IconShape } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -47,6 +48,39 @@ export function Chip({
   );
 }
 
+interface ChipChoiceProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value | null;
+  error?: string;
+  onChange: (value: Value) => void;
+}
+
+/** A form's field for one choice among more than `Segmented` has room for. */
+export function ChipChoice<Value>({
+  label,
+  options,
+  value,
+  error,
+  onChange,
+}: ChipChoiceProps<Value>) {
+  return (
+    <Field label={label} error={error}>
+      <Row wrap role="radiogroup" aria-label={label} style={styles.choices}>
+        {options.map((option) => (
+          <Chip
+            key={option.label}
+            role="radio"
+            label={option.label}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
 /** One line of chips that scrolls sideways. */
 export function ChipStrip({ children }: { children: ReactNode }) {
   return (
@@ -71,6 +105,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.pill,
   },
+  choices: { columnGap: space.sm },
   strip: { flexGrow: 0, flexShrink: 0 },
   stripContent: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
 });

@@ -1,6 +1,6 @@
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Icon, type IconShape } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -33,6 +33,28 @@ export function Section({ title, footnote, children }: SectionProps) {
         </Text>
       )}
     </Column>
+  );
+}
+
+interface RowListProps<Entry> {
+  rows: readonly Entry[];
+  renderRow: (row: Entry) => ReactElement;
+  empty: ReactElement;
+}
+
+/** Fills a `plain` screen with rows, however many. */
+export function RowList<Entry extends { id: string }>({
+  rows,
+  renderRow,
+  empty,
+}: RowListProps<Entry>) {
+  return (
+    <FlatList
+      data={rows}
+      renderItem={({ item }) => renderRow(item)}
+      ListEmptyComponent={empty}
+      contentContainerStyle={{ flexGrow: 1 }}
+    />
   );
 }
 

@@ -117,6 +117,11 @@ export function Sheet({
   );
 }
 
+/** Lets list rows reach the sheet's edges. */
+export const SheetRows = ({ children }: { children: ReactNode }) => (
+  <View style={{ marginHorizontal: -space.lg }}>{children}</View>
+);
+
 const useStyles = themedStyles((colors) => ({
   sheet: {
     ...floating,

@@ -43,19 +43,24 @@ export function Loading() {
   );
 }
 
+interface Fetching {
+  error: Error | null;
+  fetchStatus: FetchStatus;
+  refetch: () => unknown;
+}
+
 interface LoadedProps<Data> {
-  query: {
-    data: Data | undefined;
-    error: Error | null;
-    fetchStatus: FetchStatus;
-    refetch: () => unknown;
-  };
+  query: Fetching & { data: Data | undefined };
   children: (data: Data) => ReactNode;
 }
 
-/** Shows a query's data, however old, or else why there is none: loading, offline or failed. */
+/** Shows a query's data, however old, or else why there is none. */
 export function Loaded<Data>({ query, children }: LoadedProps<Data>) {
-  if (query.data !== undefined) return children(query.data);
+  return query.data === undefined ? <NotLoaded query={query} /> : children(query.data);
+}
+
+/** Offline, failed or loading. */
+export function NotLoaded({ query }: { query: Fetching }) {
   if (query.fetchStatus === 'paused') {
     return (
       <EmptyState

@@ -1,11 +1,9 @@
-import { View } from 'react-native';
 import { Button } from './Button';
 import type { IconShape } from './Icon';
 import { ListRow } from './List';
 import { presentSheet } from './ModalSheets';
-import { Sheet } from './Sheet';
+import { Sheet, SheetRows } from './Sheet';
 import { Text } from './Text';
-import { space } from './theme';
 
 interface Question {
   title: string;
@@ -52,7 +50,7 @@ export interface MenuAction {
 export function showMenu(title: string, actions: MenuAction[]): void {
   void presentSheet<MenuAction>((close) => (
     <Sheet title={title} onClose={() => close()}>
-      <View style={{ marginHorizontal: -space.lg }}>
+      <SheetRows>
         {actions.map((action) => (
           <ListRow
             key={action.title}
@@ -62,7 +60,7 @@ export function showMenu(title: string, actions: MenuAction[]): void {
             onPress={() => close(action)}
           />
         ))}
-      </View>
+      </SheetRows>
     </Sheet>
   )).then((action) => action?.run());
 }

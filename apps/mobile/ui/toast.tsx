@@ -67,6 +67,11 @@ export function showToast(
   return () => toast.dismiss(id);
 }
 
+/** Says that a write is done or, if it has no reply yet, that it waits in the outbox. */
+export function showOutcome(done: string, reply: object | null): void {
+  showToast(reply ? done : "It will be sent once you're connected");
+}
+
 /** Says what failed, and why. */
 export function showFailure(what: string, error: unknown): void {
   showToast(what, {

@@ -17,6 +17,7 @@ import {
 import { LIMITS } from './limits';
 
 export const MAX_ITEM_PHOTOS = 6;
+export const PHOTO_NEEDED = 'Add at least one photo';
 export const MAX_MARKET_RADIUS_M = 100_000;
 
 /** What a seller enters. Here, and only here, `lat` and `lng` are the exact pickup point. */
@@ -33,7 +34,7 @@ export const itemFieldsSchema = pointSchema.extend({
   description: paragraphs().max(1000, 'Use at most 1,000 characters'),
   photoUrls: z
     .array(photoUrlSchema)
-    .min(1, 'Add at least one photo')
+    .min(1, PHOTO_NEEDED)
     .max(MAX_ITEM_PHOTOS, `Use at most ${MAX_ITEM_PHOTOS} photos`),
 });
 

@@ -16,6 +16,8 @@ import {
   Touchable,
   type IconShape,
 } from '../../ui';
+import { useUnreadMessageCount } from '../chats';
+import { useUnreadNoticeCount } from '../inbox';
 
 interface WayProps {
   label: string;
@@ -49,8 +51,13 @@ export function Dock() {
   return (
     <View role="navigation" style={[styles.dock, { paddingBottom: useSafeAreaInsets().bottom }]}>
       <Way label="Market" icon={IconTag} path="/market" />
-      <Way label="Chats" icon={IconMessageCircle} path="/chats" />
-      <Way label="Inbox" icon={IconBell} path="/inbox" />
+      <Way
+        label="Chats"
+        icon={IconMessageCircle}
+        path="/chats"
+        unreadCount={useUnreadMessageCount()}
+      />
+      <Way label="Inbox" icon={IconBell} path="/inbox" unreadCount={useUnreadNoticeCount()} />
       <Way label="Settings" icon={IconSettings} path="/settings" />
     </View>
   );

@@ -3,8 +3,10 @@ import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { AlertBanner, AlertsSwitch, ForegroundOnlyNotice } from '../alerts';
 import { HazardPins, NoHazardsNote, ReportButton } from '../hazards';
+import { useNoticeToasts } from '../inbox';
 import { closeMapSheet, HomeMap, RecentreButton, useMapSheet } from '../map';
 import { Speedometer, TurnMarker, useDrivePanels, VoiceModeButton } from '../navigation';
+import { DriveByCard, ItemPins } from '../market';
 import { LocationBanner } from '../permissions';
 import { RouteLines, useRouteToPoint } from '../routes';
 import { Dock } from './Dock';
@@ -29,6 +31,7 @@ function useBackCloses(close: (() => void) | null) {
 
 /** Each feature puts its own components into the slots, and each decides when it shows. */
 export function HomeScreen() {
+  useNoticeToasts();
   const sheet = useMapSheet();
   const { mode, top, bottom, closeBottom } = useDrivePanels();
   const routeToPoint = useRouteToPoint();
@@ -39,6 +42,7 @@ export function HomeScreen() {
         <HomeMap onLongPress={mode === 'navigating' ? undefined : routeToPoint}>
           <RouteLines />
           <TurnMarker />
+          <ItemPins />
           <HazardPins />
         </HomeMap>
       }
@@ -59,6 +63,7 @@ export function HomeScreen() {
           <LocationBanner />
           <ForegroundOnlyNotice />
           {mode === 'browsing' && <NoHazardsNote />}
+          <DriveByCard />
         </>
       }
       left={mode !== 'choosing' && <Speedometer />}

@@ -1,0 +1,2 @@
+export { useNoticeToasts, useUnreadNoticeCount } from './hooks';
+export { InboxScreen } from './InboxScreen';

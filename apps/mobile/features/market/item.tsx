@@ -1,0 +1,26 @@
+import type { Item } from '@driver-alert/contract';
+import { formatPrice } from '@driver-alert/core';
+import { router } from 'expo-router';
+import { useCallback } from 'react';
+import { useDevice } from '../../runtime';
+import { Tag, type Tone } from '../../ui';
+
+export const openItem = (id: string): void => router.push(`/market/${id}`);
+
+export function useFormatPrice() {
+  const { locale } = useDevice();
+  return useCallback(
+    ({ priceCents, currency }: Pick<Item, 'priceCents' | 'currency'>) =>
+      formatPrice(priceCents, currency, locale),
+    [locale],
+  );
+}
+
+const STATES: Record<Item['state'], { label: string; tone: Tone }> = {
+  active: { label: 'For sale', tone: 'success' },
+  sold: { label: 'Sold', tone: 'neutral' },
+  hidden: { label: 'Hidden', tone: 'warning' },
+  removed: { label: 'Removed', tone: 'danger' },
+};
+
+export const ItemStateTag = ({ item }: { item: Item }) => <Tag {...STATES[item.state]} />;

@@ -1,0 +1,82 @@
+import { LIMITS, type FlagTarget, type ModerationAction } from '@driver-alert/contract';
+import { useState } from 'react';
+import { useDevice, useWrite } from '../../runtime';
+import { Banner, Button, Sheet, showOutcome, TextField } from '../../ui';
+
+export const DECISIONS = {
+  dismiss: {
+    label: 'Dismiss',
+    done: 'Dismissed',
+    kind: 'neutral',
+    effect: 'The flags are closed, and nothing else changes.',
+  },
+  hide: {
+    label: 'Hide',
+    done: 'Hidden',
+    kind: 'secondary',
+    effect: 'Others stop seeing it, and its owner is told. A hidden user cannot post.',
+  },
+  remove: {
+    label: 'Remove',
+    done: 'Removed',
+    kind: 'danger',
+    effect: "As with hiding, but it counts against its owner's trust.",
+  },
+  restore: {
+    label: 'Restore',
+    done: 'Restored',
+    kind: 'success',
+    effect: 'Everyone sees it again, and its owner is told.',
+  },
+} as const satisfies Record<ModerationAction, object>;
+
+interface DecisionSheetProps {
+  target: FlagTarget;
+  action: ModerationAction;
+  onClose: () => void;
+}
+
+export function DecisionSheet({
+  target: { targetType, targetId },
+  action,
+  onClose,
+}: DecisionSheetProps) {
+  const { newId } = useDevice();
+  const moderate = useWrite('moderate');
+  const [note, setNote] = useState('');
+  const { label, done, effect } = DECISIONS[action];
+
+  const decide = () =>
+    moderate.mutate(
+      { body: { id: newId(), targetType, targetId, action, note } },
+      {
+        onSuccess(reply) {
+          onClose();
+          showOutcome(done, reply);
+        },
+      },
+    );
+
+  return (
+    <Sheet
+      title={action === 'dismiss' ? 'Dismiss the flags?' : `${label} this ${targetType}?`}
+      subtitle={effect}
+      onClose={onClose}
+      footer={<Button label="Confirm" busy={moderate.isPending} onPress={decide} />}
+    >
+      <TextField
+        label="Note"
+        hint={
+          action === 'dismiss'
+            ? 'Optional. Kept with the decision.'
+            : 'Optional. The owner reads it too.'
+        }
+        multiline
+        maxLength={LIMITS.reasonLength}
+        value={note}
+        onChangeText={setNote}
+      />
+      {moderate.error && <Banner tone="danger" text={moderate.error.message} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,36 @@
+import IconShieldCheck from '@tabler/icons-react-native/IconShieldCheck';
+import { useState } from 'react';
+import { useEndpoint, useNowMs } from '../../runtime';
+import { EmptyState, Loaded, Screen, Segmented } from '../../ui';
+import { CaseCard } from './CaseCard';
+
+const STATUSES = [
+  { value: 'open', label: 'Waiting' },
+  { value: 'decided', label: 'Decided' },
+] as const;
+
+/** The moderators' queue: one card for each flagged thing. */
+export function ReviewScreen() {
+  const [status, setStatus] = useState<'open' | 'decided'>('open');
+  const query = useEndpoint('listCases', { query: { status } });
+  const nowMs = useNowMs();
+  return (
+    <Screen title="Moderation">
+      <Segmented label="Cases" options={STATUSES} value={status} onChange={setStatus} />
+      <Loaded query={query}>
+        {({ cases }) =>
+          cases.length === 0 ? (
+            <EmptyState
+              icon={IconShieldCheck}
+              title={status === 'open' ? 'Nothing to review' : 'No decisions yet'}
+            />
+          ) : (
+            cases.map((each) => (
+              <CaseCard key={each.targetType + each.targetId} subject={each} nowMs={nowMs} />
+            ))
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { showFlagSheet } from './FlagSheet';
+export { ReviewScreen } from './ReviewScreen';
