@@ -8,8 +8,13 @@ export const PHONE_APP_DIR = join(import.meta.dirname, '../apps/mobile');
 
 const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 
-/** No account, version check, telemetry, debugger window or Bonjour. */
-const QUIET = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+/** No account, version check, telemetry, debugger window, Bonjour or rewritten tsconfig. */
+const QUIET = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
+};
 
 const running = new Set<ChildProcess>();
 process.on('exit', () => {

@@ -100,7 +100,8 @@ async function main(): Promise<void> {
   const { name, locality } = readManifest(regionDir);
   console.log(`Starting the server for ${name}`);
   const { databaseFile, clock, saveClock } = openDataFolder(name, fresh);
-  const town = await openDevTown({ url, databaseFile, clock, region: await openRegion(regionDir) });
+  const region = await openRegion(regionDir, { yieldsCpu: false });
+  const town = await openDevTown({ url, databaseFile, clock, region });
   const isForServer = ({ method, url = '' }: IncomingMessage) =>
     Boolean(town.app.findRoute({ method: method as HTTPMethods, url }));
   gateway.route((request) => (isForServer(request) ? town.app : undefined));

@@ -20,13 +20,14 @@ const NICENESS = process.platform === 'linux' ? 19 : 0;
 export function startPart<Name extends keyof Parts>(
   workerData: WorkerData & { part: Name },
   threads: number,
+  yieldsCpu: boolean,
 ) {
   const pool = new Piscina<Call, unknown>({
     filename: WORKER_URL.href,
     workerData,
     minThreads: threads,
     maxThreads: threads,
-    niceIncrement: NICENESS,
+    niceIncrement: yieldsCpu ? NICENESS : 0,
     stricterFIFO: true,
   });
   // A thread that dies fails the call that it had, and the pool starts another.

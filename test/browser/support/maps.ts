@@ -33,7 +33,7 @@ export const SMALL_TOWN: Sketch = {
 };
 
 const openFolder = async (dir: string) => ({
-  region: await openRegion(dir),
+  region: await openRegion(dir, { yieldsCpu: false }),
   timeZone: readManifest(dir).locality.timeZone,
 });
 
