@@ -20,7 +20,7 @@ function Picture({
   return (
     <Image
       source={uri}
-      alt={label}
+      accessibilityLabel={label}
       recyclingKey={uri}
       contentFit={contentFit}
       style={[{ backgroundColor }, style]}

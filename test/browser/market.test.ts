@@ -1,0 +1,150 @@
+import { movePoint } from '@driver-alert/core';
+import { askAbout, say, sell } from '../server/support/market';
+import { expect, test } from './support';
+
+test('a draft outlasts a failed upload and a restart, and its item can be edited and deleted', async ({
+  town,
+}) => {
+  const carla = await town.phone('Carla', { path: '/sell' });
+  const { page } = carla;
+  const myItems = async () => (await carla.call('listMyItems', {})).items;
+
+  await page.getByLabel('Price').fill('1000001');
+  await carla.tap('Publish');
+  for (const error of [
+    'Add at least one photo',
+    'Use at least 3 characters',
+    'at most 1,000,000',
+    'Choose a category',
+  ]) {
+    await expect(carla.text(error)).toBeVisible();
+  }
+  await carla.screenshot('item-editor-errors');
+
+  await carla.tap('Camera');
+  await carla.screenshot('camera');
+  await carla.tap('Take photo');
+  await carla.pickPhotos('Library', 2);
+  await page.getByLabel('Title').fill('Road bike');
+  await page.getByLabel('Price').fill('1.200,50');
+  await page.getByRole('radio', { name: 'Sports and bikes' }).click();
+  await expect(carla.text('3 of 6')).toBeVisible();
+  await carla.setLink('offline');
+  await carla.tap('Publish');
+  await expect(carla.text('Your draft is kept')).toBeVisible();
+
+  await carla.setLink('online');
+  await carla.setPermission('camera', 'denied');
+  await carla.restart();
+  await expect(page.getByLabel('Title')).toHaveValue('Road bike');
+  await expect(carla.text('photos come from the library')).toBeVisible();
+  await expect(carla.button('Camera')).toBeHidden();
+  await carla.tap('Publish');
+  await carla.screenshot('item-gallery');
+  await carla.tap('Edit');
+  const [listed] = await myItems();
+  expect(listed.priceCents).toBe(120_050);
+  expect(listed.photoUrls).toHaveLength(3);
+
+  await page.getByLabel('Price').fill('0');
+  await carla.tap('Photo 3');
+  await carla.tap('Make it the cover');
+  await carla.tap('Save');
+  await expect(carla.text(/^Free$/)).toBeVisible();
+  expect((await myItems())[0].photoUrls[0]).toBe(listed.photoUrls[2]);
+
+  await carla.tap('Delete item');
+  await carla.tap('Delete');
+  await expect.poll(myItems).toEqual([]);
+});
+
+test('the list goes by distance, and narrows by keyword, category, price and radius', async ({
+  town,
+}) => {
+  const carla = await town.person('Carla');
+  const away = (distanceM) => ({ ...movePoint(town.at('A'), distanceM, 0), currency: 'EUR' });
+  await sell(carla, { title: 'Far sofa', priceCents: 30_000, ...away(8000) });
+  await sell(carla, { title: 'Near drill', priceCents: 0, category: 'tools', ...away(500) });
+  await sell(carla, { title: 'Café table', priceCents: 2550, ...away(3000) });
+  const ana = await town.phone('Ana', { path: '/market' });
+  const titles = ana.text(/sofa|drill|table/);
+
+  await expect(titles).toHaveText(['Near drill', 'Café table', 'Far sofa']);
+  await ana.expectAccessible();
+  await ana.screenshot('market');
+  await ana.page.getByLabel('Search items').fill('CAFE ');
+  await expect(titles).toHaveText(['Café table']);
+  await ana.page.getByRole('checkbox', { name: 'Tools' }).click();
+  await ana.tap('Show everything');
+
+  await ana.tap('Within 25 km');
+  await ana.page.getByRole('radio', { name: '5 km', exact: true }).click();
+  await ana.page.getByLabel('Lowest price').fill('25,50');
+  await ana.expectAccessible();
+  await ana.screenshot('market-filters');
+  await ana.tap('Show items');
+  await expect(titles).toHaveText(['Café table']);
+});
+
+test('with notifications refused a message shows in the app, and its sender can be blocked', async ({
+  town,
+}) => {
+  const carla = await town.phone('Carla', { permissions: { notifications: 'denied' } });
+  const bruno = await town.person('Bruno');
+  const thread = await askAbout(bruno, await sell(carla, town.at('B')));
+  await say(bruno, thread, '<b>Half</b> the price?');
+  await expect(carla.text('<b>Half</b> the price?')).toBeVisible();
+  await carla.tap('Open');
+
+  await carla.setLink('offline');
+  await carla.page.getByRole('textbox', { name: 'Message' }).fill('No.');
+  await carla.tap('Send');
+  await expect(carla.text('Unsent')).toBeVisible();
+  await carla.screenshot('thread-unsent');
+  await carla.setLink('online');
+  await expect(carla.text('· Sent')).toBeVisible();
+
+  await carla.tap('More');
+  await carla.tap('Block user');
+  await carla.tap('Block');
+  await expect(carla.text('You blocked Bruno.')).toBeVisible();
+  await expect(say(bruno, thread)).rejects.toThrow();
+
+  await carla.tap('Back');
+  await carla.tap('Settings');
+  await carla.tap('Blocked users');
+  await carla.tap('Unblock');
+  await expect(carla.text("You haven't blocked anyone")).toBeVisible();
+  await carla.expectAccessible();
+});
+
+test('a flagged listing is removed by a moderator, and its seller is told', async ({ town }) => {
+  const carla = await town.phone('Carla', { path: '/inbox' });
+  const item = await sell(carla, town.at('B'));
+  const marta = await town.phone('Marta', { path: `/market/${item.id}` });
+
+  await marta.tap('Report listing');
+  await marta.tap('Send to moderators');
+  await expect(marta.text('Give a reason')).toBeVisible();
+  await marta.page.getByRole('radio', { name: 'Scam' }).click();
+  await marta.screenshot('flag');
+  await marta.tap('Send to moderators');
+
+  await marta.tap('Back');
+  await marta.tap('Settings');
+  await marta.tap('Review flags');
+  await expect(marta.page.getByRole('article')).toContainText(/Oak desk.*Carla · trust 0.*Scam/);
+  await marta.expectAccessible();
+  await marta.screenshot('review');
+  await marta.tap('Remove');
+  await marta.page.getByLabel('Note').fill('Not a real desk');
+  await marta.tap('Confirm');
+  await expect(marta.text('Nothing to review')).toBeVisible();
+  await marta.page.getByRole('radio', { name: 'Decided' }).click();
+  await expect(marta.page.getByRole('article')).toContainText(/trust -5.*Removed by Marta/);
+
+  await expect(carla.text('Not a real desk')).toBeVisible();
+  await carla.expectAccessible();
+  await carla.screenshot('inbox');
+  await expect(marta.call('getItem', { params: item })).rejects.toMatchObject({ status: 404 });
+});

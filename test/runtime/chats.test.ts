@@ -1,0 +1,82 @@
+import { expect, test } from 'vitest';
+import { askAbout, say, sell } from '../server/support/market';
+import { startTown } from '../server/support/town';
+import { eventually, signedInApp } from './support/app';
+
+/** Ana, on the app, has a thread open with Carla, who sells. */
+async function openThread(earlierCount = 0) {
+  const town = await startTown();
+  const carla = await town.signIn('Carla');
+  const app = await signedInApp(town);
+  const thread = await askAbout({ call: app.account.api }, await sell(carla));
+  await say({ call: app.account.api }, thread, '0');
+  let count = 0;
+  const write = async (howMany) => {
+    for (let i = 0; i < howMany; i++) await say(carla, thread, String(++count));
+  };
+  await write(earlierCount);
+
+  const { chats, queries } = app.account;
+  const load = () => queries.fetchQuery(chats.threadQuery(thread.id));
+  await load();
+  const texts = (on = app) =>
+    on.account.chats.threads.getState()[thread.id]?.messages.map(({ text }) => text);
+  const carlasView = async () =>
+    (await carla.call('getConversation', { params: thread })).conversation;
+  return { app, carla, chats, id: thread.id, write, load, texts, carlasView };
+}
+
+const upTo = (last) => Array.from({ length: last + 1 }, (_, index) => String(index));
+
+test('a thread that missed pushes catches up with no gap, repeat or change of order', async () => {
+  const { app, write, load, texts } = await openThread();
+  app.wire.isDeaf = true;
+  await write(60);
+  app.wire.isDeaf = false;
+  await Promise.all([write(5), load()]);
+  await eventually(texts).toEqual(upTo(65));
+});
+
+test('a long thread opens at its end and pages back to its start', async () => {
+  const { chats, id, texts } = await openThread(60);
+  expect(texts().at(-1)).toBe('60');
+  expect(texts()).not.toContain('0');
+  while (chats.threads.getState()[id].hasEarlier) {
+    await Promise.all([chats.loadEarlier(id), chats.loadEarlier(id)]);
+  }
+  expect(texts()).toEqual(upTo(60));
+});
+
+test('a message is delivered to a locked phone, and read only once its thread is in view', async () => {
+  const { app, chats, id, write, carlasView } = await openThread();
+  chats.view(id);
+  app.phone.setForeground(false);
+  await write(1);
+  await eventually(carlasView).toMatchObject({ counterpartDeliveredSeq: 2 });
+  expect((await carlasView()).counterpartReadSeq).toBeLessThan(2);
+  await eventually(() => app.phone.store.getState().notifications).toMatchObject([{ body: '1' }]);
+
+  app.phone.setForeground(true);
+  await eventually(carlasView).toMatchObject({ counterpartReadSeq: 2 });
+});
+
+test('a thread and its unsent messages outlast a restart offline, and go out in order', async () => {
+  const { app, chats, id, texts } = await openThread();
+  app.phone.setLink('offline');
+  chats.send(id, '1');
+  chats.send(id, '2');
+  const restarted = await app.restart('offline');
+  expect(texts(restarted)).toEqual(['0']);
+  restarted.phone.setLink('online');
+  await eventually(() => texts(restarted)).toEqual(upTo(2));
+});
+
+test("a deleted account's messages go from the other side's phone too", async () => {
+  const { carla, chats, id, load, texts } = await openThread(2);
+  await carla.call('deleteMe', {});
+  await eventually(() => chats.conversations.getState().byId[id].counterpartName).toBe(
+    'Deleted user',
+  );
+  await load();
+  expect(texts()).toEqual(['0']);
+});
