@@ -37,17 +37,19 @@ export interface Phone {
   isStorageFull: StoreApi<boolean>;
 }
 
+/** All that one user's account keeps on the phone. */
+export const shelfOf = ({ device, isStorageFull }: Phone, user: User) =>
+  createShelf(device.storage, `account.${user.id}.`, () => isStorageFull.setState(true));
+
 export type Scope = ReturnType<typeof createScope>;
 
 /** The ground that each part of a signed-in account stands on. Signing out disposes of it. */
 export function createScope(phone: Phone, signIn: SignIn, onTokenRefused: () => void) {
   const { device } = phone;
   const { serverUrl, token, profile } = signIn;
-  const clock = createClock(device.clock);
   const client = createClient({ serverUrl, token, fetch: device.network.fetch });
-  const shelf = createShelf(device.storage, `account.${profile.user.id}.`, () =>
-    phone.isStorageFull.setState(true),
-  );
+  const shelf = shelfOf(phone, profile.user);
+  const clock = createClock(device.clock, shelf.open);
 
   const tickListeners = new Set<() => void>();
   const tick = () => tickListeners.forEach((listener) => listener());

@@ -1,7 +1,7 @@
 import { createClient, type ApiReply, type Client } from '@driver-alert/contract';
 import { createStore } from 'zustand';
 import { openAccount, type Account } from './account';
-import { createScope, type Phone, type SignIn } from './scope';
+import { createScope, shelfOf, type Phone, type SignIn } from './scope';
 import type { OpenStored } from './stored';
 
 const TOKEN_KEY = 'session.token';
@@ -108,6 +108,9 @@ export function createSession(phone: Phone, stored: OpenStored) {
       const { token, user } = verified.reply;
       const { town } = await clientFor(serverUrl, token)('getTown', {});
       if (store.getState().account) await close(null);
+      // A restored backup holds an account's data and not its token.
+      const lastUser = saved.getState().signIn?.profile.user;
+      if (lastUser && lastUser.id !== user.id) shelfOf(phone, lastUser).erase();
       await device.secrets.set(TOKEN_KEY, token);
       verified = undefined;
       setServer(serverUrl);

@@ -3,6 +3,7 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { toEdges } from './coordinates';
 import { GlContext, type LoadedMap } from './glContext';
+import { retryFailedLoads } from './retryFailedLoads';
 import type { CameraMove, MapViewProps, PointCamera, Viewport } from './types';
 
 /** Half of the 44 dp square within which the native map finds a pressed feature. */
@@ -91,6 +92,7 @@ export function MapView(props: MapViewProps) {
       const { move } = latest();
       if (move && 'bounds' in move) carryOut(map, move);
     });
+    retryFailedLoads(map, styleUrl);
     reportViewport();
     return () => map.remove();
   }, [label, styleUrl, start, isStill]);

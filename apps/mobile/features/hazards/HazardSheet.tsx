@@ -1,12 +1,14 @@
 import { distanceBetweenM, formatAge, HAZARD_KINDS } from '@driver-alert/core';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconClock from '@tabler/icons-react-native/IconClock';
+import IconFlag from '@tabler/icons-react-native/IconFlag';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount, useFormatDistance, useHere, useNowMs } from '../../runtime';
-import { Banner, Button, Row, Sheet, SymbolDisc, Tag } from '../../ui';
+import { Banner, Button, Column, IconButton, Row, Sheet, space, SymbolDisc, Tag } from '../../ui';
 import { closeMapSheet } from '../map';
+import { showFlagSheet } from '../moderation';
 import { describeConfirms, describeExpiry } from './words';
 
 function Votes({ id }: { id: string }) {
@@ -64,9 +66,18 @@ export function HazardSheet({ id }: { id: string }) {
         />
         {hazard.goneCount > 0 && <Tag label={`${hazard.goneCount} voted gone`} tone="warning" />}
       </Row>
-      <Votes id={id} />
+      <Row gap="sm">
+        <Column grow>
+          <Votes id={id} />
+        </Column>
+        <IconButton
+          label="Flag this report"
+          icon={IconFlag}
+          onPress={() => showFlagSheet({ targetType: 'report', targetId: id })}
+        />
+      </Row>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ vote: { flexGrow: 1 } });
+const styles = StyleSheet.create({ vote: { flexGrow: 1, paddingHorizontal: space.md } });

@@ -1,4 +1,10 @@
-import { HAZARD_KINDS, isMoving, SECOND_MS, type HazardType, type Sighting } from '@driver-alert/core';
+import {
+  HAZARD_KINDS,
+  isMoving,
+  SECOND_MS,
+  type HazardType,
+  type Sighting,
+} from '@driver-alert/core';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount, useTown } from '../../runtime';

@@ -3,7 +3,7 @@
  * nothing can cover the maneuver, a banner or the Report button.
  */
 import { useIsFocused } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, useToastClearance } from '../../ui';
@@ -11,6 +11,7 @@ import { MapCredit, setMapCovered } from '../map';
 
 /** In landscape, the cards' share of the width. The car and the controls have the rest. */
 const CARD_COLUMN_SHARE = 0.5;
+const MAX_CARD_WIDTH = 420;
 
 interface HomeLayoutProps {
   map: ReactNode;
@@ -32,18 +33,24 @@ export function HomeLayout(slots: HomeLayoutProps) {
   const { width, height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const isWide = width > height;
-  const cardsWidth = isWide ? Math.min(width * CARD_COLUMN_SHARE, 420 + insets.left) : 0;
+  const cardsWidth = isWide
+    ? Math.round(Math.min(width * CARD_COLUMN_SHARE, MAX_CARD_WIDTH + insets.left))
+    : 0;
   const hasSheet = !!slots.sheet;
 
-  const [coveredBelowDp, setCoveredBelowDp] = useState(0);
-  useToastClearance(useIsFocused() ? coveredBelowDp - insets.bottom : undefined);
+  // The gap is where the map shows between the cards and the controls.
+  const [gap, setGap] = useState({ y: 0, height: Infinity });
+  const top = Math.round(gap.y);
+  const bottom = Math.max(0, Math.round(height - gap.y - gap.height));
+  useEffect(
+    () => setMapCovered({ top, right: 0, bottom, left: cardsWidth }),
+    [top, bottom, cardsWidth],
+  );
+  useToastClearance(useIsFocused() ? bottom - insets.bottom : undefined);
 
   function onGapLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // In a browser, a screen under another has no size.
-    if (layout.width === 0) return;
-    const bottom = Math.round(height - layout.y - layout.height);
-    setCoveredBelowDp(bottom);
-    setMapCovered({ top: Math.round(layout.y), right: 0, bottom, left: Math.round(cardsWidth) });
+    if (layout.width > 0) setGap(layout);
   }
 
   const cards = (

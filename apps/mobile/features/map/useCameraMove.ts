@@ -49,16 +49,15 @@ export function useCameraMove(pose: Pose | null, here: LatLng): CameraMove | nul
   const { height } = useSafeAreaFrame();
   const durationMs = useReducedMotion() ? 0 : TRANSITION_MS;
   const { right, bottom, left } = covered;
-  const subject = (pose ?? here) as Pose | LatLng;
 
   const following = useMemo((): CameraMove => {
     // Banners come and go at the top; the car's place does not depend on them.
     const top = (height - bottom) * (2 * (isDriving ? DRIVING : BROWSING).carAt - 1);
     const padding = { top: Math.max(0, Math.round(top)), right, bottom, left };
-    return 'glideMs' in subject
-      ? { ...behindCar(subject, isDriving), padding, durationMs: subject.glideMs, easing: 'linear' }
-      : { ...browsingCamera(subject), padding, durationMs: 0, easing: 'ease' };
-  }, [subject, isDriving, height, right, bottom, left]);
+    return pose === null
+      ? { ...browsingCamera(here), padding, durationMs: 0, easing: 'ease' }
+      : { ...behindCar(pose, isDriving), padding, durationMs: pose.glideMs, easing: 'linear' };
+  }, [pose, here, isDriving, height, right, bottom, left]);
 
   const framing = useMemo(
     (): CameraMove | null =>

@@ -13,7 +13,7 @@ export function PostalCodeSheet({ onClose }: { onClose: () => void }) {
   const { device, permissions, postalCodes, whereabouts } = useAccount();
   const { openSettings } = device.permissions;
   const canAsk = usePermission('location').state === 'undetermined';
-  const turnOn = canAsk ? () => permissions.request('location') : openSettings;
+  const turnOn = canAsk ? () => void permissions.request('location') : openSettings;
   const [typed, setTyped] = useState(whereabouts.getState().postalCode ?? '');
 
   const centre = useMutation({
@@ -39,7 +39,7 @@ export function PostalCodeSheet({ onClose }: { onClose: () => void }) {
               kind="plain"
               onPress={() => {
                 onClose();
-                void turnOn();
+                turnOn();
               }}
             />
           )}

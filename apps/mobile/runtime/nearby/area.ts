@@ -41,6 +41,11 @@ export function createArea(scope: Scope, events: Events) {
     }),
   );
 
+  // Behind a locked screen, only the drive needs data.
+  const { foreground } = scope.device;
+  let inView: number[] = [];
+  const wantInView = () => want('view', foreground.get() ? inView : []);
+
   function view({ centre, bounds }: { centre: LatLng; bounds: BBox }) {
     const most = bboxAround(centre, MAX_VIEW_RADIUS_M);
     const box = {
@@ -49,8 +54,10 @@ export function createArea(scope: Scope, events: Events) {
       east: Math.min(bounds.east, most.east),
       north: Math.min(bounds.north, most.north),
     };
-    want('view', cellsIn(box));
+    inView = cellsIn(box);
+    wantInView();
   }
+  scope.onDispose(foreground.subscribe(wantInView));
 
   return { store, want, view };
 }
