@@ -146,5 +146,6 @@ test('a flagged listing is removed by a moderator, and its seller is told', asyn
   await expect(carla.text('Not a real desk')).toBeVisible();
   await carla.expectAccessible();
   await carla.screenshot('inbox');
-  await expect(marta.call('getItem', { params: item })).rejects.toMatchObject({ status: 404 });
+  const ana = await town.person('Ana');
+  await expect(ana.call('getItem', { params: item })).rejects.toMatchObject({ status: 404 });
 });

@@ -144,6 +144,6 @@ const useStyles = themedStyles((colors) => ({
   noHandle: { opacity: 0 },
   head: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.sm },
   body: { flexGrow: 0 },
-  content: { gap: space.md, paddingHorizontal: space.lg },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.xs },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md },
 }));

@@ -10,7 +10,9 @@ export function Gallery({ urls, title }: { urls: string[]; title: string }) {
   const pager = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
   const [shownIndex, setShownIndex] = useState(0);
-  const size = { width, height: Math.min(width * 0.85, window.height * 0.6) };
+  const [coverShape, setCoverShape] = useState({ width: 4, height: 3 });
+  const coverHeight = (width * coverShape.height) / coverShape.width;
+  const size = { width, height: Math.min(Math.max(coverHeight, width / 2), window.height / 2) };
   return (
     <Column gap="sm" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <ScrollView
@@ -31,6 +33,7 @@ export function Gallery({ urls, title }: { urls: string[]; title: string }) {
             url={url}
             label={`${title}, photo ${index + 1}`}
             contentFit="contain"
+            onLoad={({ source }) => index === 0 && setCoverShape(source)}
             style={size}
           />
         ))}

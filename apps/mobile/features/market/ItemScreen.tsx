@@ -43,7 +43,7 @@ function ItemDetails({ item, isOwn }: { item: Item; isOwn: boolean }) {
       {(item.state === 'hidden' || item.state === 'removed') && (
         <Banner
           tone="warning"
-          text={`A moderator has ${item.state} this item. Only you can see it.`}
+          text={`A moderator has ${item.state} this item. Buyers can't see it.`}
         />
       )}
       <Column gap="lg">

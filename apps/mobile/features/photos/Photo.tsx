@@ -5,24 +5,19 @@ import { Image, type ImageProps } from 'expo-image';
 import { useAccount, useDevice } from '../../runtime';
 import { IconDisc, radius, useColors } from '../../ui';
 
-interface PictureProps extends Pick<ImageProps, 'style' | 'contentFit'> {
+interface PictureProps extends Pick<ImageProps, 'style' | 'contentFit' | 'onLoad'> {
   /** Empty where the text beside it says as much. */
   label?: string;
 }
 
-function Picture({
-  uri,
-  label = '',
-  style,
-  contentFit,
-}: PictureProps & { uri: string | undefined }) {
+function Picture({ uri, label = '', style, ...rest }: PictureProps & { uri: string | undefined }) {
   const backgroundColor = useColors().fill;
   return (
     <Image
       source={uri}
       accessibilityLabel={label}
       recyclingKey={uri}
-      contentFit={contentFit}
+      {...rest}
       style={[{ backgroundColor }, style]}
     />
   );
