@@ -70,12 +70,14 @@ const storageSchema = z.object({
 });
 export type StorageSettings = z.infer<typeof storageSchema>;
 
+const regionSchema = z.object({ REGION_DIR: z.string().default('region') });
+
 const processSchema = z.object({
   ...settingsSchema.shape,
   ...storageSchema.shape,
+  ...regionSchema.shape,
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('Expected a port from 0 to 65535').int().min(0).max(65_535).default(8080),
-  REGION_DIR: z.string().default('region'),
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
     hostname: /./,
@@ -108,5 +110,7 @@ const reader =
 export const readSettings = reader(settingsSchema);
 /** Where the users' data is. */
 export const readStorageSettings = reader(storageSchema);
+/** Where the region is. */
+export const readRegionSettings = reader(regionSchema);
 /** All that the production server needs. */
 export const readProcessSettings = reader(processSchema);

@@ -1,5 +1,10 @@
 /** The map's files, and the names in them that the app builds its own layers on. */
-import type { BusinessCategory, HazardType, RoadWarningType } from '@driver-alert/core';
+import type {
+  BusinessCategory,
+  BusinessStatus,
+  HazardType,
+  RoadWarningType,
+} from '@driver-alert/core';
 
 export const MAP_THEMES = ['day', 'night'] as const;
 export type MapTheme = (typeof MAP_THEMES)[number];
@@ -21,23 +26,20 @@ export const MAX_TILE_ZOOM = 14;
 export const MAP_FONT = 'Inter Medium';
 
 export const MAP_LAYERS = {
-  /** A route goes just below this one: over the roads, under buildings and labels. */
-  aboveRoute: 'buildings-3d',
+  /** A route goes just below this one: under the labels, and where no building can hide it. */
+  aboveRoute: 'house-numbers',
   /** The map's own restaurants and shops, for the layer toggles to hide. */
   food: 'poi-food',
   businesses: 'poi-shops',
 } as const;
-
-export const BUSINESS_MARKER_STATES = ['serving', 'open', 'closed', 'stale'] as const;
-export type BusinessMarkerState = (typeof BUSINESS_MARKER_STATES)[number];
 
 /** The sprite's images, made for an `icon-size` of 1. Anchor each at its centre unless noted. */
 export const MAP_IMAGES = {
   /** A pin: anchor it at the bottom. */
   hazard: (type: HazardType) => `hazard-${type}`,
   warning: (type: RoadWarningType) => `warning-${type}`,
-  business: (category: BusinessCategory, state: BusinessMarkerState) =>
-    `business-${category}-${state}`,
+  business: (category: BusinessCategory, status: BusinessStatus) =>
+    `business-${category}-${status}`,
   /** A white pill for dark text, which stretches with `icon-text-fit: both`. */
   priceTag: 'price-tag',
   /** Points north. */

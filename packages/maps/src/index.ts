@@ -1,7 +1,9 @@
 export type * from './osm/elements';
 export { createRoadBuilder } from './routing/builder';
 export * from './routing/router';
-export { RegionError, type Extract, type OsmVisitor } from './osm/extract';
+export { RegionError } from './osm/errors';
+export type { Extract } from './osm/extract';
+export { openExtract } from './osm/source';
 export { importRegion, type ImportProgress } from './region/importRegion';
 export { readManifest, type Manifest } from './region/manifest';
 export { isOfKind } from './search/categories';

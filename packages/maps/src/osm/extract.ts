@@ -1,10 +1,7 @@
-import type { BBox } from '@driver-alert/core';
 import type { OsmRelation, OsmWay, Tags } from './elements';
 
 /** Takes the elements of one pass over an extract. Kinds that it leaves out are not decoded. */
 export interface OsmVisitor {
-  /** The area that the extract says it was cut to. */
-  bounds?: (bounds: BBox) => void;
   /** Nine nodes in ten are bare positions, so no object is made for them: their `tags` are null. */
   node?: (id: number, lat: number, lng: number, tags: Tags | null) => void;
   way?: (way: OsmWay) => void;
@@ -15,8 +12,3 @@ export interface OsmVisitor {
 
 /** OpenStreetMap data that can be streamed past a visitor, any number of times. */
 export type Extract = (visitor: OsmVisitor) => Promise<void>;
-
-/** A fault in what the host gave, worded for them in one line. */
-export class RegionError extends Error {
-  override name = 'RegionError';
-}

@@ -1,4 +1,4 @@
-/** Decodes a PrimitiveBlock. Field numbers are those of https://wiki.openstreetmap.org/wiki/PBF_Format. */
+/** Decodes a PrimitiveBlock, after https://wiki.openstreetmap.org/wiki/PBF_Format. */
 import { PbfReader } from 'pbf';
 import type { OsmRelation, OsmWay, Tags } from './elements';
 import type { OsmVisitor } from './extract';
@@ -17,7 +17,7 @@ interface Block {
 }
 
 /** Shows the visitor what it asks for, and returns all the kinds that the block holds. */
-export function visitBlock(bytes: Uint8Array, visitor: OsmVisitor): Set<ElementKind> {
+export function visitBlock(bytes: Uint8Array, visitor: OsmVisitor): ElementKind[] {
   const pbf = new PbfReader(bytes);
   const block: Block = { strings: [], granularity: 100, latOffset: 0, lngOffset: 0 };
   const groups: PbfReader[] = [];
@@ -41,7 +41,7 @@ export function visitBlock(bytes: Uint8Array, visitor: OsmVisitor): Set<ElementK
       else if (field === 4 && relation) relation(readRelation(group, block));
     }
   }
-  return kinds;
+  return [...kinds];
 }
 
 type NodeVisitor = NonNullable<OsmVisitor['node']>;

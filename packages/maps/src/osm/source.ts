@@ -1,8 +1,8 @@
 import { createWriteStream } from 'node:fs';
 import { open, stat } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
-import { RegionError, type Extract } from './extract';
-import { MAX_PBF_BYTES, MAX_XML_BYTES, tooLarge } from './limits';
+import { MAX_PBF_BYTES, MAX_XML_BYTES, RegionError, tooLarge } from './errors';
+import type { Extract } from './extract';
 import { pbfExtract } from './pbf';
 import { xmlExtract } from './xml';
 

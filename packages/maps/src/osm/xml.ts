@@ -2,7 +2,8 @@
 import { createReadStream } from 'node:fs';
 import { SaxesParser } from 'saxes';
 import type { OsmRelation } from './elements';
-import { RegionError, type Extract, type OsmVisitor } from './extract';
+import { damaged, notAnExtract } from './errors';
+import type { Extract, OsmVisitor } from './extract';
 
 type Attributes = Record<string, string | undefined>;
 type Member = OsmRelation['members'][number];
@@ -18,21 +19,19 @@ const toNumber = (text: string | undefined) => (text?.trim() ? Number(text) : Na
 
 function createParser(label: string, visitor: OsmVisitor) {
   const parser = new SaxesParser();
-  const notOsm = () => new RegionError(`${label} is not an OpenStreetMap extract.`);
   let isOsm = false;
   let tags: Attributes | null = null;
   let nodeIds: number[] = [];
   let members: Member[] = [];
 
   parser.on('error', () => {
-    throw isOsm
-      ? new RegionError(`${label} is cut off or damaged at line ${parser.line}.`)
-      : notOsm();
+    throw isOsm ? damaged(label, `line ${parser.line}`) : notAnExtract(label);
   });
   parser.on('opentag', ({ name, attributes }) => {
     const { k, v, ref, type, role = '' }: Attributes = attributes;
     isOsm ||= name === 'osm';
-    if (!isOsm) throw notOsm();
+    // Overpass ends a reply with a remark when it gives up halfway.
+    if (!isOsm || name === 'remark') parser.fail(name);
     if (name === 'nd') nodeIds.push(toNumber(ref));
     else if (name === 'tag' && k) (tags ??= {})[k] = v;
     else if (name === 'member' && isElement(type)) members.push({ type, id: toNumber(ref), role });
@@ -44,24 +43,28 @@ function createParser(label: string, visitor: OsmVisitor) {
     if (name === 'node') visitor.node?.(read('id'), read('lat'), read('lon'), tags);
     else if (name === 'way') visitor.way?.({ id: read('id'), nodeIds, tags: tags ?? {} });
     else if (name === 'relation') visitor.relation?.({ id: read('id'), members, tags: tags ?? {} });
-    else if (name === 'bounds') {
-      visitor.bounds?.({
-        west: read('minlon'),
-        south: read('minlat'),
-        east: read('maxlon'),
-        north: read('maxlat'),
-      });
-    }
   });
   return parser;
+}
+
+/** Strict, since another encoding would garble every name without a sign. */
+async function* decodeUtf8(chunks: AsyncIterable<Uint8Array>, label: string) {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  for await (const chunk of chunks) {
+    try {
+      yield decoder.decode(chunk, { stream: true });
+    } catch {
+      throw notAnExtract(label);
+    }
+  }
 }
 
 export function xmlExtract(path: string, label: string, sizeBytes: number): Extract {
   return async (visitor) => {
     const parser = createParser(label, visitor);
-    const stream = createReadStream(path, 'utf8');
-    for await (const text of stream) {
-      parser.write(text as string);
+    const stream = createReadStream(path);
+    for await (const text of decodeUtf8(stream, label)) {
+      parser.write(text);
       visitor.progress(stream.bytesRead / sizeBytes);
     }
     parser.close();

@@ -9,7 +9,7 @@ import {
   statSync,
 } from 'node:fs';
 import { basename, dirname, join, resolve } from 'node:path';
-import { RegionError } from '../osm/extract';
+import { RegionError } from '../osm/errors';
 import { MANIFEST_FILE, readStamp } from './manifest';
 
 /** Finder leaves one in each folder that it shows. */

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
-import { RegionError, type Extract } from '../osm/extract';
-import { MAX_NODES, tooLarge } from '../osm/limits';
+import { damaged, MAX_NODES, RegionError, tooLarge } from '../osm/errors';
+import type { Extract } from '../osm/extract';
 import { NodeStore } from '../osm/nodeStore';
 import { downloadExtract, isUrl, openExtract } from '../osm/source';
 import { replaceRegionFolder } from './folder';
@@ -44,7 +44,7 @@ async function stream(extract: Extract, label: string, readers: Reader[], progre
     progress: progressOf('Reading nodes'),
     node(id, lat, lng, tags) {
       if (!(Math.abs(lat) <= 90 && Math.abs(lng) <= 180)) {
-        throw new RegionError(`${label} is damaged: node ${id} has no valid position.`);
+        throw damaged(label, `node ${id}, which has no valid position`);
       }
       if (nodes.size === MAX_NODES) throw tooLarge(label);
       nodes.add(id, lat, lng);

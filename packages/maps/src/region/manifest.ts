@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { UNITS } from '@driver-alert/core';
 import { z } from 'zod';
-import { RegionError } from '../osm/extract';
+import { RegionError } from '../osm/errors';
 
 /** Raise it whenever a file of any part changes its layout or meaning. */
 export const REGION_FORMAT = 1;

@@ -1,4 +1,3 @@
-import { MAP_LAYERS } from '@driver-alert/contract';
 import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { LAND_KINDS } from '../tiles/schema';
 import { byKind, byZoom, from, orderIn } from './expressions';
@@ -49,7 +48,7 @@ export const groundLayers = (palette: Palette): LayerSpecification[] => [
 
 /** Buildings rise as the map comes close, and stay glassy so that the road behind them shows. */
 export const buildingLayer = (palette: Palette): LayerSpecification => ({
-  id: MAP_LAYERS.aboveRoute,
+  id: 'buildings',
   type: 'fill-extrusion',
   ...from('buildings'),
   minzoom: 14.5,
@@ -66,8 +65,7 @@ export const buildingLayer = (palette: Palette): LayerSpecification => ({
     'fill-extrusion-opacity': byZoom([
       [14.5, 0],
       [15, 0.9],
-      [16, 0.85],
-      [17, 0.65],
+      [16.5, 0.6],
     ]),
   },
 });

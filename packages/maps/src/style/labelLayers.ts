@@ -1,4 +1,4 @@
-import { MAP_FONT, type MapTheme } from '@driver-alert/contract';
+import { MAP_FONT, MAP_LAYERS, type MapTheme } from '@driver-alert/contract';
 import { keysOf } from '@driver-alert/core';
 import type {
   ExpressionSpecification as Expression,
@@ -50,7 +50,7 @@ export function labelLayers(theme: MapTheme): SymbolLayer[] {
 
   return [
     label(text.quiet, {
-      id: 'house-numbers',
+      id: MAP_LAYERS.aboveRoute,
       ...from('addresses'),
       minzoom: 18,
       layout: { 'text-field': ['get', 'number'], 'text-size': 10, 'text-padding': 10 },

@@ -1,16 +1,14 @@
 /** The images that the app puts on the map. A white rim sets each off by day and by night. */
-import {
-  BUSINESS_MARKER_STATES,
-  MAP_IMAGES,
-  type BusinessMarkerState,
-} from '@driver-alert/contract';
+import { MAP_IMAGES } from '@driver-alert/contract';
 import {
   BUSINESS_CATEGORIES,
   BUSINESS_KINDS,
   HAZARD_KINDS,
   HAZARD_TYPES,
+  keysOf,
   ROAD_WARNING_KINDS,
   ROAD_WARNING_TYPES,
+  type BusinessStatus,
   type MapSymbol,
 } from '@driver-alert/core';
 import { icon, SHADOW, type SpriteImage } from './sprite';
@@ -50,17 +48,11 @@ const plate = ({ color, glyph }: MapSymbol): SpriteImage => ({
 });
 
 const badge = (color: string, glyph: string) =>
-  disc(33, 11, 8, WHITE) + disc(33, 11, 6.5, color) + icon(path(glyph), 33, 11, 10, WHITE, 4);
+  disc(35, 10, 8, WHITE) + disc(35, 10, 6.5, color) + icon(path(glyph), 35, 10, 10, WHITE, 4);
 
-/** No two states differ by colour alone: closed is hollow, and the others have their own badge or none. */
-function business({ color, glyph }: MapSymbol, state: BusinessMarkerState): SpriteImage {
-  const { fill, ink, mark } = {
-    serving: { fill: color, ink: WHITE, mark: badge(GREEN, 'M5 12.5l5 5 9-10') },
-    open: { fill: color, ink: WHITE, mark: '' },
-    closed: { fill: WHITE, ink: color, mark: badge(GREY, 'M6 12h12') },
-    stale: { fill: GREY, ink: WHITE, mark: badge(INK, 'M11 5v8h7') },
-  }[state];
-  return {
+/** No two differ by colour alone: closed is hollow, and each has a badge of its own or none. */
+function businessMarkers({ color, glyph }: MapSymbol): Record<BusinessStatus, SpriteImage> {
+  const marker = (fill: string, ink: string, mark = '') => ({
     width: 44,
     height: 44,
     svg:
@@ -68,6 +60,12 @@ function business({ color, glyph }: MapSymbol, state: BusinessMarkerState): Spri
       disc(22, 22, 14, fill) +
       icon(path(glyph), 22, 22, 17, ink) +
       mark,
+  });
+  return {
+    serving: marker(color, WHITE, badge(GREEN, 'M5 12.5l5 5 9-10')),
+    open: marker(color, WHITE),
+    closed: marker(WHITE, color, badge(GREY, 'M6 12h12')),
+    stale: marker(GREY, WHITE, badge(INK, 'M12 4v8l5.5 4')),
   };
 }
 
@@ -109,8 +107,9 @@ export function markerImages(): Record<string, SpriteImage> {
   for (const type of ROAD_WARNING_TYPES)
     images[MAP_IMAGES.warning(type)] = plate(ROAD_WARNING_KINDS[type]);
   for (const category of BUSINESS_CATEGORIES) {
-    for (const state of BUSINESS_MARKER_STATES) {
-      images[MAP_IMAGES.business(category, state)] = business(BUSINESS_KINDS[category], state);
+    const markers = businessMarkers(BUSINESS_KINDS[category]);
+    for (const status of keysOf(markers)) {
+      images[MAP_IMAGES.business(category, status)] = markers[status];
     }
   }
   return images;

@@ -11,14 +11,14 @@ import type { Palette } from './palette';
 const WIDTH_ZOOMS = [6, 10, 12, 14, 16, 18, 20];
 const WIDTHS_PX: Record<RoadKind, number[]> = {
   service: [0, 0, 0, 0.8, 4, 13, 46],
-  street: [0, 0, 0.6, 2.4, 9, 28, 100],
-  tertiary: [0, 0.5, 1.3, 3.6, 12, 34, 120],
-  secondary: [0, 0.8, 1.8, 4.4, 14, 40, 140],
-  primary: [0.3, 1.2, 2.2, 5, 16, 46, 160],
-  trunk: [0.6, 1.6, 2.6, 5.5, 17, 48, 170],
-  motorway: [0.8, 2, 3, 6, 18, 52, 180],
+  street: [0, 0, 0.8, 2.4, 9, 28, 100],
+  tertiary: [0, 0.8, 1.4, 3.6, 12, 34, 120],
+  secondary: [0.3, 1.2, 1.8, 4.4, 14, 40, 140],
+  primary: [0.6, 1.6, 2.3, 5, 16, 46, 160],
+  trunk: [0.8, 1.9, 2.7, 5.5, 17, 48, 170],
+  motorway: [1, 2.3, 3.1, 6, 18, 52, 180],
 };
-const EDGES_PX = [0.2, 0.4, 0.45, 0.7, 1, 1.5, 2.5];
+const EDGES_PX = [0, 0, 0, 0.8, 1, 1.5, 2.5];
 const RAMP_WIDTH_SHARE = 0.6;
 const WIDTH_GROWTH = 1.6;
 const LEVELS = { tunnel: -1, road: 0, bridge: 1 };
@@ -38,7 +38,7 @@ function roadWidth(edgeCount: number): Expression {
 function roadsAt(level: keyof typeof LEVELS, palette: Palette): LineLayerSpecification[] {
   const stroke = (
     name: string,
-    colors: Record<RoadKind, string>,
+    color: Expression,
     edgeCount: number,
     isRound: boolean,
   ): LineLayerSpecification => ({
@@ -52,14 +52,21 @@ function roadsAt(level: keyof typeof LEVELS, palette: Palette): LineLayerSpecifi
       'line-sort-key': orderIn(ROAD_KINDS),
     },
     paint: {
-      'line-color': byKind(colors),
+      'line-color': color,
       'line-width': roadWidth(edgeCount),
       'line-opacity': level === 'tunnel' ? 0.35 : 1,
     },
   });
+  const surface = byZoom(
+    [
+      [12, byKind(palette.roadFromAfar)],
+      [14, byKind(palette.road)],
+    ],
+    3,
+  );
   return [
-    stroke('edges', palette.roadEdge, 2, level === 'road'),
-    stroke('surfaces', palette.road, 0, level !== 'tunnel'),
+    { ...stroke('edges', byKind(palette.roadEdge), 2, level === 'road'), minzoom: 12 },
+    stroke('surfaces', surface, 0, level !== 'tunnel'),
   ];
 }
 
@@ -99,7 +106,6 @@ export const roadLayers = (palette: Palette): LayerSpecification[] => [
   track('pedestrian', palette.paving, [0.4, 16]),
   ...roadsAt('road', palette),
   track('rail', palette.rail, [0.6, 2.2]),
-  { ...track('rail', palette.rail, [3, 8], [0.15, 2.5]), id: 'track-sleepers', minzoom: 15 },
   ...roadsAt('bridge', palette),
   {
     id: 'oneway-arrows',

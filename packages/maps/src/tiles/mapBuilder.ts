@@ -105,23 +105,22 @@ export function createMapBuilder(dir: string): PartBuilder {
     },
 
     finish({ bounds }) {
+      const region = projectBounds(bounds);
       const stride = Math.ceil(roadPoints.length / DRY_SAMPLE_SIZE);
       const dryPoints = roadPoints.filter((_, i) => i % stride === 0);
 
       for (const { tags, ...outlines } of multipolygons) {
         const polygons =
           groundKindOf(tags) === 'water'
-            ? assembleWater(outlines, { frame: projectBounds(bounds), dryPoints })
+            ? assembleWater(outlines, { region, horizon: region, dryPoints })
             : assemblePolygons(outlines);
         if (polygons.length === 0) counts['areas left out as incomplete']++;
         const areas = polygons.map(areaOf);
         const largest = areas.indexOf(Math.max(...areas));
         for (const [i, polygon] of polygons.entries()) addArea(tags, polygon, i === largest);
       }
-      for (const sea of assembleSea(coastlines, {
-        frame: projectBounds(mapBounds(bounds)),
-        dryPoints,
-      })) {
+      const horizon = projectBounds(mapBounds(bounds));
+      for (const sea of assembleSea(coastlines, { region, horizon, dryPoints })) {
         addArea({ natural: 'water' }, sea);
       }
       if (parts.length > 0) features.remove('buildings', replacedBy(parts));

@@ -13,7 +13,7 @@ export type Box = [minX: number, minY: number, maxX: number, maxY: number];
 export const WORLD_UNITS = 2 ** 28;
 export const TILE_PX = 512;
 const MAX_LAT = 85.051;
-const MIN_MARGIN_DEG = 20_000 / METRES_PER_DEGREE;
+const MIN_MARGIN_DEG = 10_000 / METRES_PER_DEGREE;
 
 export function project(lat: number, lng: number): Point {
   const sin = Math.sin((Math.max(-MAX_LAT, Math.min(MAX_LAT, lat)) * Math.PI) / 180);
@@ -60,6 +60,13 @@ export const unionOf = (a: Box, b: Box): Box => [
 ];
 
 export const centreOf = (box: Box): Point => [(box[0] + box[2]) >> 1, (box[1] + box[3]) >> 1];
+
+export const cornersOf = ([minX, minY, maxX, maxY]: Box): Point[] => [
+  [minX, minY],
+  [maxX, minY],
+  [maxX, maxY],
+  [minX, maxY],
+];
 
 export const sizeOf = (box: Box): number => Math.max(box[2] - box[0], box[3] - box[1]);
 

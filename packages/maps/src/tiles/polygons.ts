@@ -3,7 +3,6 @@ import Flatbush from 'flatbush';
 import { joinLines } from './joinLines';
 import {
   boxOf,
-  centreOf,
   clockwise,
   encloses,
   isInside,
@@ -16,6 +15,7 @@ import {
   type Point,
   type Polygon,
 } from './plane';
+import { closeShores } from './shores';
 
 /** A gap up to this share of an outline's size is bridged with a straight line. */
 const MAX_GAP_SHARE = 0.3;
@@ -27,7 +27,10 @@ export interface Outlines {
 
 /** What tells water from land where the extract has cut a shore off. */
 export interface Surroundings {
-  frame: Box;
+  /** The box of the roads. */
+  region: Box;
+  /** How far open water is taken to reach. */
+  horizon: Box;
   /** A sample of points on roads. */
   dryPoints: Point[];
 }
@@ -59,54 +62,16 @@ function nest(outers: Line[], holes: Line[]): Polygon[] {
   return polygons;
 }
 
-/**
- * Carries each loose end straight out from the centre to the frame. That parts the frame's edge
- * into stretches that are wet and dry by turns, so there are two ways to close the shores into
- * rings, and this returns both.
- */
-function closeAlongFrame(shores: Line[], frame: Box): [Line[], Line[]] {
-  const [centreX, centreY] = centreOf(frame);
-  const [halfWidth, halfHeight] = [frame[2] - centreX, frame[3] - centreY];
-  const cornerAngles = [-3, -1, 1, 3, 5, 7, 9, 11].map((eighths) => (eighths * Math.PI) / 4);
-  const onFrame = (angle: number): Point => {
-    const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-    const reach = Math.max(Math.abs(cos), Math.abs(sin));
-    return [
-      centreX + Math.round((halfWidth * cos) / reach),
-      centreY + Math.round((halfHeight * sin) / reach),
-    ];
-  };
-  if (shores.length === 0) return [[], [cornerAngles.slice(0, 5).map(onFrame)]];
-
-  const ends = shores
-    .flatMap((shore) => [shore[0]!, shore.at(-1)!])
-    .map((point) => ({
-      point,
-      angle: Math.atan2((point[1] - centreY) * halfWidth, (point[0] - centreX) * halfHeight),
-    }))
-    .sort((a, b) => a.angle - b.angle);
-  const stretches = ends.map((from, i) => {
-    const to = ends[i + 1] ?? { point: ends[0]!.point, angle: ends[0]!.angle + 2 * Math.PI };
-    const corners = cornerAngles.filter((angle) => angle > from.angle && angle < to.angle);
-    return [from.point, ...[from.angle, ...corners, to.angle].map(onFrame), to.point];
-  });
-  const close = (parity: number) =>
-    joinLines([...shores, ...stretches.filter((_, i) => i % 2 === parity)]).filter(isRing);
-  return [close(0), close(1)];
-}
-
-/** Of the two sides of the cut-off shores, the one with fewer roads is the water. */
-function flood(shores: Line[], { outer, inner }: Outlines, { frame, dryPoints }: Surroundings) {
-  const [one, other] = closeAlongFrame(shores, unionOf(frame, boxOf([...shores, ...inner]))).map(
-    (rings) => {
-      const polygons = nest([...outer, ...rings], inner);
-      const drowned = dryPoints.filter((point) =>
-        polygons.some((polygon) => isInside(point, polygon)),
-      );
-      return { polygons, drownedCount: drowned.length };
-    },
-  );
-  return (one!.drownedCount <= other!.drownedCount ? one! : other!).polygons;
+/** Of the two sides of the cut-off shores, the one that has most of the roads is the land. */
+function flood(
+  shores: Line[],
+  { outer, inner }: Outlines,
+  { region, horizon, dryPoints }: Surroundings,
+): Polygon[] {
+  const [one, other] = closeShores(shores, region, unionOf(horizon, boxOf([...shores, ...inner])));
+  const water = nest([...outer, ...one], inner);
+  const drowned = dryPoints.filter((point) => water.some((polygon) => isInside(point, polygon)));
+  return 2 * drowned.length < dryPoints.length ? water : nest([...outer, ...other], inner);
 }
 
 const toOutlines = (ways: Line[]) => joinLines(ways).map(bridgeGap);

@@ -1,4 +1,13 @@
-import { RegionError } from './extract';
+/** A fault in what the host gave, worded for them in one line. */
+export class RegionError extends Error {
+  override name = 'RegionError';
+}
+
+export const notAnExtract = (label: string): RegionError =>
+  new RegionError(`${label} is not an OpenStreetMap extract (.osm.pbf, or .osm in UTF-8).`);
+
+export const damaged = (label: string, where = ''): RegionError =>
+  new RegionError(`${label} is cut off or damaged${where && ` at ${where}`}.`);
 
 const MEGABYTE = 1e6;
 
