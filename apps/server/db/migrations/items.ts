@@ -22,7 +22,13 @@ export interface Tables {
     updatedAtMs: number;
   };
   /** The list's index: an item on the map has a row for each key that it can be found under. */
-  itemKeys: LatLng & { key: string; cell: number; priceCents: number; itemId: string };
+  itemKeys: LatLng & {
+    key: string;
+    words: string;
+    cell: number;
+    priceCents: number;
+    itemId: string;
+  };
   /** Each pin that a seller was given, and the point that it was drawn for. It outlives its items. */
   pins: LatLng & { sellerId: string; pin: JSONColumnType<LatLng>; usedAtMs: number };
 }
@@ -54,6 +60,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
 
   await tableOfPoints('itemKeys')
     .addColumn('key', 'text', required)
+    .addColumn('words', 'text', required)
     .addColumn('cell', 'integer', required)
     .addColumn('priceCents', 'bigint', required)
     .addColumn('itemId', 'text', belongsTo('items'))

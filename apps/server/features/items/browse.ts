@@ -3,19 +3,17 @@
  * is full, so a page costs much the same in a village as in a city.
  */
 import type { ApiReply, ParsedRequest } from '@driver-alert/contract';
-import { bboxAround, wordsOf } from '@driver-alert/core';
+import { bboxAround } from '@driver-alert/core';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { inCellsOf, squaredDistanceM } from '../../db/space';
 import { PER_REPLY } from '../../limits';
 import { Refusal } from '../../refusal';
-import { hasWords, keysOfSearch } from './keys';
+import { termsOf } from './keys';
 import { selectItems, toItem, type ItemRow } from './rows';
 
 const FIRST_RING_M = 500;
 const RING_GROWTH = 4;
-/** A search whose keys match far more than its words do ends here, with a short page. */
-const MAX_READS = 40;
 
 type Search = ParsedRequest<'browseItems'>['query'];
 
@@ -25,71 +23,59 @@ interface Mark {
   id: string;
 }
 
-function readCursor(cursor = '-1_'): Mark {
-  const [, squaredM, id = ''] = /^(-1|\d{1,12})_([\da-f-]*)$/.exec(cursor) ?? [];
+const writeCursor = ({ squaredM, id }: Mark) => `${squaredM}_${id}`;
+
+function readCursor(cursor = '0_'): Mark {
+  const [, squaredM, id = ''] = /^(\d{1,12})_([\da-f-]*)$/.exec(cursor) ?? [];
   if (squaredM === undefined) throw new Refusal('invalid_request', 'cursor: Not from this list');
   return { squaredM: Number(squaredM), id };
 }
 
-const writeCursor = ({ squaredM, id }: Mark) => `${squaredM}_${id}`;
-
-/** The next candidates after a mark, as far out as `reachM`. */
-function readRing(db: Db, search: Search, words: string[], after: Mark, reachM: number) {
+/** The matches after a mark and within `reachM`, nearest first. */
+function selectRing(db: Db, search: Search, after: Mark, reachM: number) {
   const { minPriceCents = 0, maxPriceCents = Number.MAX_SAFE_INTEGER } = search;
-  const [key, ...otherKeys] = keysOfSearch(words, search.category);
+  const [walked, ...others] = termsOf(search.q, search.category);
   const box = bboxAround(search, reachM);
+  // Whole numbers, so that a cursor holds one exactly.
   const squaredM = sql<number>`round(${squaredDistanceM(search)})`;
 
   let ring = db
     .selectFrom('itemKeys')
     .select(['itemId', squaredM.as('squaredM')])
-    .where('key', '=', key)
+    .where('key', '=', walked.key)
     .where(inCellsOf(box))
     .where((eb) => eb.between('lat', box.south, box.north))
     .where((eb) => eb.between('priceCents', minPriceCents, maxPriceCents))
     .where(squaredM, '<', reachM ** 2 - 1)
     .where(sql<boolean>`(${squaredM}, "itemId") > (${after.squaredM}, ${after.id})`);
-  if (otherKeys.length > 0) {
-    const matched = sql`(select count(*) from "itemKeys" as other
-      where other."itemId" = "itemKeys"."itemId" and other.key in (${sql.join(otherKeys)}))`;
-    ring = ring.where(matched, '=', otherKeys.length);
+  if (walked.pattern) ring = ring.where('words', 'like', walked.pattern);
+  for (const { key, pattern = '%' } of others) {
+    const words = sql`(select words from "itemKeys" as other
+      where other."itemId" = "itemKeys"."itemId" and other.key = ${key})`;
+    ring = ring.where(words, 'like', pattern);
   }
-  const nearest = ring
-    .orderBy('squaredM')
-    .orderBy('itemId')
-    .limit(PER_REPLY.itemsInList + 1);
-  return selectItems(db)
-    .innerJoin(nearest.as('nearest'), 'nearest.itemId', 'items.id')
-    .select('squaredM')
-    .orderBy('squaredM')
-    .orderBy('items.id')
-    .execute();
+  return ring.orderBy('squaredM').orderBy('itemId');
 }
 
 export async function browseItems(db: Db, search: Search): Promise<ApiReply<'browseItems'>> {
-  const words = wordsOf(search.q ?? '');
-  const page: ItemRow[] = [];
-  const reply = (next?: Mark) => ({
-    items: page.map(toItem),
-    nextCursor: next ? writeCursor(next) : null,
-  });
-
-  let after = readCursor(search.cursor);
-  const startM = Math.sqrt(Math.max(0, after.squaredM));
-  let widthM = FIRST_RING_M;
-  for (let reads = 0; reads < MAX_READS; reads++) {
-    const reachM = Math.min(search.radiusM, startM + widthM);
-    const candidates = await readRing(db, search, words, after, reachM);
-    for (const candidate of candidates) {
-      if (hasWords(candidate, words)) {
-        if (page.length === PER_REPLY.itemsInList) return reply(after);
-        page.push(candidate);
-      }
-      after = candidate;
-    }
-    if (candidates.length > PER_REPLY.itemsInList) continue;
-    if (reachM === search.radiusM) return reply();
-    widthM *= RING_GROWTH;
+  const start = readCursor(search.cursor);
+  // One more than a page tells whether there is another.
+  const wanted = PER_REPLY.itemsInList + 1;
+  const found: (ItemRow & Mark)[] = [];
+  let reachM = 0;
+  for (
+    let widthM = FIRST_RING_M;
+    found.length < wanted && reachM < search.radiusM;
+    widthM *= RING_GROWTH
+  ) {
+    reachM = Math.min(search.radiusM, Math.sqrt(start.squaredM) + widthM);
+    const ring = selectRing(db, search, found.at(-1) ?? start, reachM).limit(wanted - found.length);
+    const rows = selectItems(db).innerJoin(ring.as('ring'), 'ring.itemId', 'items.id');
+    found.push(
+      ...(await rows.select('squaredM').orderBy('squaredM').orderBy('items.id').execute()),
+    );
   }
-  return reply(after);
+  const page = found.slice(0, PER_REPLY.itemsInList);
+  const last = found.length > page.length ? page.at(-1) : undefined;
+  return { items: page.map(toItem), nextCursor: last ? writeCursor(last) : null };
 }

@@ -13,33 +13,44 @@ const categoryKey = (category: ItemCategory) => `#${category}`;
 const wordKey = (word: string, letters = KEY_LETTERS) =>
   Array.from(word).slice(0, letters).join('');
 
-type Described = Pick<Item, 'title' | 'description'>;
-
-/** A title is found from its first typed letter on; a description by whole words or four letters. */
-function wordKeys({ title, description }: Described): string[] {
-  const starts = (word: string) =>
-    Array.from({ length: KEY_LETTERS }, (_, index) => wordKey(word, index + 1));
-  return [...wordsOf(title).flatMap(starts), ...wordsOf(description).map((word) => wordKey(word))];
-}
-
+/**
+ * A row's `words` are those that start with its key, each after a space. A title is found from its
+ * first typed letter on; a description by a whole word or by four letters.
+ */
 export function keyRowsOf(
-  item: Described & Pick<Item, 'id' | 'category' | 'lat' | 'lng' | 'priceCents'>,
+  item: Pick<Item, 'id' | 'title' | 'description' | 'category' | 'priceCents' | 'lat' | 'lng'>,
 ) {
-  const { id, lat, lng, priceCents } = item;
-  const keys = new Set([ALL_KEY, categoryKey(item.category), ...wordKeys(item)]);
-  return [...keys].map((key) => ({ key, cell: cellOf(item), lat, lng, priceCents, itemId: id }));
+  const keys = new Map([ALL_KEY, categoryKey(item.category)].map((key) => [key, '']));
+  const add = (key: string, word: string) => keys.set(key, `${keys.get(key) ?? ''} ${word}`);
+  for (const word of wordsOf(item.title)) {
+    for (let letters = 1; letters <= KEY_LETTERS; letters++) add(wordKey(word, letters), word);
+  }
+  for (const word of new Set(wordsOf(item.description))) add(wordKey(word), word);
+
+  const { id: itemId, lat, lng, priceCents } = item;
+  return [...keys].map(([key, words]) => ({
+    key,
+    words,
+    cell: cellOf(item),
+    lat,
+    lng,
+    priceCents,
+    itemId,
+  }));
 }
 
-/** The keys that each match has. The first is the one to walk: a long word is likely to be rare. */
-export function keysOfSearch(words: string[], category?: ItemCategory): [string, ...string[]] {
-  const keys = words.toSorted((a, b) => b.length - a.length).map((word) => wordKey(word));
-  if (category) keys.push(categoryKey(category));
-  const [first = ALL_KEY, ...others] = new Set(keys);
+/** What a match has: a row with this key, whose `words` are like the pattern if there is one. */
+interface Term {
+  key: string;
+  pattern?: string;
+}
+
+/** The first term is the one to walk: a long word is likely to be rare. */
+export function termsOf(text = '', category?: ItemCategory): [Term, ...Term[]] {
+  const terms = [...new Set(wordsOf(text))]
+    .sort((a, b) => b.length - a.length)
+    .map((word): Term => ({ key: wordKey(word), pattern: `% ${word}%` }));
+  if (category) terms.push({ key: categoryKey(category) });
+  const [first = { key: ALL_KEY }, ...others] = terms;
   return [first, ...others];
-}
-
-/** Keys compare only the first letters of a word. This compares the rest. */
-export function hasWords({ title, description }: Described, words: string[]): boolean {
-  const own = words.length > 0 ? wordsOf(`${title} ${description}`) : [];
-  return words.every((word) => own.some((each) => each.startsWith(word)));
 }
