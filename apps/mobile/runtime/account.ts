@@ -1,4 +1,5 @@
 import { createAssistant } from './assistant/assistant';
+import { createBusinessDraft } from './businessDraft';
 import { createChats } from './chats/chats';
 import { createDrive } from './drive/drive';
 import { createEvents } from './events';
@@ -11,6 +12,7 @@ import { createPostalCodes } from './postalCodes';
 import { createPreferences } from './preferences';
 import { createReports } from './reports';
 import type { Scope } from './scope';
+import { createTracking } from './tracking';
 import { createWhereabouts } from './whereabouts';
 
 /** How an account reaches its server and knows its surroundings. */
@@ -46,5 +48,7 @@ export function openAccount(scope: Scope) {
     chats,
     inbox: createInbox(connected, chats),
     itemDrafts: createItemDrafts(connected),
+    businessDraft: createBusinessDraft(connected),
+    tracking: createTracking(connected),
   };
 }

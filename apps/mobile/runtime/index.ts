@@ -1,4 +1,5 @@
 export type { Account } from './account';
+export type { BusinessDraft } from './businessDraft';
 export type { SavedPlaceName } from './drive/places';
 export { ROUTE_FAILURES, type RouteFailure } from './drive/routing';
 export type { AssistantPhase } from './assistant/assistant';

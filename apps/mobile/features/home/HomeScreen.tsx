@@ -2,6 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { AlertBanner, AlertsSwitch, ForegroundOnlyNotice } from '../alerts';
+import { BusinessMarkers, SharingBanner } from '../businesses';
 import { HazardPins, NoHazardsNote, ReportButton } from '../hazards';
 import { useNoticeToasts } from '../inbox';
 import { closeMapSheet, HomeMap, RecentreButton, useMapSheet } from '../map';
@@ -43,6 +44,7 @@ export function HomeScreen() {
           <RouteLines />
           <TurnMarker />
           <ItemPins />
+          <BusinessMarkers />
           <HazardPins />
         </HomeMap>
       }
@@ -62,6 +64,7 @@ export function HomeScreen() {
           <StatusBanners />
           <LocationBanner />
           <ForegroundOnlyNotice />
+          {mode === 'browsing' && <SharingBanner />}
           {mode === 'browsing' && <NoHazardsNote />}
           <DriveByCard />
         </>

@@ -2,9 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useStore } from 'zustand';
 import { NEW_ITEM, useAccount, type ItemDraft } from '../../runtime';
-import { Banner, Button, confirm, goBack, Screen, showOutcome } from '../../ui';
+import { goBack, showOutcome } from '../../ui';
 import { usePermission } from '../permissions';
-import { UploadProgress, usePhotoUpload } from '../photos';
+import { DraftScreen, usePhotoUpload } from '../photos';
 import { ItemFields } from './ItemFields';
 import { useItemForm, type ItemFormValues } from './useItemForm';
 
@@ -44,49 +44,17 @@ export function ItemEditor({ title, draftKey, untouched, currency }: ItemEditorP
     }),
   );
 
-  async function askAndDiscard() {
-    const question = {
-      title: 'Discard this draft?',
-      message: 'What you entered will be lost.',
-      confirmLabel: 'Discard draft',
-      danger: true,
-    };
-    if (!(await confirm(question))) return;
-    itemDrafts.discard(draftKey);
-    goBack();
-  }
-
-  // The field itself may have scrolled out of view.
-  const [fieldError] = Object.values(formState.errors);
-  const trouble = fieldError
-    ? 'Check the marked fields.'
-    : save.error && `${save.error.message} Your draft is kept.`;
   return (
-    <Screen
+    <DraftScreen
       title={title}
-      actions={
-        hasDraft && (
-          <Button
-            label="Discard"
-            kind="plain"
-            disabled={save.isPending}
-            onPress={() => void askAndDiscard()}
-          />
-        )
-      }
-      footer={
-        <>
-          {!!trouble && <Banner tone="danger" text={trouble} />}
-          <UploadProgress progress={progress} />
-          <Button
-            label={isNew ? 'Publish' : 'Save'}
-            busy={save.isPending}
-            onPress={() => void submit()}
-          />
-        </>
-      }
+      saveLabel={isNew ? 'Publish' : 'Save'}
+      save={save}
+      progress={progress}
+      fieldErrors={formState.errors}
+      onSave={() => void submit()}
+      onDiscard={hasDraft ? () => itemDrafts.discard(draftKey) : undefined}
     >
       <ItemFields control={control} currency={currency} />
-    </Screen>
+    </DraftScreen>
   );
 }

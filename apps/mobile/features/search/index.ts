@@ -1,1 +1,2 @@
+export { PlaceResults } from './PlaceResults';
 export { SearchScreen } from './SearchScreen';

@@ -1,0 +1,106 @@
+import type { Business } from '@driver-alert/contract';
+import {
+  businessStatus,
+  describeNextChange,
+  isOpenAt,
+  joinAtMidnight,
+  wallClockAt,
+} from '@driver-alert/core';
+import IconBroadcast from '@tabler/icons-react-native/IconBroadcast';
+import IconCheck from '@tabler/icons-react-native/IconCheck';
+import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
+import IconChevronUp from '@tabler/icons-react-native/IconChevronUp';
+import IconClock from '@tabler/icons-react-native/IconClock';
+import IconMapPin from '@tabler/icons-react-native/IconMapPin';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDevice, useNowMs } from '../../runtime';
+import { ControlRow, Icon, ListRow, radius, Row, Tag, Text } from '../../ui';
+import { Photo } from '../photos';
+import { describeDay, describePositionAge, describeStatus, WEEK } from './words';
+
+interface FactsProps {
+  business: Business;
+}
+
+export function StatusTags({ business }: FactsProps) {
+  const nowMs = useNowMs();
+  const { lastPositionAt, trackingOn } = business;
+  const status = businessStatus(business, nowMs);
+  const isOpen = status === 'serving' || isOpenAt(business, nowMs);
+  const say = (what: typeof status) => describeStatus(what, lastPositionAt, nowMs);
+  return (
+    <Row gap="sm" wrap>
+      <Tag label={say(isOpen ? 'open' : 'closed')} tone={isOpen ? 'success' : 'danger'} />
+      {status === 'serving' && <Tag label={say(status)} tone="success" icon={IconCheck} />}
+      {lastPositionAt !== null &&
+        (trackingOn && status !== 'stale' ? (
+          <Tag
+            label={`Live · ${describePositionAge(lastPositionAt, nowMs)}`}
+            tone="accent"
+            icon={IconBroadcast}
+          />
+        ) : (
+          <Tag label={say('stale')} icon={IconClock} />
+        ))}
+    </Row>
+  );
+}
+
+export function BusinessPhoto({ business: { photoUrl, name } }: FactsProps) {
+  return (
+    photoUrl !== null && <Photo url={photoUrl} label={`Photo of ${name}`} style={styles.photo} />
+  );
+}
+
+function Week({ business }: FactsProps) {
+  const { locale } = useDevice();
+  const today = wallClockAt(business.timeZone, useNowMs()).day;
+  const openings = joinAtMidnight(business.hours);
+  return (
+    <ControlRow>
+      {WEEK.map(({ day, name }) => {
+        const look =
+          day === today
+            ? ({ variant: 'label' } as const)
+            : ({ variant: 'detail', color: 'muted' } as const);
+        return (
+          <Row key={day} wrap style={styles.day}>
+            <Text {...look}>{name}</Text>
+            <Text {...look} tabular style={styles.times}>
+              {describeDay(openings, day, locale)}
+            </Text>
+          </Row>
+        );
+      })}
+    </ControlRow>
+  );
+}
+
+/** Where it is, and when it next opens or closes. That row unfolds into the whole week. */
+export function FactRows({ business }: FactsProps) {
+  const { locale } = useDevice();
+  const nowMs = useNowMs();
+  const [showsWeek, setShowsWeek] = useState(false);
+  return (
+    <>
+      {business.address !== '' && <ListRow title={business.address} icon={IconMapPin} />}
+      <ListRow
+        title={describeNextChange(business, nowMs, locale)}
+        detail={showsWeek ? 'Hide hours' : 'Show all hours'}
+        icon={IconClock}
+        trailing={
+          <Icon icon={showsWeek ? IconChevronUp : IconChevronDown} size={20} color="outline" />
+        }
+        onPress={() => setShowsWeek(!showsWeek)}
+      />
+      {showsWeek && <Week business={business} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: '100%', aspectRatio: 2.2, borderRadius: radius.md },
+  day: { alignItems: 'flex-start' },
+  times: { flexGrow: 1, textAlign: 'right' },
+});

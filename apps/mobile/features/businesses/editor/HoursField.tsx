@@ -1,0 +1,44 @@
+import type { Hours } from '@driver-alert/core';
+import { StyleSheet } from 'react-native';
+import { useDevice } from '../../../runtime';
+import { Field, ListRow, presentSheet, Section, Text } from '../../../ui';
+import { describeDay, WEEK } from '../words';
+import { DaySheet } from './DaySheet';
+
+interface HoursFieldProps {
+  openings: Hours[];
+  onChange: (openings: Hours[]) => void;
+}
+
+export function HoursField({ openings, onChange }: HoursFieldProps) {
+  const { locale } = useDevice();
+
+  async function edit(day: number, name: string) {
+    const edited = await presentSheet<Hours[]>((close) => (
+      <DaySheet day={day} title={name} openings={openings} onClose={close} />
+    ));
+    if (edited) onChange(edited);
+  }
+
+  return (
+    <Field label="Opening hours" hint="Set one day, and copy it to the others.">
+      <Section>
+        {WEEK.map(({ day, name }) => (
+          <ListRow
+            key={day}
+            title={name}
+            trailing={
+              <Text variant="detail" color="muted" tabular style={styles.times}>
+                {describeDay(openings, day, locale)}
+              </Text>
+            }
+            chevron
+            onPress={() => void edit(day, name)}
+          />
+        ))}
+      </Section>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ times: { maxWidth: '55%', textAlign: 'right' } });

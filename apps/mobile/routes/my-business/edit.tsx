@@ -1,0 +1,1 @@
+export { BusinessEditorScreen as default } from '../../features/businesses';

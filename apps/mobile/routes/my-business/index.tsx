@@ -1,0 +1,1 @@
+export { MyBusinessScreen as default } from '../../features/businesses';
