@@ -1,6 +1,4 @@
-import { createWriteStream } from 'node:fs';
-import { open, stat } from 'node:fs/promises';
-import { pipeline } from 'node:stream/promises';
+import { open, stat, writeFile } from 'node:fs/promises';
 import { MAX_PBF_BYTES, MAX_XML_BYTES, RegionError, tooLarge } from './errors';
 import type { Extract } from './extract';
 import { pbfExtract } from './pbf';
@@ -49,7 +47,7 @@ export async function downloadExtract(
   try {
     const { ok, status, headers, body } = await fetch(url, { signal });
     if (!ok || !body) throw new Error(`the server answered ${status}`);
-    await pipeline(watch(body, Number(headers.get('content-length'))), createWriteStream(path));
+    await writeFile(path, watch(body, Number(headers.get('content-length'))));
   } catch (error) {
     if (error instanceof RegionError || !(error instanceof Error)) throw error;
     const reason = (error.cause instanceof Error && error.cause.message) || error.message;
