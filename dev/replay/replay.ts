@@ -9,6 +9,7 @@ import {
   type DriveHazard,
   type DriveInput,
   type DriveItem,
+  type DrivePrefs,
   type Fix,
   type Plan,
 } from '@driver-alert/core';
@@ -18,7 +19,16 @@ const SAMPLING_GAP_MS = 30 * SECOND_MS;
 /** So that a file that joins drives of different years is as quick as any. */
 const MOST_TICKS_IN_A_GAP = 600;
 
-export interface Surroundings {
+export const DEFAULT_PREFS: DrivePrefs = {
+  alertPrefs: DEFAULT_ALERT_PREFS,
+  units: 'metric',
+  voice: 'all',
+  roadWarnings: true,
+  itemAlerts: true,
+  userId: null,
+};
+
+interface Surroundings {
   plan?: Plan;
   hazards?: DriveHazard[];
   items?: DriveItem[];
@@ -30,14 +40,7 @@ export function replay(
   { plan, hazards = [], items = [] }: Surroundings,
 ): { fix: number; effect: DriveEffect }[] {
   const log: { fix: number; effect: DriveEffect }[] = [];
-  let state = createDriveState({
-    alertPrefs: DEFAULT_ALERT_PREFS,
-    units: 'metric',
-    voice: 'all',
-    roadWarnings: true,
-    itemAlerts: true,
-    userId: null,
-  });
+  let state = createDriveState(DEFAULT_PREFS);
   let [fixIndex, nowMs, spokenAtMs] = [0, fixes[0]?.timeMs ?? 0, 0];
 
   function send(input: DriveInput) {

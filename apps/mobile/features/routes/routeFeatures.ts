@@ -9,7 +9,7 @@ export const toLineFeatures = (
   fromIndex: number,
 ): FeatureCollection => ({
   type: 'FeatureCollection',
-  features: routes.map(({ polyline }, index) => {
+  features: routes.map(({ id, polyline }, index) => {
     const isChosen = index === chosenIndex;
     const points = decodePolyline(polyline);
     // A line needs two points.
@@ -17,7 +17,7 @@ export const toLineFeatures = (
     return {
       type: 'Feature',
       geometry: { type: 'LineString', coordinates: ahead.map(toLngLat) },
-      properties: { index, isChosen },
+      properties: { id, index, isChosen },
     };
   }),
 });
