@@ -2,7 +2,13 @@ import { between, nextPose } from '@driver-alert/mobile/features/map/pose';
 import { expect, test } from 'vitest';
 import { north } from '../server/support/hazards';
 
-const fix = (northM, timeMs, speedMps) => ({ ...north(northM), timeMs, speedMps, headingDeg: 0, accuracyM: 5 });
+const fix = (northM, timeMs, speedMps) => ({
+  ...north(northM),
+  timeMs,
+  speedMps,
+  headingDeg: 0,
+  accuracyM: 5,
+});
 const start = nextPose(null, fix(0, 0, 0));
 
 test("a parked car's drift gives the map nothing to draw", () => {

@@ -58,7 +58,10 @@ test('hazards far along the route, and on a map of the whole world, are loaded t
   await report(call, { type: 'crash', ...north(45_000) });
   await report(call, { type: 'pothole', ...north(-20_000) });
   app.account.area.want('route', [cellOf(north(45_000))]);
-  app.account.area.view({ centre: north(0), bounds: { west: -200, south: -85, east: 200, north: 85 } });
+  app.account.area.view({
+    centre: north(0),
+    bounds: { west: -200, south: -85, east: 200, north: 85 },
+  });
   await eventually(() => types(app).sort()).toEqual(['crash', 'police', 'pothole']);
   expect(app.account.events.isLive()).toBe(true);
 });
@@ -143,7 +146,10 @@ test('what is held does not grow with the length of the drive', () => {
 });
 
 test("a route's cells are asked for in boxes that hold them all and little else", () => {
-  const moves = fc.array(fc.tuple(fc.integer({ min: -1, max: 1 }), fc.nat(1)), { maxLength: 100, size: 'max' });
+  const moves = fc.array(fc.tuple(fc.integer({ min: -1, max: 1 }), fc.nat(1)), {
+    maxLength: 100,
+    size: 'max',
+  });
   fc.assert(
     fc.property(moves, (steps) => {
       const at = north(0);

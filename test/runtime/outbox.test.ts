@@ -10,12 +10,18 @@ async function setUp(options?) {
   const town = await startTown();
   const [app, witness] = [await signedInApp(town, options), await town.signIn()];
   const onServer = () => hazardsNear(witness.call);
-  return { town, app, onServer, typesOnServer: async () => (await onServer()).map(({ type }) => type) };
+  return {
+    town,
+    app,
+    onServer,
+    typesOnServer: async () => (await onServer()).map(({ type }) => type),
+  };
 }
 
 const file = (app, type) => app.account.reports.file(type, { ...north(0), headingDeg: 0 });
 const emptied = (app) => eventually(() => app.outbox().pending).toEqual([]);
-const writes = (app) => app.wire.requests.filter((request) => /^(POST \/hazards|PATCH|DELETE)/.test(request));
+const writes = (app) =>
+  app.wire.requests.filter((request) => /^(POST \/hazards|PATCH|DELETE)/.test(request));
 const onWrites = (app, answer) => {
   app.wire.fetch = (url, init) => (init.method === 'GET' ? fetch(url, init) : answer(url, init));
 };
@@ -33,16 +39,19 @@ test('writes made offline are sent in order after a restart', async () => {
   expect((await app.account.api('getMe', {})).user.displayName).toBe('Ana');
 });
 
-test.each([0, -5 * HOUR_MS, 5 * HOUR_MS])('a queued report keeps its time with the clock off by %i ms', async (skewMs) => {
-  const { town, app, onServer } = await setUp({ skewMs });
-  const seenAt = toIsoTime(town.clock.now());
-  app.phone.setLink('offline');
-  file(app, 'crash');
-  app.pass(14 * MINUTE_MS);
-  app.phone.setLink('online');
-  await emptied(app);
-  expect(await onServer()).toMatchObject([{ createdAt: seenAt }]);
-});
+test.each([0, -5 * HOUR_MS, 5 * HOUR_MS])(
+  'a queued report keeps its time with the clock off by %i ms',
+  async (skewMs) => {
+    const { town, app, onServer } = await setUp({ skewMs });
+    const seenAt = toIsoTime(town.clock.now());
+    app.phone.setLink('offline');
+    file(app, 'crash');
+    app.pass(14 * MINUTE_MS);
+    app.phone.setLink('online');
+    await emptied(app);
+    expect(await onServer()).toMatchObject([{ createdAt: seenAt }]);
+  },
+);
 
 test('a report is dropped with a notice after 15 minutes, and other writes wait on', async () => {
   const { app } = await setUp();

@@ -6,7 +6,9 @@ import { outcomeOf, startTown } from '../server/support/town';
 import { eventually, signedInApp, startApp } from './support/app';
 
 const everythingOn = ({ storage, keychain }) =>
-  JSON.stringify([storage, keychain].flatMap((each) => each.keys().map((key) => [key, each.get(key)])));
+  JSON.stringify(
+    [storage, keychain].flatMap((each) => each.keys().map((key) => [key, each.get(key)])),
+  );
 
 test('an app that starts offline stays signed in', async () => {
   const app = await signedInApp(await startTown());
@@ -28,20 +30,23 @@ test('signing out ends the session and leaves nothing of the account on the phon
   await eventually(() => outcomeOf(town.client(token)('getMe', {}))).toBe('signed_out');
 });
 
-test.each(['socket', 'request'])('a token that is refused on a %s signs the user out', async (way) => {
-  const town = await startTown();
-  const app = await signedInApp(town);
-  const { api, token } = app.account;
-  if (way === 'request') {
-    app.phone.setLink('stalled');
-    app.phone.setLink('online');
-  }
-  await town.client(token)('signOut', {});
-  if (way === 'request') await outcomeOf(api('getMe', {}));
+test.each(['socket', 'request'])(
+  'a token that is refused on a %s signs the user out',
+  async (way) => {
+    const town = await startTown();
+    const app = await signedInApp(town);
+    const { api, token } = app.account;
+    if (way === 'request') {
+      app.phone.setLink('stalled');
+      app.phone.setLink('online');
+    }
+    await town.client(token)('signOut', {});
+    if (way === 'request') await outcomeOf(api('getMe', {}));
 
-  await eventually(() => app.account).toBeNull();
-  expect(app.session.store.getState().endedByServer).toEqual({ hadUnsentWrites: false });
-});
+    await eventually(() => app.account).toBeNull();
+    expect(app.session.store.getState().endedByServer).toEqual({ hadUnsentWrites: false });
+  },
+);
 
 test('an account that could not be deleted stays signed in', async () => {
   const app = await signedInApp(await startTown());

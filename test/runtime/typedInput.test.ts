@@ -1,4 +1,8 @@
-import { appLink, readSignInLink, serverUrlSchema } from '@driver-alert/mobile/features/account/signInLink';
+import {
+  appLink,
+  readSignInLink,
+  serverUrlSchema,
+} from '@driver-alert/mobile/features/account/signInLink';
 import { findPostalCode } from '@driver-alert/mobile/features/permissions/postalCodes';
 import { expect, test } from 'vitest';
 
@@ -22,9 +26,14 @@ test("a link's address keeps its plus, whether or not the router has decoded it"
   expect(readSignInLink(decodeURIComponent(fragment))).toEqual(link);
 });
 
-test.each([undefined, '', 'email=ana@example.org', 'email=%&code=%', 'email=a@example.org&code=A&server=file:///a'])(
-  'the fragment %s is no sign-in link',
-  (fragment) => expect(readSignInLink(fragment)).toBeUndefined(),
+test.each([
+  undefined,
+  '',
+  'email=ana@example.org',
+  'email=%&code=%',
+  'email=a@example.org&code=A&server=file:///a',
+])('the fragment %s is no sign-in link', (fragment) =>
+  expect(readSignInLink(fragment)).toBeUndefined(),
 );
 
 const TOWN_CODES = [
