@@ -21,6 +21,8 @@ const FINE_EXTENT = 8192;
 /** Shapes go on past the tile's edge, so that no stroke ends within sight. */
 const MARGIN_PX = 8;
 const TOLERANCE_PX = 0.3;
+/** A kink too small to see in a road would still jumble the letters of its name. */
+const LETTERING_TOLERANCE_PX = 0.7;
 
 export function createCutter(zoom: number, column: number, row: number) {
   const isClosest = zoom === MAX_TILE_ZOOM;
@@ -30,21 +32,22 @@ export function createCutter(zoom: number, column: number, row: number) {
   const margin = (size * MARGIN_PX) / TILE_PX;
   const area: Box = [left - margin, top - margin, left + size + margin, top + size + margin];
   const scale = extent / size;
+  const shapeTolerancePx = isClosest ? 0 : TOLERANCE_PX;
 
   const toGrid = (point: Point): Point => [
     Math.round((point[0] - left) * scale),
     Math.round((point[1] - top) * scale),
   ];
 
-  function thin(line: Line): Line {
-    if (isClosest || line.length < 3) return line;
+  function thin(line: Line, tolerancePx: number): Line {
+    if (tolerancePx === 0 || line.length < 3) return line;
     const points = line.map((point) => ({ x: point[0], y: point[1] }));
-    return simplify(points, (size * TOLERANCE_PX) / TILE_PX).map(({ x, y }) => [x, y]);
+    return simplify(points, (size * tolerancePx) / TILE_PX).map(({ x, y }) => [x, y]);
   }
 
-  function fit(line: Line): Line {
+  function fit(line: Line, tolerancePx = shapeTolerancePx): Line {
     const fitted: Line = [];
-    for (const point of thin(line)) {
+    for (const point of thin(line, tolerancePx)) {
       const next = toGrid(point);
       if (fitted.length === 0 || !isSamePoint(next, fitted[fitted.length - 1]!)) fitted.push(next);
     }
@@ -64,14 +67,14 @@ export function createCutter(zoom: number, column: number, row: number) {
         ),
 
     /** Joined, since a street comes in many short ways and its name needs room. */
-    lines(features: StoredFeature[], keepDirection: boolean): Line[] {
+    lines(features: StoredFeature[], { isOneway = false, isLettered = false }): Line[] {
       const pieces: Line[] = [];
       for (const { box, geometry } of features) {
         if (encloses(area, box)) pieces.push(geometry[0]!);
         else clipPolyline(geometry[0]!, area, pieces);
       }
-      return joinLines(pieces, keepDirection)
-        .map(fit)
+      return joinLines(pieces, isOneway)
+        .map((line) => fit(line, isLettered ? LETTERING_TOLERANCE_PX : shapeTolerancePx))
         .filter((line) => line.length > 1);
     },
 

@@ -27,7 +27,7 @@ function cut(
     case LINE:
       // Lines stay apart: where MapLibre joins two features of one name, it keeps only their first lines.
       return cutter
-        .lines(alike, tags.oneway === true)
+        .lines(alike, { isOneway: 'oneway' in tags, isLettered: 'name' in tags })
         .map((line) => ({ type, tags, geometry: [line] }));
   }
 }
