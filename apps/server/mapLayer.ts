@@ -1,18 +1,26 @@
 /**
  * The hazards, items or businesses in a box: the requests that every driving phone repeats. Each
  * map cell is kept as finished JSON, so a reply is cut and joined from bytes, with no query and no
- * serializing.
+ * serializing. The app asks for whole cells, so neighbours ask alike, and their reply is kept too.
  */
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import type { ServerEvent } from '@driver-alert/contract';
-import { bboxContains, cellOf, cellsIn, type BBox, type LatLng } from '@driver-alert/core';
+import {
+  bboxContains,
+  cellOf,
+  cellsIn,
+  isWholeCells,
+  type BBox,
+  type LatLng,
+} from '@driver-alert/core';
+import { LRUCache } from 'lru-cache';
 import { createCache } from './cache';
 import type { Context } from './context';
-import { Serialized } from './http/routes';
+import { Serialized } from './http/serialized';
 
-const KEPT_BYTES = 512 * 1024 * 1024;
+const KEPT_BYTES = { cells: 512 * 1024 * 1024, replies: 64 * 1024 * 1024 };
 /** What the objects around the JSON take. */
-const OVERHEAD_BYTES = { cell: 1000, entry: 120 };
+const OVERHEAD_BYTES = { cell: 1000, entry: 120, reply: 1000 };
 
 type Thing = LatLng & { expiresAt?: string };
 
@@ -81,36 +89,62 @@ function serializeReply(name: string, cells: Cell[], truncated: boolean): Serial
 export function createMapLayer({ bus, clock }: Context, layer: Layer) {
   const { name, maxPerReply, cellsPerQuery, changedBy, read } = layer;
 
+  /** Numbers each reading of a cell, so that a kept reply can name what it was made of. */
+  let readings = 0;
+
   async function load(cells: number[]) {
-    const loaded = new Map<number, Cell>();
+    const loaded = new Map<number, Cell & { reading: number }>();
     for (let first = 0; first < cells.length; first += cellsPerQuery) {
       if (first > 0) await yieldToOthers();
       const some = cells.slice(first, first + cellsPerQuery);
       const byCell = new Map<number, Thing[]>(some.map((cell) => [cell, []]));
       for (const thing of await read(some)) byCell.get(cellOf(thing))?.push(thing);
-      for (const [cell, things] of byCell) loaded.set(cell, serializeCell(things));
+      for (const [cell, things] of byCell) {
+        loaded.set(cell, { ...serializeCell(things), reading: readings++ });
+      }
     }
     return loaded;
   }
 
   const keptCells = createCache(bus, {
     load,
-    maxSize: KEPT_BYTES,
+    maxSize: KEPT_BYTES.cells,
     sizeOf: ({ json, entries }) =>
       OVERHEAD_BYTES.cell + json.length + entries.length * OVERHEAD_BYTES.entry,
     staleKeys: (message) =>
       message.to === 'cells' && changedBy.includes(message.event.type) ? message.cells : [],
   });
 
-  return async (box: BBox): Promise<Serialized> => {
-    const nowMs = clock.now();
-    const isWanted = (entry: Entry) => bboxContains(box, entry) && entry.expiresAtMs > nowMs;
-    const cells = (await keptCells(cellsIn(box))).map(({ json, entries }) => ({
-      json,
-      entries: entries.filter(isWanted),
-    }));
+  function cut(whole: Cell[], box: BBox, nowMs: number) {
+    let goodUntilMs = Infinity;
+    function isWanted(entry: Entry) {
+      if (!bboxContains(box, entry) || entry.expiresAtMs <= nowMs) return false;
+      goodUntilMs = Math.min(goodUntilMs, entry.expiresAtMs);
+      return true;
+    }
+    const cells = whole.map(({ json, entries }) => ({ json, entries: entries.filter(isWanted) }));
     const truncated = cells.reduce((sum, { entries }) => sum + entries.length, 0) > maxPerReply;
     if (truncated) thin(cells, maxPerReply);
-    return serializeReply(name, cells, truncated);
+    return { reply: serializeReply(name, cells, truncated), goodUntilMs };
+  }
+
+  const keptReplies = new LRUCache<string, ReturnType<typeof cut> & { madeOf: string }>({
+    maxSize: KEPT_BYTES.replies,
+    sizeCalculation: ({ reply, madeOf }) =>
+      OVERHEAD_BYTES.reply + madeOf.length + reply.json.length,
+  });
+
+  return async (box: BBox): Promise<Serialized> => {
+    const nowMs = clock.now();
+    const cells = await keptCells(cellsIn(box));
+    if (!isWholeCells(box)) return cut(cells, box, nowMs).reply;
+
+    const key = Object.values(box).join();
+    const madeOf = cells.map(({ reading }) => reading).join();
+    const kept = keptReplies.get(key);
+    if (kept?.madeOf === madeOf && nowMs < kept.goodUntilMs) return kept.reply;
+    const made = { ...cut(cells, box, nowMs), madeOf };
+    keptReplies.set(key, made);
+    return made.reply;
   };
 }

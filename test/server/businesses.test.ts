@@ -1,9 +1,11 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, movePoint, toIsoTime } from '@driver-alert/core';
 import { findBusinessesNear } from '@driver-alert/server/features/businesses/service';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { report } from './support/hazards';
 import {
   businessBody,
   businessesNear,
+  cellsAround,
   daily,
   freshSpot,
   listBusiness,
@@ -79,6 +81,17 @@ describe('a business', () => {
     expect(await find([], ['shop'])).toEqual(['Sol Shoes']);
     expect(await find([])).toEqual([]);
   });
+});
+
+test("the map's kept reply lasts only until something in it changes or runs out", async () => {
+  const spot = freshSpot();
+  const count = async () =>
+    (await driver.call('listHazards', { query: { bbox: cellsAround(spot) } })).hazards.length;
+  expect(await count()).toBe(0);
+  await report(driver.call, spot);
+  expect([await count(), await count()]).toEqual([1, 1]);
+  town.clock.advance(HOUR_MS);
+  expect(await count()).toBe(0);
 });
 
 describe('tracking', () => {

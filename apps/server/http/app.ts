@@ -12,10 +12,9 @@ import { sendRefusal } from './errors';
 import { addHeaders } from './headers';
 import { loggerOptions } from './logging';
 import { OPENAPI_OPTIONS } from './openApi';
+import { COMPRESS_FROM_BYTES } from './serialized';
 import { serveWebApp } from './webApp';
 
-/** Compressing a driver's poll would cost several times what answering it does. */
-const COMPRESS_FROM_BYTES = 64 * 1024;
 /** For each endpoint, the clients whose request rates are remembered. */
 const COUNTED_CLIENTS = 50_000;
 /** A phone in a tunnel never answers a close, and must not hold up a stop. */

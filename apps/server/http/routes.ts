@@ -12,6 +12,7 @@ import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { DEFAULT_REQUESTS_PER_MINUTE, REQUESTS_PER_MINUTE, scaledLimit } from '../limits';
 import { Refusal, signedOut } from '../refusal';
 import type { Settings } from '../settings';
+import { Serialized } from './serialized';
 
 /** Who is asking. */
 export interface Caller extends Pick<User, 'id' | 'role'> {
@@ -19,11 +20,6 @@ export interface Caller extends Pick<User, 'id' | 'role'> {
 }
 
 export type Authenticate = (token: string) => Promise<Caller | undefined>;
-
-/** A reply that is JSON already, because it was kept or was made in another thread. */
-export class Serialized {
-  constructor(readonly json: string | Buffer) {}
-}
 
 type Call<E extends Endpoint> = ParsedRequestOf<E> & {
   user: E['access'] extends 'guest' ? null : Caller;
@@ -93,9 +89,7 @@ export function routeBinder(
         const call = { params, query, body, request, user: callerOf(request) };
         const answer = await handler(call as unknown as Parameters<typeof handler>[0]);
         reply.header('cache-control', 'no-store');
-        if (!(answer instanceof Serialized)) return answer;
-        reply.type('application/json; charset=utf-8');
-        return answer.json;
+        return answer instanceof Serialized ? answer.bodyFor(reply) : answer;
       },
     });
   };

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { bboxAround, movePoint } from '@driver-alert/core';
+import { bboxAround, cellsIn, movePoint } from '@driver-alert/core';
+import { boxOfCells } from '@driver-alert/mobile/runtime/nearby/boxes';
 import sharp from 'sharp';
 import { CENTRE } from './standIns';
 
@@ -59,8 +60,11 @@ export const on = ({ id }, body?) => ({ params: { id }, body });
 export const itemsNear = async ({ call }, point, radiusM = 2000) =>
   (await call('listItems', { query: { bbox: bboxAround(point, radiusM) } })).items;
 
+/** As the app asks. */
+export const cellsAround = (point) => boxOfCells(cellsIn(bboxAround(point, 200)));
+
 export const businessesNear = async ({ call }, point) =>
-  (await call('listBusinesses', { query: { bbox: bboxAround(point, 2000) } })).businesses;
+  (await call('listBusinesses', { query: { bbox: cellsAround(point) } })).businesses;
 
 export const askAbout = async ({ call }, listing) => {
   const body = 'sellerId' in listing ? { itemId: listing.id } : { businessId: listing.id };

@@ -8,6 +8,7 @@ import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { Setup } from '../../context';
 import { CACHE_FOR_GOOD } from '../../http/headers';
+import { agreeOnGzip } from '../../http/serialized';
 import { scaledLimit, TILES_PER_MINUTE } from '../../limits';
 
 const [gzip, gunzip] = [promisify(zlib.gzip), promisify(zlib.gunzip)];
@@ -29,12 +30,8 @@ const tileSchema = z
 type Tile = z.infer<typeof tileSchema>;
 
 /** Nearly every client takes gzip, so that is the form in which the map's files are kept. */
-function encodeFor(reply: FastifyReply, gzipped: Uint8Array): Uint8Array | Promise<Buffer> {
-  reply.header('vary', 'accept-encoding');
-  if (!reply.request.headers['accept-encoding']?.includes('gzip')) return gunzip(gzipped);
-  reply.header('content-encoding', 'gzip');
-  return gzipped;
-}
+const encodeFor = (reply: FastifyReply, gzipped: Uint8Array) =>
+  agreeOnGzip(reply) ? gzipped : gunzip(gzipped);
 
 function tileRoute({ app, region, settings }: Setup): void {
   const tiles = new LRUCache<string, Uint8Array, Tile>({

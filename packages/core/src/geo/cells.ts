@@ -42,3 +42,10 @@ export function cellBBox(cell: number): BBox {
   const sizeDeg = 1 / CELLS_PER_DEGREE - BORDER_DEG;
   return { west, south, east: west + sizeDeg, north: south + sizeDeg };
 }
+
+/** Whether the box holds the whole of each cell that it touches. */
+export function isWholeCells({ west, south, east, north }: BBox): boolean {
+  const first = cellBBox(cellOf({ lat: south, lng: west }));
+  const last = cellBBox(cellOf({ lat: north, lng: east }));
+  return west === first.west && south === first.south && east === last.east && north === last.north;
+}
