@@ -5,6 +5,7 @@
 import { isRefusal, type Business } from '@driver-alert/contract';
 import { isPositionDue, type Fix, type LatLng } from '@driver-alert/core';
 import type { Connected } from './account';
+import { endpointQuery } from './queries';
 
 /** In the outbox each takes the place of the last, so no trail ever waits there. */
 const POSITION_WRITE = { id: 'business position' };
@@ -17,15 +18,9 @@ interface TrackingState {
   sharing: { businessId: string; endsAtMs: number } | null;
 }
 
-export function createTracking({
-  device,
-  clock,
-  outbox,
-  queries,
-  stored,
-  onTick,
-  onDispose,
-}: Connected) {
+export function createTracking(account: Connected) {
+  const { device, api, clock, outbox, queries, stored, onTick, onDispose } = account;
+  const { queryKey } = endpointQuery(api, 'getMyBusiness', {});
   const store = stored<TrackingState>('tracking', 1, { sharing: null });
   let lastSent: (LatLng & { timeMs: number }) | null = null;
 
@@ -33,7 +28,7 @@ export function createTracking({
     lastSent = null;
     outbox.discard(POSITION_WRITE.id);
     store.setState({ sharing: null });
-    void queries.invalidateQueries({ queryKey: ['getMyBusiness'] });
+    void queries.invalidateQueries({ queryKey });
   }
 
   function follow({ id, trackingEndsAt }: Business) {
@@ -77,10 +72,12 @@ export function createTracking({
     follow(reply.business);
   }
 
-  // The hours may have changed, on this phone or another.
-  const keepUp = ({ business }: { business: Business }) => {
-    if (store.getState().sharing) follow(business);
-  };
+  /** The hours may have changed, on this phone or another. */
+  function keepUp(reply: { business: Business }) {
+    queries.setQueryData(queryKey, reply);
+    if (store.getState().sharing) follow(reply.business);
+  }
+  outbox.onSent('createBusiness', keepUp);
   outbox.onSent('updateBusiness', keepUp);
   outbox.onSent('moveBusiness', keepUp);
   outbox.onSent('deleteBusiness', end);

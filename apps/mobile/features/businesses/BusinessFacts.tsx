@@ -100,7 +100,7 @@ export function FactRows({ business }: FactsProps) {
 }
 
 const styles = StyleSheet.create({
-  photo: { width: '100%', aspectRatio: 2.2, borderRadius: radius.md },
+  photo: { width: '100%', aspectRatio: 2.6, borderRadius: radius.md },
   day: { alignItems: 'flex-start' },
   times: { flexGrow: 1, textAlign: 'right' },
 });

@@ -1,18 +1,22 @@
 import type { Business } from '@driver-alert/contract';
-import { BUSINESS_KINDS, distanceBetweenM } from '@driver-alert/core';
+import { bboxAround, BUSINESS_KINDS, distanceBetweenM, type LatLng } from '@driver-alert/core';
 import IconFlag from '@tabler/icons-react-native/IconFlag';
 import IconMessage from '@tabler/icons-react-native/IconMessage';
 import IconNavigation from '@tabler/icons-react-native/IconNavigation';
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount, useFormatDistance, useHere, useUser } from '../../runtime';
 import { Button, ButtonRow, ListRow, Sheet, SheetRows, SymbolDisc } from '../../ui';
 import { useOpenConversation } from '../chats';
-import { closeMapSheet } from '../map';
+import { closeMapSheet, useMapFrame } from '../map';
 import { showFlagSheet } from '../moderation';
 import { useShowRoutes } from '../routes';
 import { BusinessPhoto, FactRows, StatusTags } from './BusinessFacts';
+
+const IN_VIEW_M = 80;
+const MAX_SCREEN_SHARE = 0.58;
 
 function Actions({ business, isOwn }: { business: Business; isOwn: boolean }) {
   const { id: businessId, address } = business;
@@ -40,12 +44,26 @@ function Actions({ business, isOwn }: { business: Business; isOwn: boolean }) {
   );
 }
 
+/** The map shows the business above its sheet, unless a drive needs the camera. */
+function useInView({ lat, lng }: Partial<LatLng> = {}) {
+  const { trip, preview } = useAccount().drive;
+  const isOnTrip = useStore(trip, ({ isOn }) => isOn);
+  const isFree = useStore(preview, ({ destination }) => destination === null) && !isOnTrip;
+  const frame = useMemo(
+    () => (lat === undefined || lng === undefined ? null : bboxAround({ lat, lng }, IN_VIEW_M)),
+    [lat, lng],
+  );
+  useMapFrame(isFree ? frame : null);
+}
+
 /** Follows its business as that moves and changes, and closes when it leaves the map. */
 export function BusinessSheet({ id }: { id: string }) {
   const { businesses } = useAccount().nearby;
   const business = useStore(businesses, ({ things }) => things.find((each) => each.id === id));
   const isOwn = useUser().id === business?.ownerId;
   const [here, formatDistance] = [useHere(), useFormatDistance()];
+  const { width, height } = useWindowDimensions();
+  useInView(business);
 
   useEffect(() => {
     if (!business) closeMapSheet();
@@ -59,6 +77,7 @@ export function BusinessSheet({ id }: { id: string }) {
       subtitle={`${kind.label} · ${formatDistance(distanceBetweenM(here, business))}`}
       leading={<SymbolDisc symbol={kind} size={48} />}
       footer={<Actions business={business} isOwn={isOwn} />}
+      style={height > width && { maxHeight: height * MAX_SCREEN_SHARE }}
       onClose={closeMapSheet}
     >
       <StatusTags business={business} />
