@@ -17,7 +17,7 @@ async function openThread(earlierCount = 0) {
   await write(earlierCount);
 
   const { chats, queries } = app.account;
-  const load = () => queries.fetchQuery(chats.threadQuery(thread.id));
+  const load = () => queries.query(chats.threadQuery(thread.id));
   await load();
   const texts = (on = app) =>
     on.account.chats.threads.getState()[thread.id]?.messages.map(({ text }) => text);

@@ -64,6 +64,7 @@ export function Composer({ conversation }: { conversation: Conversation }) {
             shape="pill"
             // In a browser, Enter sends. A phone's keyboard makes a new line.
             multiline={Platform.OS !== 'web'}
+            // eslint-disable-next-line @typescript-eslint/no-deprecated -- The browser's input has no `submitBehavior`.
             blurOnSubmit={false}
             value={typed}
             onChangeText={(next) => chats.drafts.setState({ [id]: next || undefined })}

@@ -7,5 +7,5 @@ export const priceField = (currency: string, locale: string) =>
     const price = parsePrice(text, currency, locale);
     if ('priceCents' in price) return price.priceCents;
     context.addIssue(price.error);
-    return z.NEVER;
+    return NaN;
   });

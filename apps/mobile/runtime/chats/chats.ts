@@ -1,6 +1,6 @@
 /** The user's conversations: kept on the phone, up to date with no screen, and acknowledged. */
 import type { ApiRequest, Conversation } from '@driver-alert/contract';
-import { queryOptions } from '@tanstack/react-query';
+import { noop, queryOptions } from '@tanstack/react-query';
 import type { Unsubscribe } from '../../device';
 import type { Connected } from '../account';
 import { counterpartOf, lastSeqOf } from './thread';
@@ -86,7 +86,7 @@ export function createChats(account: Connected) {
   const threadQuery = (id: string) =>
     queryOptions({ queryKey: ['getConversation', id], queryFn: () => fetchThread(id) });
 
-  events.on('ready', () => void queries.prefetchQuery(listQuery));
+  events.on('ready', () => void queries.query(listQuery).catch(noop));
   events.on('conversationChanged', take);
   outbox.onSent('acknowledgeMessages', (reply) => {
     if (!events.isLive()) take(reply);
