@@ -100,7 +100,7 @@ async function main(): Promise<void> {
   const { name, locality } = readManifest(regionDir);
   console.log(`Starting the server for ${name}`);
   const { databaseFile, clock, saveClock } = openDataFolder(name, fresh);
-  const region = await openRegion(regionDir, { yieldsCpu: false });
+  const region = await openRegion(regionDir);
   const town = await openDevTown({ url, databaseFile, clock, region });
   const isForServer = ({ method, url = '' }: IncomingMessage) =>
     Boolean(town.app.findRoute({ method: method as HTTPMethods, url }));

@@ -8,9 +8,6 @@ export const MAX_REQUEST_MS = 3 * MINUTE_MS;
 /** Routes, searches or tiles that wait for their thread. */
 export const MAX_WAITING_REGION_CALLS = 1000;
 
-export const MAX_HAZARDS_PER_REPLY = 2000;
-export const MAX_OWN_REPORTS = 200;
-
 /** For each endpoint by itself, by account, or by client address before sign-in. */
 export const DEFAULT_REQUESTS_PER_MINUTE = 600;
 
@@ -47,6 +44,8 @@ export const PER_USER = { items: 500, pins: 1000, unusedPhotos: 100, blocks: 100
 
 /** The most that one reply carries. */
 export const PER_REPLY = {
+  hazardsOnMap: 2000,
+  ownReports: 200,
   itemsOnMap: 300,
   businessesOnMap: 200,
   itemsInList: 20,

@@ -20,6 +20,15 @@ const COUNTED_CLIENTS = 50_000;
 /** A phone in a tunnel never answers a close, and must not hold up a stop. */
 const SOCKET_CLOSE_MS = 2 * SECOND_MS;
 
+/** A connection that is busy as the server closes would otherwise be kept alive afterwards. */
+function closeConnectionsOnceAnswered(app: FastifyInstance): void {
+  app.addHook('preClose', (done) => {
+    const timer = setInterval(() => app.server.closeIdleConnections(), 20).unref();
+    app.server.once('close', () => clearInterval(timer));
+    done();
+  });
+}
+
 /** Fastify with all that every route shares. */
 export async function createApp(parts: ServerParts): Promise<FastifyInstance> {
   const { TRUSTED_PROXIES } = parts.settings;
@@ -33,9 +42,12 @@ export async function createApp(parts: ServerParts): Promise<FastifyInstance> {
     // During a stop, a request on a connection that is still open is served.
     return503OnClosing: false,
   });
+  // No DELETE has a body, though many clients announce one on every request.
+  app.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendRefusal);
+  closeConnectionsOnceAnswered(app);
 
   const options = { maxPayload: SOCKET_LIMITS.frameBytes, closeTimeout: SOCKET_CLOSE_MS };
   // A client's broken frame or lost signal is no news for the log.
@@ -48,12 +60,13 @@ export async function createApp(parts: ServerParts): Promise<FastifyInstance> {
     errorResponseBuilder: (_request, { after }) =>
       new Refusal('rate_limited', `Too many requests. Try again in ${after}.`),
   });
+  // The build has compressed the web app, so it comes before the plugin that compresses the rest.
+  await serveWebApp(app, parts.webAppDir);
   await app.register(compress, {
     threshold: COMPRESS_FROM_BYTES,
     encodings: ['gzip'],
     globalDecompression: false,
   });
   await app.register(swagger, OPENAPI_OPTIONS);
-  await serveWebApp(app, parts.webAppDir);
   return app;
 }

@@ -7,8 +7,12 @@ import { CACHE_FOR_GOOD } from './headers';
 /** Expo's export puts a hash of the content in the names of its bundles and assets. */
 const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?(\.\w+)+$/;
 
-const wantsPage = ({ method, headers }: FastifyRequest) =>
-  (method === 'GET' || method === 'HEAD') && headers.accept?.includes('text/html') === true;
+/** The screen that the mailed link opens. */
+export const SIGN_IN_PATH = '/sign-in';
+
+/** A mail scanner asks for no type, and would call the link broken if it got no page. */
+const wantsPage = ({ method, url, headers: { accept = '' } }: FastifyRequest) =>
+  (method === 'GET' || method === 'HEAD') && (accept.includes('text/html') || url === SIGN_IN_PATH);
 
 /** A browser that opens any other path gets the app, which finds the screen by itself. */
 export async function serveWebApp(app: FastifyInstance, dir: string | undefined): Promise<void> {

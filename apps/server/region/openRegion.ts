@@ -8,19 +8,17 @@ const MAX_TILE_THREADS = 4;
 
 /**
  * Routes, searches and tiles each have threads of their own, so a burst of one kind holds up
- * neither the others nor the alerts. Threads that yield the CPU yield it to any process, so
- * beside a bundler or a browser they must not.
+ * neither the others nor the alerts.
  */
 export async function openRegion(
   dir: string,
-  { yieldsCpu = true } = {},
 ): Promise<Region & RoutingProvider & { close(): Promise<void> }> {
   const manifest = readManifest(dir);
   const { id, name, currency, locality } = manifest;
   const tileThreads = Math.min(MAX_TILE_THREADS, Math.ceil(availableParallelism() / 4));
-  const roads = startPart({ part: 'roads', dir, locality }, 1, yieldsCpu);
-  const places = startPart({ part: 'places', dir, locality }, 1, yieldsCpu);
-  const map = startPart({ part: 'map', dir, locality }, tileThreads, yieldsCpu);
+  const roads = startPart({ part: 'roads', dir, locality }, 1);
+  const places = startPart({ part: 'places', dir, locality }, 1);
+  const map = startPart({ part: 'map', dir, locality }, tileThreads);
 
   const parts = [roads, places, map];
   const close = async () => void (await Promise.all(parts.map((part) => part.close())));

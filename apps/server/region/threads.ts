@@ -14,20 +14,22 @@ export type Remote<Part> = {
 /** It lies beside this code, as TypeScript in the source and as JavaScript in the build. */
 const WORKER_URL = new URL(`./worker${extname(import.meta.url)}`, import.meta.url);
 
-/** On a busy machine, the thread that sends the alerts goes first. Only Linux ranks threads. */
-const NICENESS = process.platform === 'linux' ? 19 : 0;
+/**
+ * On a busy machine the thread that sends the alerts goes first, though not so far that other
+ * programs could starve a route. Only Linux ranks threads.
+ */
+const NICENESS = process.platform === 'linux' ? 5 : 0;
 
 export function startPart<Name extends keyof Parts>(
   workerData: WorkerData & { part: Name },
   threads: number,
-  yieldsCpu: boolean,
 ) {
   const pool = new Piscina<Call, unknown>({
     filename: WORKER_URL.href,
     workerData,
     minThreads: threads,
     maxThreads: threads,
-    niceIncrement: yieldsCpu ? NICENESS : 0,
+    niceIncrement: NICENESS,
     stricterFIFO: true,
   });
   // A thread that dies fails the call that it had, and the pool starts another.

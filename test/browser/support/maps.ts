@@ -33,7 +33,7 @@ export const SMALL_TOWN: Sketch = {
 };
 
 const openFolder = async (dir: string) => ({
-  region: await openRegion(dir, { yieldsCpu: false }),
+  region: await openRegion(dir),
   timeZone: readManifest(dir).locality.timeZone,
 });
 

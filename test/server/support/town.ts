@@ -30,7 +30,7 @@ interface TownOptions {
 export async function openTown(options: TownOptions = {}) {
   const clock = createMovableClock(() => START_MS);
   const mailbox = createMailbox();
-  const schema = ON_POSTGRES ? await createSchema() : undefined;
+  const schema = ON_POSTGRES && !options.parts?.database ? await createSchema() : undefined;
   const settings = readSettings({
     PUBLIC_URL: 'https://alerts.example.org',
     MODERATOR_EMAILS: MODERATOR_EMAIL,

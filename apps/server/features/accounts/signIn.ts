@@ -2,6 +2,7 @@ import type { User } from '@driver-alert/contract';
 import { HOUR_MS, MINUTE_MS } from '@driver-alert/core';
 import type { Context } from '../../context';
 import type { Tx } from '../../db/writes';
+import { SIGN_IN_PATH } from '../../http/webApp';
 import { scaledLimit, SIGN_IN_MAILS_PER_HOUR } from '../../limits';
 import type { Mail } from '../../parts';
 import { Refusal } from '../../refusal';
@@ -21,7 +22,7 @@ function signInMail({ settings, region }: Context, email: string, code: string):
     text: [
       `Your code is ${code}`,
       `Type it into the app, or open this link to sign in to ${region.town.name}:`,
-      `${settings.PUBLIC_URL}/sign-in#${fragment}`,
+      `${settings.PUBLIC_URL}${SIGN_IN_PATH}#${fragment}`,
       `It works once, for ${CODE_LIFETIME_MS / MINUTE_MS} minutes. If you did not ask for it, ignore this mail.`,
     ].join('\n\n'),
   };

@@ -1,5 +1,5 @@
 import type { Context } from '../../context';
-import { MAX_HAZARDS_PER_REPLY } from '../../limits';
+import { PER_REPLY } from '../../limits';
 import { createMapLayer } from '../../mapLayer';
 import { selectActive, toHazard } from './queries';
 
@@ -7,7 +7,7 @@ export function createAreaReader(context: Context) {
   const { db, clock, settings } = context;
   return createMapLayer(context, {
     name: 'hazards',
-    maxPerReply: MAX_HAZARDS_PER_REPLY,
+    maxPerReply: PER_REPLY.hazardsOnMap,
     cellsPerQuery: 32,
     changedBy: ['hazardChanged'],
     read: async (cells) =>

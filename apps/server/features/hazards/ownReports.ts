@@ -2,7 +2,7 @@ import type { ApiReply, Hazard } from '@driver-alert/contract';
 import { canUndoReport, toIsoTime, withoutSighting } from '@driver-alert/core';
 import type { Db } from '../../db/database';
 import type { Tx } from '../../db/writes';
-import { MAX_OWN_REPORTS } from '../../limits';
+import { PER_REPLY } from '../../limits';
 import { Refusal } from '../../refusal';
 import { lockHazard, saveHazard } from './changes';
 import {
@@ -25,7 +25,7 @@ export async function listOwnReports(
     .select(['reports.id as reportId', 'reports.createdAtMs as reportedAtMs', 'merged'])
     .where('userId', '=', userId)
     .orderBy('receivedAtMs', 'desc')
-    .limit(MAX_OWN_REPORTS)
+    .limit(PER_REPLY.ownReports)
     .execute();
   return {
     reports: rows.map((row) => ({

@@ -4,25 +4,16 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
+import { BUNDLE_OPTIONS } from './options';
 
-const outdir = process.argv[2] ?? join(import.meta.dirname, 'dist');
+const serverDir = join(import.meta.dirname, '..');
+const outdir = process.argv[2] ?? join(serverDir, 'dist');
 
 await build({
-  absWorkingDir: import.meta.dirname,
+  ...BUNDLE_OPTIONS,
+  absWorkingDir: serverDir,
   entryPoints: { main: 'main.ts', worker: 'region/worker.ts' },
   outdir,
-  bundle: true,
-  platform: 'node',
-  target: 'node20',
-  format: 'esm',
-  sourcemap: true,
-  sourcesContent: false,
-  // These load native code or a thread's script from their own folders.
-  external: ['better-sqlite3', 'sharp', 'piscina'],
-  // The bundled CommonJS packages need `require` for Node's own modules.
-  banner: {
-    js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);",
-  },
 });
 
 const COMPRESSORS = {

@@ -1,0 +1,17 @@
+import type { BuildOptions } from 'esbuild';
+
+/** A bundle has to stay inside the repository, where it finds the packages that it leaves out. */
+export const BUNDLE_OPTIONS: BuildOptions = {
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  sourcemap: true,
+  sourcesContent: false,
+  // These load native code or a thread's script from their own folders.
+  external: ['better-sqlite3', 'sharp', 'piscina'],
+  // The bundled CommonJS packages need `require` for Node's own modules.
+  banner: {
+    js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);",
+  },
+};
