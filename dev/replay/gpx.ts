@@ -1,7 +1,7 @@
 /** Reads a GPX 1.0 or 1.1 drive. It uses nothing of Node, since the dev panel plays files too. */
 import { distanceBetweenM, KPH_PER_MPS, SECOND_MS, type Fix } from '@driver-alert/core';
 import { DOMParser, onErrorStopParsing, type Document, type Element } from '@xmldom/xmldom';
-import { DateTime } from 'luxon';
+import { readTimeMs } from './time';
 
 /** The pace given to points that carry no time, as those of a drawn track. */
 const UNTIMED_SPEED_MPS = 50 / KPH_PER_MPS;
@@ -29,13 +29,13 @@ function readPoint(point: Element, index: number) {
   };
 
   const timeText = textOf('time');
-  const time = timeText ? DateTime.fromISO(timeText.replace(' ', 'T'), { zone: 'utc' }) : null;
-  if (time?.isValid === false) throw refuse('ISO 8601 time', timeText);
+  const timeMs = timeText ? readTimeMs(timeText) : undefined;
+  if (Number.isNaN(timeMs)) throw refuse('ISO 8601 time', timeText);
   const hdop = readOptional('hdop');
   return {
     lat: readNumber('lat', point.getAttribute('lat')?.trim(), 90),
     lng: readNumber('lon', point.getAttribute('lon')?.trim(), 180),
-    timeMs: time?.toMillis(),
+    timeMs,
     speedMps: readOptional('speed'),
     headingDeg: readOptional('course', 360) ?? readOptional('bearing', 360),
     accuracyM: readOptional('accuracy') ?? (hdop === null ? null : hdop * METRES_PER_HDOP),

@@ -10,7 +10,7 @@ const USAGE = 'Usage: npm run replay -- DRIVE.gpx [--route FILE] [--hazards FILE
 
 function reasonOf(error: unknown): string {
   const issue = error instanceof z.ZodError ? error.issues[0] : undefined;
-  if (!issue) return (error as Error).message;
+  if (!issue) return (error as Error).message.replace(/\s+/g, ' ');
   return [z.core.toDotPath(issue.path), issue.message].filter(Boolean).join(': ');
 }
 

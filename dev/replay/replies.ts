@@ -8,16 +8,24 @@ import {
   pointAlong,
   routeSchema,
   routeStepSchema,
+  toIsoTime,
   type Plan,
 } from '@driver-alert/core';
 import { z } from 'zod';
+import { readTimeMs } from './time';
 
-const anyId = z.union([z.string(), z.number().transform(String)]);
+const anyId = z.union([z.string(), z.number().transform(String)], 'Expected an id');
+const anyTime = z
+  .string()
+  .transform(readTimeMs)
+  .pipe(z.number('Expected an ISO 8601 time'))
+  .transform(toIsoTime);
 
 const hazard = hazardSchema
-  .pick({ type: true, lat: true, lng: true, headingDeg: true, expiresAt: true, state: true })
+  .pick({ type: true, lat: true, lng: true, headingDeg: true, state: true })
   .extend({
     id: anyId,
+    expiresAt: anyTime,
     confirmCount: z.int().default(0),
     otherSightings: hazardSchema.shape.otherSightings.default([]),
   });
@@ -40,7 +48,7 @@ const route = routeSchema.pick({ durationS: true, distanceM: true }).extend({
 });
 
 /** A step that names no point is placed by the lengths of those before it, on a point of its own. */
-function placeSteps({ polyline, steps }: z.infer<typeof route>) {
+function placeSteps({ polyline, steps, durationS }: z.infer<typeof route>) {
   const path = measurePath(polyline);
   let nextM = 0;
   const placed = steps.map((step) => {
@@ -54,7 +62,7 @@ function placeSteps({ polyline, steps }: z.infer<typeof route>) {
     end: pointAlong(path, path.lengthM),
     polyline: encodePolyline(stopsM.map((alongM) => pointAlong(path, alongM))),
     steps: placed.map(({ step, atM }) => ({
-      durationS: 0,
+      durationS: (durationS * step.distanceM) / (path.lengthM || 1),
       roadName: '',
       ...step,
       pointIndex: stopsM.indexOf(atM),

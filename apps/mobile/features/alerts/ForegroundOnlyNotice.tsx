@@ -1,23 +1,30 @@
+import { SECOND_MS } from '@driver-alert/core';
 import IconLock from '@tabler/icons-react-native/IconLock';
-import IconX from '@tabler/icons-react-native/IconX';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { useAccount } from '../../runtime';
-import { Banner, Button, IconButton } from '../../ui';
+import { useAccount, useDevice } from '../../runtime';
+import { Banner, Button } from '../../ui';
 import { usePermission } from '../permissions';
 
-/** A trip that started by itself asks nothing of a moving driver, so this also offers the choice. */
-export function ForegroundOnlyNotice() {
-  const isOnTrip = useStore(useAccount().drive.trip, ({ isOn }) => isOn);
+/** It goes by itself: a driver should not have to reach for it. */
+const SHOWN_MS = 15 * SECOND_MS;
+
+function Notice() {
+  const { clock } = useDevice();
   const { state, ask } = usePermission('backgroundLocation');
-  const [isDismissed, setIsDismissed] = useState(false);
-  if (!isOnTrip || state === 'granted' || isDismissed) return null;
+  const [isOver, setIsOver] = useState(false);
+  useEffect(() => clock.every(SHOWN_MS, () => setIsOver(true)), [clock]);
+  if (state === 'granted' || isOver) return null;
   return (
     <Banner text="Alerts work only while the app is open" icon={IconLock} tone="warning" overMap>
       {state === 'undetermined' && (
         <Button label="Change" kind="plain" onPress={() => void ask()} />
       )}
-      <IconButton label="Dismiss" icon={IconX} onPress={() => setIsDismissed(true)} />
     </Banner>
   );
+}
+
+/** Opens each trip. One that started by itself has asked for nothing, so this offers the choice. */
+export function ForegroundOnlyNotice() {
+  return useStore(useAccount().drive.trip, ({ isOn }) => isOn) && <Notice />;
 }

@@ -1,6 +1,6 @@
 import {
-  isMoving,
   measurePath,
+  MINUTE_MS,
   type Destination,
   type Plan,
   type RouteOrigin,
@@ -9,6 +9,9 @@ import { createStore } from 'zustand';
 import type { Connected } from '../account';
 import type { Engine } from './engine';
 import { cellsAlong, findRoutes, ROUTE_FAILURES, type FoundRoutes } from './routing';
+
+/** A car that has stood this long is not at a light, and may leave its space either way. */
+const PARKED_MS = 3 * MINUTE_MS;
 
 interface Preview extends FoundRoutes {
   /** Null while Route options is closed. */
@@ -36,11 +39,11 @@ export function createPreview(account: Connected, engine: Engine, setOff: (plan:
     return { avoidTolls, avoidHighways };
   }
 
-  /** A standing car's heading may be that of a parking space, so only a moving one's counts. */
   function origin(): RouteOrigin {
-    const { car } = engine.store.getState();
+    const { car, movedAtMs } = engine.store.getState();
     if (!car) return whereabouts.getState().here;
-    return { lat: car.lat, lng: car.lng, headingDeg: isMoving(car) ? car.headingDeg : null };
+    const isParked = account.clock.nowMs() - movedAtMs > PARKED_MS;
+    return { lat: car.lat, lng: car.lng, headingDeg: isParked ? null : car.headingDeg };
   }
 
   async function showRoutes(destination: Destination) {

@@ -6,7 +6,7 @@ import { layOutCourse, remainingSAt, type Course } from './course';
 import { isOtherSide, passAhead, type Danger } from './dangers';
 import type { Moment } from './events';
 import { OFF_ROUTE_M } from './matching';
-import { alongOf, setOut, type Navigation } from './navigation';
+import { alongOf, announce, setOut, type Navigation } from './navigation';
 import { passesNear, type Path } from './path';
 import { ANSWER_WITHIN_MS, originOf } from './reroute';
 
@@ -86,7 +86,7 @@ export function offerIfFaster(
   const minutes = Math.round(savedS / 60);
   const saving = minutes === 1 ? 'a minute' : `${minutes} minutes`;
   const text = `There is a crash on your route. A faster route saves ${saving}.`;
-  moment.say({ id: 'offer', channel: 'turn', text });
+  moment.say({ id: 'offer', channel: 'offer', text });
   const lapsesAtMs = moment.nowMs + OFFER_STANDS_MS;
   return { ...navigation, detour: { stage: 'offered', course, savedS, lapsesAtMs } };
 }
@@ -99,6 +99,11 @@ export function answerOffer(
 ): Navigation {
   if (navigation.detour?.stage !== 'offered') return navigation;
   return isAccepted
-    ? setOut(navigation.detour.course, car, 'Taking the faster route.', moment)
+    ? announce(
+        setOut(navigation.detour.course, car, moment),
+        car,
+        'Taking the faster route.',
+        moment,
+      )
     : { ...navigation, detour: null };
 }

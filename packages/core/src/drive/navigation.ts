@@ -49,30 +49,34 @@ function prompt(
 ): Navigation {
   const at = { alongM: alongOf(navigation), speedMps: navigation.lastFix.speedMps };
   const due = promptAt(navigation.course, navigation.prompted, at, moment.prefs.units);
-  if (due.prompted === navigation.prompted) return navigation;
-  const text = [...opening, due.text].filter(Boolean).join(' ');
+  const text = [...opening, due?.text].filter(Boolean).join(' ');
   // One id for all: a prompt that is still waiting when the next falls due is out of date.
   if (text) moment.say({ id: 'turn', channel: 'turn', text });
-  return { ...navigation, prompted: due.prompted };
+  return due ? { ...navigation, prompted: due.prompted } : navigation;
+}
+
+/** Starts on a course from where the car is. */
+export function setOut(course: Course, car: Car | null, { nowMs }: Moment): Navigation {
+  const progress = (car && matchFix(course.path, NO_PROGRESS, car, car)) ?? NO_PROGRESS;
+  const lastFix = { atMs: nowMs, speedMps: car?.speedMps ?? 0 };
+  return { ...navigationOn(course, progress, nowMs), lastFix };
 }
 
 /**
- * Starts on a course from where the car is. `news` says why it replaces another. The way to set off
- * is left unsaid only where the car is already going that way.
+ * A route's first words. `news` says why it replaces another. The way to set off is left unsaid
+ * only where the car is already going that way.
  */
-export function setOut(
-  course: Course,
+export function announce(
+  navigation: Navigation,
   car: Car | null,
   news: string | null,
   moment: Moment,
 ): Navigation {
-  const progress = (car && matchFix(course.path, NO_PROGRESS, car, car)) ?? NO_PROGRESS;
-  const lastFix = { atMs: moment.nowMs, speedMps: car?.speedMps ?? 0 };
+  const { course, progress } = navigation;
   const departure = course.legs[0]?.step.instruction ?? 'Follow the route';
-  const { headingDeg } = pointAlong(course.path, progress.alongM);
-  const isUnderWay = news && car && progress.match && goesSameWay(car, { headingDeg });
-  const opening = [news, isUnderWay ? null : `${departure}.`];
-  return prompt({ ...navigationOn(course, progress, moment.nowMs), lastFix }, moment, opening);
+  const isUnderWay =
+    news && car && progress.match && goesSameWay(car, pointAlong(course.path, progress.alongM));
+  return prompt(navigation, moment, [news, isUnderWay ? null : `${departure}.`]);
 }
 
 /** With no fix for a while, as in a tunnel, the car is taken to go on along the route. */

@@ -11,6 +11,8 @@ const FAST_ROAD_MPS = 20;
 const SLOWEST_MPS = 7;
 /** A prompt that the next would follow sooner than this is left out. */
 const BREATH_S = 7;
+/** A distance is not given again until it has shrunk to this share, however the car speeds up. */
+const NEWS_SHARE = 0.6;
 /** A maneuver that follows sooner gets no time for a prompt of its own, and is joined by "then". */
 const THEN_S = LEAD_S.now + BREATH_S;
 /** After a maneuver, a stretch longer than this is announced, so that silence does not worry. */
@@ -22,6 +24,8 @@ const STAGE = { none: 0, early: 1, prepare: 2, now: 3 };
 export interface Prompted {
   legIndex: number;
   stage: number;
+  /** How far off the maneuver was when it was last named. */
+  namedAtM: number;
 }
 
 /** The router words an arrival as done; ahead of it, it is still to come. */
@@ -37,9 +41,8 @@ const clauseOf = ({ step }: Leg) =>
 /** The maneuver after this leg's, if the two come in one breath. */
 export function closeFollower({ legs }: Course, legIndex: number): Leg | undefined {
   const leg = legs[legIndex];
-  if (!leg) return undefined;
-  const crawlS = leg.lengthM / SLOWEST_MPS;
-  return Math.min(leg.step.durationS || crawlS, crawlS) <= THEN_S ? legs[legIndex + 1] : undefined;
+  const gapS = leg ? Math.min(leg.step.durationS, leg.lengthM / SLOWEST_MPS) : Infinity;
+  return gapS <= THEN_S ? legs[legIndex + 1] : undefined;
 }
 
 function stageAt(leftS: number, speedMps: number): number {
@@ -48,37 +51,41 @@ function stageAt(leftS: number, speedMps: number): number {
   return leftS <= LEAD_S.early && speedMps >= FAST_ROAD_MPS ? STAGE.early : STAGE.none;
 }
 
+function wordManeuver(course: Course, legIndex: number, distance: string | null): string | null {
+  const leg = course.legs[legIndex]!;
+  const follower = closeFollower(course, legIndex);
+  const then = follower ? `, then ${clauseOf(follower)}` : '';
+  if (distance !== null) return `In ${distance}, ${clauseOf(leg)}${then}.`;
+  return leg.step.maneuver in ARRIVALS ? null : `${leg.step.instruction}${then}.`;
+}
+
 /**
- * What is due at this point of the course. With nothing prompted yet, as on a new route, the next
- * maneuver is named however far off it is.
+ * What is due at this point of the course, or null if nothing has changed. With nothing prompted
+ * yet, as on a new route, the next maneuver is named however far off it is.
  */
 export function promptAt(
   course: Course,
   last: Prompted | null,
-  at: { alongM: number; speedMps: number },
+  { alongM, speedMps }: { alongM: number; speedMps: number },
   units: Units,
-): { prompted: Prompted; text: string | null } {
-  const legIndex = nextLegIndex(course, at.alongM);
+): { prompted: Prompted; text: string | null } | null {
+  const legIndex = nextLegIndex(course, alongM);
   const leg = course.legs[legIndex];
-  const leftM = (leg?.startM ?? Infinity) - at.alongM;
-  const leftS = leftM / Math.max(SLOWEST_MPS, at.speedMps);
-  const stage = stageAt(leftS, at.speedMps);
-  if (last?.legIndex === legIndex && last.stage >= stage) return { prompted: last, text: null };
+  if (!leg) return null;
+  const leftM = leg.startM - alongM;
+  const leftS = leftM / Math.max(SLOWEST_MPS, speedMps);
+  const stage = stageAt(leftS, speedMps);
+  const before = last?.legIndex === legIndex ? last : null;
+  if (before && before.stage >= stage) return null;
 
-  const wordPrompt = () => {
-    if (!leg) return null;
-    const follower = closeFollower(course, legIndex);
-    const then = follower ? `, then ${clauseOf(follower)}` : '';
-    const distance = speakRoughDistance(leftM, units);
-    if (stage === STAGE.now) {
-      return leg.step.maneuver in ARRIVALS ? null : `${leg.step.instruction}${then}.`;
-    }
-    if (leftS > LONG_STRETCH_S) return `Continue for ${distance}.`;
-    const nextLeadS = stage === STAGE.prepare ? LEAD_S.now : LEAD_S.prepare;
-    const isWorthSaying = stage !== STAGE.none && leftS - nextLeadS >= BREATH_S;
-    return isWorthSaying || !last ? `In ${distance}, ${clauseOf(leg)}${then}.` : null;
-  };
-  // A first prompt stands in for one that would follow on its heels.
-  const covered = last ? stage : Math.min(STAGE.prepare, stageAt(leftS - BREATH_S, at.speedMps));
-  return { prompted: { legIndex, stage: Math.max(stage, covered) }, text: wordPrompt() };
+  const prompted = { legIndex, stage, namedAtM: before?.namedAtM ?? Infinity };
+  const distance = speakRoughDistance(leftM, units);
+  if (stage === STAGE.now) return { prompted, text: wordManeuver(course, legIndex, null) };
+  if (leftS > LONG_STRETCH_S) return { prompted, text: `Continue for ${distance}.` };
+
+  const untilNextS = leftS - (stage === STAGE.prepare ? LEAD_S.now : LEAD_S.prepare);
+  const isNews = stage !== STAGE.none && leftM <= prompted.namedAtM * NEWS_SHARE;
+  if (last && !(isNews && untilNextS >= BREATH_S)) return { prompted, text: null };
+  const text = wordManeuver(course, legIndex, distance);
+  return { prompted: { ...prompted, namedAtM: leftM }, text };
 }

@@ -5,7 +5,7 @@ import type { Car } from './car';
 import { layOutCourse } from './course';
 import type { Moment } from './events';
 import { isOffRoute } from './matching';
-import { setOut, type Navigation } from './navigation';
+import { announce, setOut, type Navigation } from './navigation';
 
 /** A request that is unanswered for this long has failed: timers sleep in the background. */
 export const ANSWER_WITHIN_MS = 10 * SECOND_MS;
@@ -44,7 +44,10 @@ export function takeReroute(
 ): Navigation {
   if (navigation.rerouting?.ticket !== ticket) return navigation;
   if (route) {
-    return setOut(layOutCourse({ ...navigation.course.plan, route }), car, 'New route.', moment);
+    const next = setOut(layOutCourse({ ...navigation.course.plan, route }), car, moment);
+    // On a road that the map lacks, one route after another is out of reach. That is no news.
+    const isOffTheMap = !navigation.progress.match && !next.progress.match;
+    return isOffTheMap ? next : announce(next, car, 'New route.', moment);
   }
   const { tries } = navigation.rerouting;
   if (tries === 1) {

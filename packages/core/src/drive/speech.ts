@@ -12,8 +12,9 @@ export type VoiceMode = (typeof VOICE_MODES)[number];
 const CHANNELS = {
   turn: { rank: 0, isUrgent: true, mutedIn: ['alerts', 'off'] },
   hazard: { rank: 1, isUrgent: true, mutedIn: ['off'] },
-  item: { rank: 2, isUrgent: false, mutedIn: ['off'] },
-  assistant: { rank: 3, isUrgent: false, mutedIn: [] },
+  offer: { rank: 2, isUrgent: false, mutedIn: ['off'] },
+  item: { rank: 3, isUrgent: false, mutedIn: ['off'] },
+  assistant: { rank: 4, isUrgent: false, mutedIn: [] },
 } satisfies Record<string, { rank: number; isUrgent: boolean; mutedIn: VoiceMode[] }>;
 
 export type Channel = keyof typeof CHANNELS;

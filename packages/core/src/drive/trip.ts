@@ -4,7 +4,7 @@ import { HOUR_MS, KPH_PER_MPS, MINUTE_MS } from '../units';
 import { isMoving, MOVING_MPS, secondsBetween, type Car } from './car';
 import { layOutCourse, type Destination, type Plan } from './course';
 import type { Moment } from './events';
-import { setOut } from './navigation';
+import { announce, setOut } from './navigation';
 import { silence } from './speech';
 import type { DriveState } from './state';
 
@@ -32,13 +32,14 @@ export interface Pause {
 
 export function startTrip(state: DriveState, plan: Plan | null, moment: Moment): DriveState {
   if (state.trip && !plan) return state;
+  const { car } = state;
   moment.emit({ kind: 'tripStarted' });
   // What the driver was told of a moment ago is no news in the trip that follows.
   const alertedIds = new Set(state.alerts.map(({ id }) => id));
   return {
     ...state,
     trip: { startedAtMs: moment.nowMs, alertedIds },
-    navigation: plan && setOut(layOutCourse(plan), state.car, null, moment),
+    navigation: plan && announce(setOut(layOutCourse(plan), car, moment), car, null, moment),
     pause: null,
     movedAtMs: moment.nowMs,
   };

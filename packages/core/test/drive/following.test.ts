@@ -98,6 +98,16 @@ describe('a reroute', () => {
     expect(drive.guidance().status).toBe('offRoute');
   });
 
+  test('is announced once on a road that the map lacks', () => {
+    const drive = offTheRoute();
+    for (let northM = 540; northM < 1500; northM += 14) {
+      const { route } = planThrough([at(0, northM), at(0, 5000)]);
+      drive.send({ kind: 'routeAnswer', ticket: drive.effects('reroute').at(-1).ticket, route });
+      drive.fix(northward(60, northM));
+    }
+    expect(drive.said().filter((text) => text.startsWith('New route'))).toHaveLength(1);
+  });
+
   test('takes no late answer to an older request', () => {
     const drive = offTheRoute().along([at(60, 540), at(60, 750)]);
     const [first, second] = drive.effects('reroute');

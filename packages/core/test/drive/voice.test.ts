@@ -33,6 +33,15 @@ describe('prompts', () => {
     ]);
   });
 
+  test('do not name a turn twice in a breath as the car gathers speed', () => {
+    const road = [at(0, 0), at(0, 400), at(900, 400)];
+    const drive = startDrive({ plan: planThrough(road, { 1: ['right', 'Turn right'] }) });
+    expect(drive.along(road.slice(0, 2)).said()).toEqual([
+      'Head off. In 400 meters, turn right.',
+      'Turn right.',
+    ]);
+  });
+
   test('join two close turns by "then"', () => {
     const road = [at(0, 0), at(0, 2000), at(80, 2000), at(80, 3000)];
     const plan = planThrough(road, { 1: ['right', 'Turn right'], 2: ['left', 'Turn left'] });
