@@ -63,7 +63,7 @@ const MARK_LAYERS: MapLayer[] = [
 export function RouteLines() {
   const { drive } = useAccount();
   const preview = useStore(drive.preview);
-  const { plan, offer } = useStore(drive.trip);
+  const { plan, offer, arrivedAt } = useStore(drive.trip);
   const stepIndex = useStore(drive.guidance, (guidance) => guidance?.stepIndex ?? 1);
 
   const lines = useMemo(() => {
@@ -73,10 +73,10 @@ export function RouteLines() {
   }, [preview, plan, offer, stepIndex]);
 
   const marks = useMemo(() => {
-    const destination = preview.destination ?? plan?.destination;
+    const destination = preview.destination ?? plan?.destination ?? arrivedAt;
     const labels = timeLabels(preview.routes, preview.chosenIndex);
     return toPointFeatures(destination ? [...labels, destination] : []);
-  }, [preview, plan]);
+  }, [preview, plan, arrivedAt]);
 
   function choose({ properties }: Feature) {
     if (typeof properties?.index === 'number') drive.chooseRoute(properties.index);

@@ -30,6 +30,8 @@ export interface Leg {
   step: RouteStep;
   startM: number;
   lengthM: number;
+  /** Where the maneuver is behind the car. Until then it is the one that is shown. */
+  doneM: number;
   /** The sum of the steps' durations before this one. */
   startS: number;
 }
@@ -49,7 +51,8 @@ export function layOutCourse(plan: Plan): Course {
   const legs = steps.map((step, index) => {
     const [startM, startS] = [alongM(step.pointIndex), elapsedS];
     elapsedS += step.durationS;
-    return { step, startM, startS, lengthM: alongM(steps[index + 1]?.pointIndex) - startM };
+    const doneM = alongM(step.endIndex ?? step.pointIndex) + MANEUVER_DONE_M;
+    return { step, startM, startS, doneM, lengthM: alongM(steps[index + 1]?.pointIndex) - startM };
   });
   const limits = speedLimits.map(({ fromIndex, toIndex, kph }) => ({
     startM: alongM(fromIndex),
@@ -60,8 +63,11 @@ export function layOutCourse(plan: Plan): Course {
 }
 
 /** The leg whose maneuver is to be made next. The first one only departs, so it is never next. */
-export const nextLegIndex = ({ legs }: Course, alongM: number): number =>
-  Math.max(1, lastStartedBy(legs, alongM - MANEUVER_DONE_M) + 1);
+export function nextLegIndex({ legs }: Course, alongM: number): number {
+  let index = Math.max(1, lastStartedBy(legs, alongM) + 1);
+  while (index > 1 && alongM < legs[index - 1]!.doneM) index--;
+  return index;
+}
 
 export function limitKphAt({ limits }: Course, alongM: number): number | null {
   const limit = limits[lastStartedBy(limits, alongM)];

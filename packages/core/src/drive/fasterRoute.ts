@@ -10,8 +10,6 @@ import { alongOf, announce, setOut, type Navigation } from './navigation';
 import { passesNear, type Path } from './path';
 import { ANSWER_WITHIN_MS, originOf } from './reroute';
 
-/** The news of a crash may reach the phone before it has reached the router. */
-const ROUTER_LAG_MS = 2 * SECOND_MS;
 const RETRY_MS = 30 * SECOND_MS;
 const OFFER_STANDS_MS = 45 * SECOND_MS;
 const LEAST_SAVING_S = 60;
@@ -48,7 +46,7 @@ export function noteCrashes(
   return {
     ...navigation,
     weighedCrashIds: ahead.map(({ id }) => id),
-    detour: { stage: 'seeking', ticket: null, askAtMs: nowMs + ROUTER_LAG_MS },
+    detour: { stage: 'seeking', ticket: null, askAtMs: nowMs },
   };
 }
 

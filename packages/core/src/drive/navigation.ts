@@ -8,6 +8,7 @@ import { goesSameWay, isOffRoute, matchFix, NO_PROGRESS, type Progress } from '.
 import { pointAlong } from './path';
 import { promptAt, type Prompted } from './prompts';
 import type { Rerouting } from './reroute';
+import { speakInstruction } from './words';
 
 /** Some receivers fall silent in a standing car, where nothing is lost by waiting. */
 const GPS_LOST_MS = { moving: 5 * SECOND_MS, standing: 60 * SECOND_MS };
@@ -73,7 +74,7 @@ export function announce(
   moment: Moment,
 ): Navigation {
   const { course, progress } = navigation;
-  const departure = course.legs[0]?.step.instruction ?? 'Follow the route';
+  const departure = course.legs[0] ? speakInstruction(course.legs[0].step) : 'Follow the route';
   const isUnderWay =
     news && car && progress.match && goesSameWay(car, pointAlong(course.path, progress.alongM));
   return prompt(navigation, moment, [news, isUnderWay ? null : `${departure}.`]);

@@ -2,7 +2,7 @@
 import type { Maneuver } from '../route';
 import type { Units } from '../units';
 import { nextLegIndex, type Course, type Leg } from './course';
-import { speakRoughDistance } from './words';
+import { speakInstruction, speakRoughDistance } from './words';
 
 /** Seconds before a maneuver. The early prompt is for fast roads, where lanes take time to cross. */
 const LEAD_S = { early: 60, prepare: 25, now: 7 };
@@ -36,7 +36,7 @@ const ARRIVALS: Partial<Record<Maneuver, string>> = {
 };
 
 const clauseOf = ({ step }: Leg) =>
-  ARRIVALS[step.maneuver] ?? step.instruction.charAt(0).toLowerCase() + step.instruction.slice(1);
+  ARRIVALS[step.maneuver] ?? speakInstruction(step).replace(/^./, (first) => first.toLowerCase());
 
 /** The maneuver after this leg's, if the two come in one breath. */
 export function closeFollower({ legs }: Course, legIndex: number): Leg | undefined {
@@ -56,7 +56,7 @@ function wordManeuver(course: Course, legIndex: number, distance: string | null)
   const follower = closeFollower(course, legIndex);
   const then = follower ? `, then ${clauseOf(follower)}` : '';
   if (distance !== null) return `In ${distance}, ${clauseOf(leg)}${then}.`;
-  return leg.step.maneuver in ARRIVALS ? null : `${leg.step.instruction}${then}.`;
+  return leg.step.maneuver in ARRIVALS ? null : `${speakInstruction(leg.step)}${then}.`;
 }
 
 /**

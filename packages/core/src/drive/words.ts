@@ -1,4 +1,5 @@
-/** Distances as a passenger would say them. */
+/** Things as a passenger would say them. */
+import type { RouteStep } from '../route';
 import { METRES_PER_FOOT, METRES_PER_MILE, speakDistance, type Units } from '../units';
 
 const QUARTER_MILES = ['a quarter mile', 'half a mile', 'three quarters of a mile'];
@@ -18,3 +19,7 @@ export function speakRoughDistance(distanceM: number, units: Units): string {
     QUARTER_MILES[quarters - 1] ?? speakDistance(roundTo(distanceM, METRES_PER_MILE / 2), units)
   );
 }
+
+/** Without the number that follows a road's name in brackets, which takes longest to say. */
+export const speakInstruction = ({ instruction }: RouteStep): string =>
+  instruction.replace(/ \([^)]*\)/g, '');

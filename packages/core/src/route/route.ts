@@ -49,6 +49,8 @@ export const routeStepSchema = z.object({
   durationS: z.number().nonnegative(),
   /** The point of the polyline at which the maneuver is made. */
   pointIndex: z.int().nonnegative(),
+  /** The point at which it is complete, where that is a later one: a roundabout's exit. */
+  endIndex: z.int().nonnegative().optional(),
   /** What the sign says: a name, a number or a destination. Empty where there is none. */
   roadName: z.string(),
   exitNumber: z.string().optional(),

@@ -42,6 +42,21 @@ describe('prompts', () => {
     ]);
   });
 
+  test('keep to a roundabout, on screen and by voice, until its exit is taken', () => {
+    const road = [at(0, 0), at(0, 900), at(40, 940), at(0, 980), at(-40, 940), at(-4000, 940)];
+    const plan = planThrough(road, { 1: ['roundabout', 'Take the 3rd exit onto Ring Road (A4)'] });
+    plan.route.steps[1].endIndex = 4;
+    const drive = startDrive({ plan }).along(road.slice(0, 5));
+    expect(drive.guidance()).toMatchObject({ step: { maneuver: 'roundabout' }, toStepM: 0 });
+    expect(drive.said().at(-1)).toBe('Take the 3rd exit onto Ring Road.');
+    expect(
+      drive
+        .along([road[4], at(-80, 940)])
+        .said()
+        .at(-1),
+    ).toBe('Continue for 4 kilometers.');
+  });
+
   test('join two close turns by "then"', () => {
     const road = [at(0, 0), at(0, 2000), at(80, 2000), at(80, 3000)];
     const plan = planThrough(road, { 1: ['right', 'Turn right'], 2: ['left', 'Turn left'] });
