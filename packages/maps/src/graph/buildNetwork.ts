@@ -5,12 +5,21 @@ import type { RoadNetwork } from './network';
 import { groupByKey, lowerBound } from './sorted';
 import { markTraits } from './traits';
 
+/** Rows of 2^13 units of latitude are about a kilometre tall. */
+const ROW_BITS = 13;
+
 /** Where the network's parts came from, for the relations that name them. */
 export interface Provenance {
   /** By junction. */
-  nodeIds: Float64Array;
+  nodeIds: number[];
   /** By segment. Those of one way follow each other, in the way's order. */
   wayIds: Float64Array;
+}
+
+/** Ways that lie near each other come together, so that a route reads few places in memory. */
+function sortByPlace({ ways, lats, lngs }: RoadCollector): void {
+  const rowOf = ({ from }: { from: number }) => lats[from]! >> ROW_BITS;
+  ways.sort((a, b) => rowOf(a) - rowOf(b) || lngs[a.from]! - lngs[b.from]!);
 }
 
 /** The junction at each of the collected nodes, or -1; and the node id of each junction. */
@@ -18,15 +27,22 @@ function findJunctions({ nodeIds, ways, landmarks }: RoadCollector) {
   const ends = ways.flatMap(({ from, to }) => [nodeIds[from]!, nodeIds[to - 1]!]);
   // A node is a junction if it comes twice in this list.
   const mentions = new Float64Array(nodeIds.concat(ends, [...landmarks.keys()])).sort();
-  const ids = mentions.filter((id, i) => id === mentions[i + 1] && id !== mentions[i + 2]);
-  const junctionAt = new Int32Array(nodeIds.length);
-  let visits = 0;
-  for (let at = 0; at < nodeIds.length; at++) {
-    const junction = lowerBound(ids, nodeIds[at]!, 0, ids.length - 1);
-    junctionAt[at] = ids[junction] === nodeIds[at] ? junction : -1;
-    if (junctionAt[at]! >= 0) visits++;
+  const sortedIds = mentions.filter((id, i) => id === mentions[i + 1] && id !== mentions[i + 2]);
+
+  const ids: number[] = [];
+  const numbers = new Int32Array(sortedIds.length).fill(-1);
+  const junctionAt = new Int32Array(nodeIds.length).fill(-1);
+  let segmentCount = -ways.length;
+  for (const { from, to } of ways) {
+    for (let at = from; at < to; at++) {
+      const found = lowerBound(sortedIds, nodeIds[at]!, 0, sortedIds.length - 1);
+      if (sortedIds[found] !== nodeIds[at]) continue;
+      if (numbers[found]! < 0) numbers[found] = ids.push(nodeIds[at]!) - 1;
+      junctionAt[at] = numbers[found]!;
+      segmentCount++;
+    }
   }
-  return { ids, junctionAt, segmentCount: visits - ways.length };
+  return { ids, junctionAt, segmentCount };
 }
 
 function allocate(collected: RoadCollector, segmentCount: number) {
@@ -38,6 +54,7 @@ function allocate(collected: RoadCollector, segmentCount: number) {
     roadIndex: new Int32Array(segmentCount),
     nameIndex: new Int32Array(segmentCount),
     firstPoint: new Int32Array(segmentCount + 1),
+    lengthM: new Float32Array(segmentCount),
     lats: new Int32Array(pointCount),
     lngs: new Int32Array(pointCount),
     alongM: new Float32Array(pointCount),
@@ -70,9 +87,11 @@ function laySegment(
     if (halt && at < last && halt.faces !== 'forward') into.waitS[2 * segment + 1]! += halt.waitS;
   }
   into.firstPoint[segment + 1] = point;
+  into.lengthM[segment] = alongM;
 }
 
 export function buildNetwork(collected: RoadCollector) {
+  sortByPlace(collected);
   const { ids, junctionAt, segmentCount } = findJunctions(collected);
   const parts = allocate(collected, segmentCount);
   const provenance: Provenance = { nodeIds: ids, wayIds: new Float64Array(segmentCount) };

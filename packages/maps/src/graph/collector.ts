@@ -1,4 +1,5 @@
 /** Keeps what the road graph needs of an extract as it streams past. */
+import { LRUCache } from 'lru-cache';
 import type { LocatedWay, OsmNode, OsmRelation } from '../osm/elements';
 import { flatDistanceM } from './geometry';
 import { UNITS_PER_DEGREE } from './network';
@@ -16,7 +17,9 @@ interface CollectedWay {
   to: number;
 }
 
-/** Holds each distinct value once: most ways are tagged like many others. */
+const KEPT_TAGGINGS = 10_000;
+
+/** Holds each distinct value once. */
 class Distinct<Value> {
   readonly values: Value[] = [];
   private readonly indices = new Map<string, number>();
@@ -52,6 +55,8 @@ export class RoadCollector {
   readonly nodeIds: number[] = [];
   readonly lats: number[] = [];
   readonly lngs: number[] = [];
+  /** Most ways are tagged like many others but for their name, and need not be read again. */
+  private readonly roadByTagging = new LRUCache<string, number>({ max: KEPT_TAGGINGS });
 
   node({ id, tags }: OsmNode): void {
     if ((tags.highway ?? tags.barrier) === undefined) return;
@@ -66,10 +71,9 @@ export class RoadCollector {
   }
 
   way(way: LocatedWay): void {
-    const road = readRoad(way.tags, () => measureM(way));
-    if (!road) return;
+    const roadIndex = this.roadIndexOf(way);
+    if (roadIndex < 0) return;
     const { nodeIds, lats, lngs } = this;
-    const roadIndex = this.roads.indexOf(road);
     const nameIndex = this.names.indexOf(way.tags.name?.trim() ?? '');
 
     let from = nodeIds.length;
@@ -85,5 +89,20 @@ export class RoadCollector {
         lngs.push(toUnits(way.lngs[i]!));
       }
     }
+  }
+
+  /** -1 for a way that is no road. */
+  private roadIndexOf(way: LocatedWay): number {
+    const { tags } = way;
+    if ((tags.highway ?? tags.route) === undefined) return -1;
+    // A ferry's speed comes from its own length.
+    let tagging = tags.route ? String(way.id) : '';
+    for (const key in tags) if (!key.startsWith('name')) tagging += `\n${key}=${tags[key]!}`;
+    let index = this.roadByTagging.get(tagging);
+    if (index === undefined) {
+      const road = readRoad(tags, measureM(way));
+      this.roadByTagging.set(tagging, (index = road ? this.roads.indexOf(road) : -1));
+    }
+    return index;
   }
 }

@@ -21,6 +21,7 @@ export interface RoadNetwork {
   roadIndex: Int32Array;
   nameIndex: Int32Array;
   firstPoint: Int32Array;
+  lengthM: Float32Array;
 
   /** By point. `alongM` counts from the start of the point's segment. */
   lats: Int32Array;
@@ -55,7 +56,7 @@ export const isDrivable = (network: RoadNetwork, edge: number): boolean =>
   (network.traits[edge]! & Trait.drivable) !== 0;
 
 export const lengthOfM = (network: RoadNetwork, edge: number): number =>
-  network.alongM[network.firstPoint[(edge >> 1) + 1]! - 1]!;
+  network.lengthM[edge >> 1]!;
 
 export const startPointOf = ({ firstPoint }: RoadNetwork, edge: number): number =>
   edge & 1 ? firstPoint[(edge >> 1) + 1]! - 1 : firstPoint[edge >> 1]!;

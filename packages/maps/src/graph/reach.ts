@@ -2,17 +2,24 @@
  * How well each edge is connected. A *network* here is a strongly connected component of the turn
  * graph, found as by Tarjan (1972): roads on which a car can get from anywhere to anywhere.
  */
-import { lengthOfM, type RoadNetwork } from './network';
+import { carriagewayOf, lengthOfM, type RoadNetwork } from './network';
+import { Access, atWorst } from './tags/access';
 import type { TurnGraph } from './turnGraph';
 
-/** By edge: the length of the largest network that it leads to, and that leads to it. */
+/** Sizes of networks by edge, as lengths that count each direction of a road. */
 export interface Reach {
+  /** The largest that the edge leads to, and the largest that leads to it. */
   onwardM: Float32Array;
   inwardM: Float32Array;
+  /** Its own, if only what is always open to all may be driven. */
+  publicM: Float32Array;
 }
 
 /** In `finished`, each component comes whole, and after all those that it leads to. */
-function findComponents({ edgeOf, firstTurn, target }: TurnGraph) {
+function findComponents(
+  { edgeOf, firstTurn, target }: TurnGraph,
+  mayTake: (turn: number) => boolean,
+) {
   const component = new Int32Array(edgeOf.length).fill(-1);
   const visitedAt = new Int32Array(edgeOf.length);
   const lowest = new Int32Array(edgeOf.length);
@@ -30,7 +37,7 @@ function findComponents({ edgeOf, firstTurn, target }: TurnGraph) {
         open.push(vertex);
       }
       if (nextTurn[vertex]! < firstTurn[vertex + 1]!) {
-        const next = target[nextTurn[vertex]!]!;
+        const next = mayTake(nextTurn[vertex]!) ? target[nextTurn[vertex]!]! : vertex;
         if (!visitedAt[next]) {
           path.push(next);
           continue;
@@ -50,37 +57,51 @@ function findComponents({ edgeOf, firstTurn, target }: TurnGraph) {
   return { component, finished };
 }
 
-export function measureReach(network: RoadNetwork, graph: TurnGraph): Reach {
-  const { edgeOf, firstTurn, target } = graph;
-  const { component, finished } = findComponents(graph);
-
-  // A vertex that is a component by itself is on no round trip, and so in no network.
-  const sizes = new Int32Array(edgeOf.length);
-  for (const id of component) sizes[id]!++;
-  const ownM = new Float32Array(edgeOf.length);
+/** By component. A vertex that is one by itself is on no round trip, and so in no network. */
+function sizesM(network: RoadNetwork, { edgeOf }: TurnGraph, component: Int32Array): Float32Array {
+  const counts = new Int32Array(component.length);
+  for (const id of component) counts[id]!++;
+  const lengthsM = new Float32Array(component.length);
   component.forEach((id, vertex) => {
-    if (sizes[id]! > 1) ownM[id]! += lengthOfM(network, edgeOf[vertex]!);
+    if (counts[id]! > 1) lengthsM[id]! += lengthOfM(network, edgeOf[vertex]!);
   });
+  return lengthsM;
+}
 
-  function spread(
-    order: number[],
-    pass: (largestM: Float32Array, from: number, to: number) => void,
-  ) {
-    const largestM = ownM.slice();
-    for (const vertex of order) {
-      for (let turn = firstTurn[vertex]!; turn < firstTurn[vertex + 1]!; turn++) {
-        pass(largestM, component[vertex]!, component[target[turn]!]!);
-      }
-    }
-    const byEdge = new Float32Array(network.traits.length);
+export function measureReach(network: RoadNetwork, graph: TurnGraph): Reach {
+  const { edgeOf, firstTurn, target, rules } = graph;
+
+  function byEdge(lengthsM: Float32Array, component: Int32Array): Float32Array {
+    const largestM = new Float32Array(network.traits.length);
     edgeOf.forEach((edge, vertex) => {
-      byEdge[edge] = Math.max(byEdge[edge]!, largestM[component[vertex]!]!);
+      largestM[edge] = Math.max(largestM[edge]!, lengthsM[component[vertex]!]!);
     });
-    return byEdge;
+    return largestM;
   }
 
+  const { component, finished } = findComponents(graph, () => true);
+  function forEachTurn(vertices: number[], visit: (from: number, to: number) => void): void {
+    for (const vertex of vertices) {
+      for (let turn = firstTurn[vertex]!; turn < firstTurn[vertex + 1]!; turn++) {
+        visit(component[vertex]!, component[target[turn]!]!);
+      }
+    }
+  }
+  const onwardM = sizesM(network, graph, component);
+  const inwardM = onwardM.slice();
+  forEachTurn(finished, (from, to) => (onwardM[from] = Math.max(onwardM[from]!, onwardM[to]!)));
+  forEachTurn(
+    finished.reverse(),
+    (from, to) => (inwardM[to] = Math.max(inwardM[to]!, inwardM[from]!)),
+  );
+
+  const { component: publicComponent } = findComponents(graph, (turn) => {
+    const road = carriagewayOf(network, edgeOf[target[turn]!]!)!;
+    return atWorst(road.rules) === Access.open && atWorst(rules[turn] ?? []) === Access.open;
+  });
   return {
-    onwardM: spread(finished, (m, from, to) => (m[from] = Math.max(m[from]!, m[to]!))),
-    inwardM: spread(finished.toReversed(), (m, from, to) => (m[to] = Math.max(m[to]!, m[from]!))),
+    onwardM: byEdge(onwardM, component),
+    inwardM: byEdge(inwardM, component),
+    publicM: byEdge(sizesM(network, graph, publicComponent), publicComponent),
   };
 }

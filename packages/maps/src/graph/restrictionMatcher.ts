@@ -42,9 +42,10 @@ export class RestrictionMatcher {
 
   /** Which of `historiesOn(next)` a car has once it has turned. */
   historyIndexAfter(history: History, next: number): number {
-    const endsWith = (part: History) =>
-      matchesAt([...history, next], history.length + 1 - part.length, part);
-    return this.histories.get(next)?.findLastIndex(endsWith) ?? 0;
+    const known = this.histories.get(next);
+    if (!known) return 0;
+    const driven = [...history, next];
+    return known.findLastIndex((end) => matchesAt(driven, driven.length - end.length, end));
   }
 
   /** The rules that ever ban this turn to a car with this history. */

@@ -3,7 +3,7 @@ import type { OsmRelation } from '../osm/elements';
 import type { Provenance } from './buildNetwork';
 import type { RoadCollector } from './collector';
 import { endJunctionOf, isDrivable, type RoadNetwork } from './network';
-import type { Timed } from './tags/conditional';
+import { anyTime, possibleValues, type Timed } from './tags/conditional';
 import type { RestrictionKind } from './tags/restriction';
 
 export interface Restriction {
@@ -18,6 +18,9 @@ type Passes = number[][];
 /** Real relations have a handful. The cap bounds the search for their order. */
 const MAX_PATHS = 64;
 
+const meet = (network: RoadNetwork, edge: number, next: number) =>
+  endJunctionOf(network, edge) === network.startJunction[next];
+
 /** The ways to go on from the end of `path` through all the ways, which may come in any order. */
 function chain(network: RoadNetwork, path: number[], ways: Passes[]): number[][] {
   let partials = [{ path, left: ways }];
@@ -27,9 +30,7 @@ function chain(network: RoadNetwork, path: number[], ways: Passes[]): number[][]
       .flatMap(({ path, left }) =>
         left.flatMap((way, index) =>
           way
-            .filter(
-              (pass) => network.startJunction[pass[0]!] === endJunctionOf(network, path.at(-1)!),
-            )
+            .filter((pass) => meet(network, path.at(-1)!, pass[0]!))
             .map((pass) => ({ path: [...path, ...pass], left: left.toSpliced(index, 1) })),
         ),
       );
@@ -42,17 +43,24 @@ export function resolveRestrictions(
   { nodeIds, wayIds }: Provenance,
   relations: RoadCollector['restrictions'],
 ) {
-  const edgesByWay = new Map<number, number[]>();
+  // The extract's border can cut a way into several runs of edges.
+  const runsByWay = new Map<number, number[][]>();
   for (const { members } of relations) {
-    for (const { type, id } of members) if (type === 'way') edgesByWay.set(id, []);
+    for (const { type, id } of members) if (type === 'way') runsByWay.set(id, []);
   }
-  wayIds.forEach((id, segment) => edgesByWay.get(id)?.push(2 * segment));
+  wayIds.forEach((id, segment) => {
+    const runs = runsByWay.get(id);
+    if (!runs) return;
+    const goesOn = wayIds[segment - 1] === id && meet(network, 2 * segment - 2, 2 * segment);
+    if (goesOn) runs.at(-1)!.push(2 * segment);
+    else runs.push([2 * segment]);
+  });
 
-  function passesOf(wayId: number): Passes {
-    const along = edgesByWay.get(wayId)!;
-    const against = along.map((edge) => edge ^ 1).reverse();
-    return [along, against].filter(([edge]) => edge !== undefined && isDrivable(network, edge));
-  }
+  const passesOf = (wayId: number): Passes =>
+    runsByWay
+      .get(wayId)!
+      .flatMap((run) => [run, run.map((edge) => edge ^ 1).reverse()])
+      .filter((pass) => isDrivable(network, pass[0]!));
 
   function pathsOf(members: OsmRelation['members']): number[][] {
     const idsOf = (type: string, role: string) =>
@@ -71,9 +79,13 @@ export function resolveRestrictions(
       .flatMap((path) => chain(network, path, [exits]));
   }
 
-  const resolved = relations.map(({ kind, members }) =>
-    pathsOf(members).map((edges): Restriction => ({ kind, edges })),
-  );
+  const resolved = relations.map(({ kind, members }): Restriction[] => {
+    const paths = pathsOf(members);
+    // Two only ways on from one edge would leave none.
+    const isForked = new Set(paths.map(([first]) => first)).size < paths.length;
+    if (isForked && possibleValues(kind, anyTime).includes('only')) return [];
+    return paths.map((edges) => ({ kind, edges }));
+  });
   return {
     restrictions: resolved.flat(),
     skippedCount: resolved.filter((paths) => paths.length === 0).length,

@@ -57,8 +57,8 @@ function levelOf({ tunnel = 'no', bridge = 'no' }: Tags, { isFerry }: RoadClass)
   return bridge === 'no' ? 'surface' : 'bridge';
 }
 
-/** Null for a way that a car may never use. Only a ferry's length is asked for. */
-export function readRoad(tags: Tags, measureM: () => number): Road | null {
+/** Null for a way that a car may never use. */
+export function readRoad(tags: Tags, lengthM: number): Road | null {
   const roadClass = readRoadClass(tags);
   if (!roadClass) return null;
   const { rank, access = Access.open, isLink = false, isFerry } = roadClass;
@@ -80,7 +80,7 @@ export function readRoad(tags: Tags, measureM: () => number): Road | null {
     return {
       rules,
       speedKph: crossingS
-        ? (measureM() / crossingS) * KPH_PER_MPS || roadClass.typicalKph
+        ? (lengthM / crossingS) * KPH_PER_MPS || roadClass.typicalKph
         : slowForSurface(tags, cruisingKph(roadClass, limit.usual)),
       limit,
       isTolled: readToll(tags, direction),

@@ -26,13 +26,13 @@ export function readLandmark(tags: Tags): Landmark | null {
 
 /** Something that traffic stops for. */
 export interface Halt {
-  /** The mean over all cars, those that meet a green light included. */
+  /** On clear roads, and with the cars that meet a green light counted in. */
   waitS: number;
   /** Left out where it stops both directions. */
   faces?: WayDirection;
 }
 
-const SIGNAL_WAIT_S = 5;
+const SIGNAL_WAIT_S = 3;
 const STOP_WAIT_S = 2;
 const GATE_WAIT_S = 15;
 

@@ -23,11 +23,12 @@ function junctionDelayS(network: RoadNetwork, from: number, to: number, crossing
   if (Math.abs(turnDeg) > STRAIGHT_DEG) {
     delayS += (Math.abs(turnDeg) / 90) * (turnDeg * crossingSign > 0 ? CROSS_TURN_S : NEAR_TURN_S);
   }
-  const hasPriority = (arm: number) => {
+  const givesWay = arms.some((arm) => {
     const { rank, isLink, isRoundabout } = roadOf(network, arm);
     return isDrivable(network, arm ^ 1) && (isRoundabout || (rank < before.rank && !isLink));
-  };
-  if (!before.isRoundabout && arms.some(hasPriority)) delayS += GIVE_WAY_S;
+  });
+  // A signal or a stop sign takes the place of giving way.
+  if (givesWay && !before.isRoundabout && network.waitS[from] === 0) delayS += GIVE_WAY_S;
   if (before.rank < Rank.service && after.rank >= Rank.service) delayS += ENTER_SERVICE_ROAD_S;
   return delayS;
 }

@@ -7,7 +7,7 @@ import type { Locality } from '../region/part';
 import { armsAfter, carriagewayOf, isDrivable, landmarkAfter, type RoadNetwork } from './network';
 import { RestrictionMatcher } from './restrictionMatcher';
 import type { Restriction } from './restrictions';
-import { Access, isAlways, strictestAccess, type Rule } from './tags/access';
+import { Access, atWorst, isAlways, type Rule } from './tags/access';
 import { turnDelayS } from './turnDelay';
 
 export interface TurnGraph {
@@ -28,7 +28,6 @@ export interface TurnGraph {
 function turnsAfter(network: RoadNetwork, matcher: RestrictionMatcher, history: readonly number[]) {
   const edge = history.at(-1)!;
   const barrier = landmarkAfter(network, edge)?.barrier;
-  const atWorst = (rules: Rule[]) => strictestAccess(rules, () => null);
   const access = Math.min(Access.private, atWorst(carriagewayOf(network, edge)!.rules));
 
   const turns = [];

@@ -1,14 +1,16 @@
-import type { TurnDirection } from '@driver-alert/core';
+import type { RouteStep, TurnDirection } from '@driver-alert/core';
 
-export type Hand = 'left' | 'right';
+const HANDS = ['left', 'right'] as const;
+export type Hand = (typeof HANDS)[number];
 
 /** What a driver has to be told, before it is put into words. */
 export type Action =
   | { kind: 'turn'; direction: TurnDirection }
-  | { kind: 'fork' | 'exit' | 'ramp'; direction: Hand }
+  | { kind: 'fork' | 'exit'; direction: Hand }
+  | { kind: 'ramp'; direction: Hand; isAhead: boolean }
   | { kind: 'merge' | 'ferry'; direction: 'straight' }
-  /** With no exit, the route ends on the roundabout. */
-  | { kind: 'roundabout'; direction: TurnDirection; exit?: { exit: number; turnDeg: number } }
+  /** With no way through, the route ends on the roundabout. */
+  | { kind: 'roundabout'; direction: TurnDirection; way?: RouteStep['roundabout'] }
   | { kind: 'leave_roundabout'; direction: Hand };
 
 /** An action at its place in a route. */
@@ -24,6 +26,9 @@ const SLIGHT_DEG = 55;
 const SHARP_DEG = 140;
 
 export const handOf = (turnDeg: number): Hand => (turnDeg < 0 ? 'left' : 'right');
+
+export const handOfDirection = (direction: TurnDirection): Hand | undefined =>
+  HANDS.find((hand) => direction.endsWith(hand));
 
 export function directionOf(turnDeg: number): TurnDirection {
   const sizeDeg = Math.abs(turnDeg);

@@ -19,6 +19,7 @@ interface Setting {
 
 export function describeRoutes(
   network: RoadNetwork,
+  waysOn: Int32Array,
   paths: readonly { legs: readonly Leg[]; turnsRound: boolean }[],
   { destination, drivingSide, clockAfter }: Setting,
 ): Route[] {
@@ -41,7 +42,13 @@ export function describeRoutes(
       hasTolls: (traits & Trait.toll) !== 0 || legs.some(paysAfter),
       hasHighways: (traits & Trait.highway) !== 0,
       hasFerry: legs.some(({ edge }) => roadOf(network, edge).level === 'ferry'),
-      steps: buildSteps(network, { legs, pointIndices, turnsRound, destination, drivingSide }),
+      steps: buildSteps(network, waysOn, {
+        legs,
+        pointIndices,
+        turnsRound,
+        destination,
+        drivingSide,
+      }),
       speedLimits: findSpeedLimits(network, legs, pointIndices, clockAfter),
     };
   });

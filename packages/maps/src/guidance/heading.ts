@@ -24,7 +24,13 @@ export function overallTurnDeg(
   onto: number,
   reachM: number,
 ): number {
-  const bearingDeg = (leg: number, fromM: number, toM: number) =>
-    flatBearingDeg(positionFrom(network, legs, leg, fromM), positionFrom(network, legs, leg, toM));
-  return turnAngleDeg(bearingDeg(at, -reachM, 0), bearingDeg(onto, 0, reachM));
+  const inDeg = flatBearingDeg(
+    positionFrom(network, legs, at, -reachM),
+    positionFrom(network, legs, at, 0),
+  );
+  const outDeg = flatBearingDeg(
+    positionFrom(network, legs, onto, 0),
+    positionFrom(network, legs, onto, reachM),
+  );
+  return turnAngleDeg(inDeg, outDeg);
 }

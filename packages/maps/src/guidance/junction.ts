@@ -2,7 +2,9 @@
 import {
   armsAfter,
   carriagewayOf,
+  endJunctionOf,
   isDrivable,
+  lengthOfM,
   roadOf,
   turnBetweenDeg,
   type RoadNetwork,
@@ -11,6 +13,7 @@ import type { Road } from '../graph/road';
 import { Rank } from '../graph/tags/roadClass';
 import { directionOf, handOf, STRAIGHT_DEG, type Action } from './cue';
 import { isSameRoad } from './names';
+import { MAX_ISLAND_M, meetsRoundabout } from './roundabout';
 
 /** A road out of a junction, as the arriving driver sees it. */
 interface Arm {
@@ -26,6 +29,17 @@ interface Arm {
 const AHEAD_DEG = 50;
 /** By this much, one road looks straighter than another. */
 const CLEARLY_DEG = 25;
+
+function see(network: RoadNetwork, inEdge: number, edge: number): Arm {
+  const turnDeg = turnBetweenDeg(network, inEdge, edge);
+  return {
+    road: roadOf(network, edge),
+    turnDeg,
+    bendDeg: Math.abs(turnDeg),
+    isDrivable: isDrivable(network, edge),
+    continues: isSameRoad(network, inEdge, edge),
+  };
+}
 
 const isFastRoad = (network: RoadNetwork, edge: number) =>
   carriagewayOf(network, edge)!.isHighway ||
@@ -45,7 +59,8 @@ function outshines(from: Road, ours: Arm, other: Arm): boolean {
     return ours.bendDeg <= AHEAD_DEG || (lead > 0 && other.bendDeg > AHEAD_DEG);
   if (other.bendDeg > AHEAD_DEG) {
     // The main road swings away, and ours leaves it.
-    if (other.continues && !ours.continues && other.road.rank < ours.road.rank) return false;
+    const isMain = other.continues && !other.road.isLink && other.road.rank < ours.road.rank;
+    if (isMain && !ours.continues) return false;
     if (ours.bendDeg <= AHEAD_DEG) return straighterDeg >= CLEARLY_DEG || lead > 0;
     return ours.continues && (other.road.rank > ours.road.rank || straighterDeg >= 2 * CLEARLY_DEG);
   }
@@ -55,50 +70,62 @@ function outshines(from: Road, ours: Arm, other: Arm): boolean {
   return straighterDeg >= CLEARLY_DEG ? lead >= 0 : lead >= 1 && straighterDeg > -CLEARLY_DEG;
 }
 
+/** Two short arms that meet again, or that both flare into a roundabout, are one road. */
+const isOtherSideOfIsland = (network: RoadNetwork, a: number, b: number) =>
+  Math.max(lengthOfM(network, a), lengthOfM(network, b)) <= MAX_ISLAND_M &&
+  (endJunctionOf(network, a) === endJunctionOf(network, b) ||
+    (meetsRoundabout(network, a) && meetsRoundabout(network, b)));
+
+/** The other arms of a junction that a driver could take for the way to go. */
+function distractions(network: RoadNetwork, inEdge: number, outEdge: number): Arm[] {
+  // Nobody on a street mistakes an alley or a driveway for it.
+  const isOnStreet =
+    Math.max(roadOf(network, inEdge).rank, roadOf(network, outEdge).rank) < Rank.service;
+  return armsAfter(network, inEdge)
+    .filter(
+      (edge) => edge !== outEdge && !(isOnStreet && roadOf(network, edge).rank >= Rank.service),
+    )
+    .filter((edge) => !isOtherSideOfIsland(network, edge, outEdge))
+    .map((edge) => see(network, inEdge, edge));
+}
+
+/** The action where `ours` and at least one other drivable arm lie ahead. `nearest` is one of them. */
+function branchAction(from: Road, ours: Arm, nearest: Arm, ahead: Arm[]): Action {
+  const hand = handOf(ours.turnDeg - nearest.turnDeg);
+  const isMiddle = ahead.some((other) => handOf(ours.turnDeg - other.turnDeg) !== hand);
+  const isSideRoad = ours.road.rank > nearest.road.rank && !from.isLink && !ours.road.isLink;
+  const isEven = ours.bendDeg <= STRAIGHT_DEG || nearest.bendDeg > CLEARLY_DEG || from.isLink;
+  if (isMiddle && ours.bendDeg <= STRAIGHT_DEG) return { kind: 'turn', direction: 'straight' };
+  if (isEven && !isSideRoad) return { kind: 'fork', direction: hand };
+  const isStraighter = ours.bendDeg + CLEARLY_DEG <= nearest.bendDeg;
+  return { kind: 'turn', direction: isStraighter ? 'straight' : `slight_${hand}` };
+}
+
+/** Null where the way on is plain. */
 export function actionAt(network: RoadNetwork, inEdge: number, outEdge: number): Action | null {
   if (outEdge === (inEdge ^ 1)) return { kind: 'turn', direction: 'uturn' };
-  const [from, to] = [roadOf(network, inEdge), roadOf(network, outEdge)];
-  if (to.level === 'ferry' && from.level !== 'ferry')
-    return { kind: 'ferry', direction: 'straight' };
-
-  const see = (edge: number): Arm => {
-    const turnDeg = turnBetweenDeg(network, inEdge, edge);
-    return {
-      road: roadOf(network, edge),
-      turnDeg,
-      bendDeg: Math.abs(turnDeg),
-      isDrivable: isDrivable(network, edge),
-      continues: isSameRoad(network, inEdge, edge),
-    };
-  };
-  const ours = see(outEdge);
+  const from = roadOf(network, inEdge);
+  const to = roadOf(network, outEdge);
+  const ours = see(network, inEdge, outEdge);
   const turn: Action = { kind: 'turn', direction: directionOf(ours.turnDeg) };
   if (from.level === 'ferry') return to.level === 'ferry' ? null : turn;
+  if (to.level === 'ferry') return { kind: 'ferry', direction: 'straight' };
 
-  // Nobody on a street mistakes an alley or a driveway for it.
-  const leastRank = Math.max(from.rank, to.rank) < Rank.service ? Rank.street : Rank.driveway;
-  const others = armsAfter(network, inEdge)
-    .filter((edge) => edge !== outEdge && roadOf(network, edge).rank <= leastRank)
-    .map(see);
-  const rivals = others.filter((other) => !outshines(from, ours, other));
-  const [ahead] = others
+  const others = distractions(network, inEdge, outEdge);
+  const ahead = others
     .filter((other) => other.isDrivable && other.bendDeg <= AHEAD_DEG)
     .sort((a, b) => Math.abs(a.turnDeg - ours.turnDeg) - Math.abs(b.turnDeg - ours.turnDeg));
-  const hand = handOf(ours.turnDeg - (ahead?.turnDeg ?? 0));
+  const nearest = ahead.at(0);
 
-  const takesRamp = to.isLink && !from.isLink && (ahead !== undefined || rivals.length > 0);
-  if (takesRamp && ahead && isFastRoad(network, inEdge)) return { kind: 'exit', direction: hand };
-  if (takesRamp && to.rank <= Rank.trunk) return { kind: 'ramp', direction: hand };
-
-  if (rivals.length === 0) {
+  if (to.isLink && !from.isLink && others.some((other) => other.isDrivable)) {
+    const direction = handOf(ours.turnDeg - (nearest?.turnDeg ?? 0));
+    if (nearest && isFastRoad(network, inEdge)) return { kind: 'exit', direction };
+    const isAhead = !nearest && ours.bendDeg <= STRAIGHT_DEG;
+    if (to.rank <= Rank.trunk) return { kind: 'ramp', direction, isAhead };
+  }
+  if (others.every((other) => outshines(from, ours, other))) {
     const joins = from.isLink && !to.isLink && others.some((other) => !other.road.isLink);
     return joins && isFastRoad(network, outEdge) ? { kind: 'merge', direction: 'straight' } : null;
   }
-  if (!ahead || ours.bendDeg > AHEAD_DEG) return turn;
-  const isSideRoad = to.rank > ahead.road.rank && !from.isLink && !to.isLink;
-  if (!isSideRoad && (ours.bendDeg <= STRAIGHT_DEG || ahead.bendDeg > CLEARLY_DEG || from.isLink)) {
-    return { kind: 'fork', direction: hand };
-  }
-  const isStraighter = ours.bendDeg + CLEARLY_DEG <= ahead.bendDeg;
-  return { kind: 'turn', direction: isStraighter ? 'straight' : `slight_${hand}` };
+  return nearest && ours.bendDeg <= AHEAD_DEG ? branchAction(from, ours, nearest, ahead) : turn;
 }

@@ -1,12 +1,12 @@
 import type { Lane, TurnDirection } from '@driver-alert/core';
-import type { Action, Hand } from './cue';
+import { handOfDirection, type Action, type Hand } from './cue';
 
 /** The arrows that can mean an action, from the likeliest. Paint and geometry seldom agree exactly. */
 function arrowsFor({ kind, direction }: Action, drivingSide: Hand): TurnDirection[] {
   if (kind === 'merge' || kind === 'ferry') return [];
-  if (direction === 'straight') return ['straight'];
   if (direction === 'uturn') return ['uturn', drivingSide === 'right' ? 'left' : 'right'];
-  const hand = direction.endsWith('left') ? 'left' : 'right';
+  const hand = handOfDirection(direction);
+  if (!hand) return ['straight'];
   if (kind === 'turn' || kind === 'roundabout') {
     return [direction, hand, `slight_${hand}`, `sharp_${hand}`];
   }

@@ -50,48 +50,79 @@ interface Course {
   drivingSide: Hand;
 }
 
-export function buildSteps(network: RoadNetwork, course: Course): RouteStep[] {
-  const { legs, pointIndices, drivingSide } = course;
-  const cues = findCues(network, legs, drivingSide);
+/** A step before it is known how far the next one lies. */
+type Prompt = Omit<RouteStep, 'distanceM' | 'durationS' | 'pointIndex'>;
 
-  const step = (
-    maneuver: Maneuver,
-    instruction: string,
-    roadName: string,
-    at: number,
-    until: number,
-  ): RouteStep => ({
+function departure(network: RoadNetwork, { legs, turnsRound }: Course, until: number): Prompt {
+  const sign = signFrom(network, legs, 0, until);
+  const bearingDeg = bearingAroundDeg(network, legs[0]!.edge, legs[0]!.fromM);
+  const instruction = wordDeparture(bearingDeg, sign, turnsRound);
+  return { maneuver: 'depart', instruction, roadName: sign.road };
+}
+
+function promptFor(
+  network: RoadNetwork,
+  { legs, drivingSide }: Course,
+  cue: Cue,
+  until: number,
+): Prompt {
+  const { action } = cue;
+  const inEdge = legs[cue.at - 1]!.edge;
+  const sign = signAt(network, legs, cue, until);
+  const staysOnRoad =
+    (action.kind === 'turn' || action.kind === 'fork') && sign.road === labelOf(network, inEdge);
+  return {
+    maneuver: maneuverOf(action),
+    instruction: wordAction(action, sign, staysOnRoad, drivingSide),
+    roadName: sign.towards || sign.road,
+    exitNumber: sign.exitNumber || undefined,
+    roundabout: action.kind === 'roundabout' ? action.way : undefined,
+    lanes: lanesFor(carriagewayOf(network, inEdge)!.lanes, action, drivingSide),
+  };
+}
+
+function arrival(network: RoadNetwork, { legs, destination }: Course): Prompt {
+  const hand = sideOfArrival(network, legs.at(-1)!, destination);
+  return {
+    maneuver: hand ? `arrive_${hand}` : 'arrive',
+    instruction: wordArrival(hand),
+    roadName: '',
+  };
+}
+
+function place(
+  prompt: Prompt,
+  { legs, pointIndices }: Course,
+  at: number,
+  until: number,
+): RouteStep {
+  const { maneuver, instruction, roadName, exitNumber, roundabout, lanes } = prompt;
+  const distanceM = rounded(spanM(legs, at, until));
+  const durationS = rounded(spanS(legs, at, until));
+  const pointIndex = pointIndices[at]!;
+  return {
     maneuver,
     instruction,
-    distanceM: rounded(spanM(legs, at, until)),
-    durationS: rounded(spanS(legs, at, until)),
-    pointIndex: pointIndices[at]!,
+    distanceM,
+    durationS,
+    pointIndex,
     roadName,
-  });
+    exitNumber,
+    roundabout,
+    lanes,
+  };
+}
 
-  function departure(until: number): RouteStep {
-    const sign = signFrom(network, legs, 0, until);
-    const bearingDeg = bearingAroundDeg(network, legs[0]!.edge, legs[0]!.fromM);
-    return step('depart', wordDeparture(bearingDeg, sign, course.turnsRound), sign.road, 0, until);
-  }
-
-  function stepFor(cue: Cue, until: number): RouteStep {
-    const { action, at } = cue;
-    const inEdge = legs[at - 1]!.edge;
-    const sign = signAt(network, legs, cue, until);
-    const words = wordAction(action, sign, sign.road === labelOf(network, inEdge), drivingSide);
-    const made = step(maneuverOf(action), words, sign.towards || sign.road, at, until);
-    const lanes = lanesFor(carriagewayOf(network, inEdge)!.lanes, action, drivingSide);
-    if (lanes) made.lanes = lanes;
-    if (sign.exitNumber) made.exitNumber = sign.exitNumber;
-    if (action.kind === 'roundabout' && action.exit) made.roundabout = action.exit;
-    return made;
-  }
-
-  const hand = sideOfArrival(network, legs.at(-1)!, course.destination);
+export function buildSteps(network: RoadNetwork, waysOn: Int32Array, course: Course): RouteStep[] {
+  const end = course.legs.length;
+  const cues = findCues(network, waysOn, course.legs, course.drivingSide);
+  const untilFirst = cues[0]?.at ?? end;
   return [
-    departure(cues[0]?.at ?? legs.length),
-    ...cues.map((cue, index) => stepFor(cue, cues[index + 1]?.at ?? legs.length)),
-    step(hand ? `arrive_${hand}` : 'arrive', wordArrival(hand), '', legs.length, legs.length),
+    place(departure(network, course, untilFirst), course, 0, untilFirst),
+    ...cues.map((cue, index) => {
+      const until = cues[index + 1]?.at ?? end;
+      return place(promptFor(network, course, cue, until), course, cue.at, until);
+    }),
+    place(arrival(network, course), course, end, end),
   ];
 }

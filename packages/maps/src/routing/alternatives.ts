@@ -4,9 +4,8 @@
  * there crosses some of them (Bacherle, Bläsius and Zündorf, 2025). The best path through each is a
  * candidate, and is kept if it is little slower, mostly new, and the best way over any short stretch.
  */
-import { endJunctionOf, lengthOfM } from '../graph/network';
-import { findTurn } from '../graph/turnGraph';
-import { Side, type Label, type Search } from './cch/search';
+import { endJunctionOf, type RoadNetwork } from '../graph/network';
+import { Side, type Search } from './cch/search';
 import { COST_PER_S } from './costs';
 import type { Path, Trip } from './path';
 
@@ -15,58 +14,82 @@ const MAX_SLOWER_SHARE = 0.3;
 const MAX_SLOWER_S = 180;
 const MAX_SHARED = 0.8;
 /** Any stretch of this share of a detour must be the best way between its own ends. */
-const LOCALLY_BEST_SHARE = 0.25;
+const LOCALLY_BEST_SHARE = 0.2;
 /** Bounds the time spent on a trip that has no alternative. */
-const MAX_TRIES = 60;
+const MAX_TRIES = 16;
 
-/** A candidate as vertices from a source to a target. Those in [from, to) leave the best path. */
-interface Detour {
-  vertices: number[];
-  from: number;
+interface Candidate {
   via: number;
-  to: number;
+  cost: number;
+  /** At least this much of its cost is spent on the main path. */
+  sharedCost: number;
+  /**
+   * The cost between the first and last vertex that give this same path. Such a *plateau* is the
+   * best way between its ends, and a long one marks a route that drivers would think of.
+   */
+  plateauCost: number;
 }
 
-function sharedM(a: Path, b: Path): number {
-  const edges = new Set(a.legs.map(({ edge }) => edge));
-  return b.legs.reduce((sum, leg) => sum + (edges.has(leg.edge) ? leg.toM - leg.fromM : 0), 0);
+const demerit = ({ cost, sharedCost, plateauCost }: Candidate) =>
+  2 * cost + sharedCost - plateauCost;
+
+/** Where a side's path to a vertex is last seen on the main one, without unpacking any arc. */
+function sharedCostOf(search: Search, side: Side, via: number, main: Map<number, number>): number {
+  let vertex = via;
+  while (vertex >= 0 && !main.has(vertex)) vertex = search.previousOf(side, vertex);
+  return vertex < 0 ? 0 : search.costOf(side, vertex);
 }
 
-const isDistinct = (a: Path, b: Path) =>
-  sharedM(a, b) <= MAX_SHARED * Math.min(a.distanceM, b.distanceM);
-
-function hasLoop({ roads: { network, graph } }: Trip, { vertices, via }: Detour): boolean {
-  const passed = new Set<number>();
-  for (let i = 0; i <= via; i++) passed.add(network.startJunction[graph.edgeOf[vertices[i]!]!]!);
-  for (let i = via; i < vertices.length - 1; i++) {
-    if (passed.has(endJunctionOf(network, graph.edgeOf[vertices[i]!]!))) return true;
+/** From the most promising. Vertices with the same cost are taken to lie on the same path. */
+function findCandidates(trip: Trip, search: Search, main: Map<number, number>, maxCost: number) {
+  const { edgeOf, firstVertex } = trip.roads.graph;
+  const byCost = new Map<number, Candidate>();
+  for (const via of search.settleWithin(maxCost)) {
+    const cost = search.costVia(via);
+    // A road that is better driven the other way lies on no sensible path in this direction.
+    const reverse = firstVertex[edgeOf[via]! ^ 1]!;
+    if (main.has(via) || (reverse >= 0 && search.costVia(reverse) < cost)) continue;
+    const known = byCost.get(cost);
+    if (known) {
+      const apart = search.costOf(Side.source, via) - search.costOf(Side.source, known.via);
+      known.plateauCost = Math.max(known.plateauCost, Math.abs(apart));
+    } else {
+      const sharedCost =
+        sharedCostOf(search, Side.source, via, main) + sharedCostOf(search, Side.target, via, main);
+      byCost.set(cost, { via, cost, sharedCost, plateauCost: 0 });
+    }
   }
-  return false;
+  return [...byCost.values()].sort((a, b) => demerit(a) - demerit(b));
 }
 
 /** Each half of a candidate is a best path, so only the stretch around its via can be pointless. */
-function isLocallyBest(trip: Trip, probe: Search, { vertices, from, via, to }: Detour): boolean {
-  const { network, graph } = trip.roads;
-  const { costs, weights } = trip.metric;
-  const lengthAtM = (i: number) => lengthOfM(network, graph.edgeOf[vertices[i]!]!);
-  let reachM = 0;
-  for (let i = from; i < to; i++) reachM += lengthAtM(i) * LOCALLY_BEST_SHARE;
+function isLocallyBest(trip: Trip, search: Search, probe: Search, via: number, reachCost: number) {
+  const first = search.labelAway(Side.source, via, reachCost);
+  const last = search.labelAway(Side.target, via, reachCost);
+  const sources = first ? [{ vertex: first.vertex, cost: 0 }] : trip.sources;
+  const targets = last ? [{ vertex: last.vertex, cost: 0 }] : trip.targets;
+  const cost = search.costVia(via) - (first?.cost ?? 0) - (last?.cost ?? 0);
+  return probe.run(trip.metric.weights, sources, targets, cost) === null;
+}
 
-  let [first, last] = [via, via];
-  for (let leftM = reachM; leftM > 0 && first > 0;) leftM -= lengthAtM(--first);
-  for (let leftM = reachM; leftM > 0 && last < vertices.length - 1;) leftM -= lengthAtM(last++);
+/** Once a best path from or to an end meets the main one, it may as well follow it. */
+function unpack(search: Search, via: number, best: Path, main: Map<number, number>): number[] {
+  const back = search.trace(Side.source, via, main).reverse();
+  const onward = search.trace(Side.target, via, main);
+  const head = best.vertices.slice(1, main.get(back[0]!) ?? 0);
+  const tail = best.vertices.slice((main.get(onward.at(-1)!) ?? Infinity) + 1);
+  return head.concat(back, via, onward, tail);
+}
 
-  const endsAt = (i: number, tripEnds: Label[] | null) => {
-    const own = tripEnds?.find(({ vertex }) => vertex === vertices[i]);
-    return { labels: tripEnds ?? [{ vertex: vertices[i]!, cost: 0 }], cost: own?.cost ?? 0 };
-  };
-  const sources = endsAt(first, first === 0 ? trip.sources : null);
-  const targets = endsAt(last, last === vertices.length - 1 ? trip.targets : null);
-  let cost = sources.cost + targets.cost;
-  for (let i = first; i < last; i++) {
-    cost += costs.weightOf(vertices[i]!, findTurn(graph, vertices[i]!, vertices[i + 1]!));
-  }
-  return probe.run(weights, sources.labels, targets.labels, cost) === null;
+/** How often a path comes back to a junction. A turn ban can make even the best path do so. */
+const countLoops = (network: RoadNetwork, { legs }: Path): number =>
+  legs.length - 1 - new Set(legs.slice(0, -1).map(({ edge }) => endJunctionOf(network, edge))).size;
+
+function areDistinct(a: Path, b: Path): boolean {
+  const edges = new Set(a.legs.map(({ edge }) => edge));
+  let sharedM = 0;
+  for (const { edge, fromM, toM } of b.legs) if (edges.has(edge)) sharedM += toM - fromM;
+  return sharedM <= MAX_SHARED * Math.min(a.distanceM, b.distanceM);
 }
 
 /** `search` must still hold the run that found `best`. The paths come fastest first. */
@@ -79,55 +102,28 @@ export function withAlternatives(
 ): Path[] {
   const paths = [best];
   if (count === 1 || best.legs.length === 1) return paths;
+  const { network } = trip.roads;
   const slackS = Math.max(MAX_SLOWER_S, best.durationS * MAX_SLOWER_SHARE);
-  const main = best.vertices.slice(1);
-  const indexOnMain = new Map(main.map((vertex, index) => [vertex, index]));
-  const isOnMain = (vertex: number) => indexOnMain.has(vertex);
-  let drivenM = 0;
-  const mainAlongM = best.legs.map(({ fromM, toM }) => (drivenM += toM - fromM));
+  const main = new Map<number, number>();
+  for (let index = 1; index < best.vertices.length; index++) main.set(best.vertices[index]!, index);
 
-  /** What a side surely shares with the best path, as seen without unpacking any arc. */
-  function leastSharedM(side: Side, via: number): number {
-    let vertex = via;
-    while (vertex >= 0 && !isOnMain(vertex)) vertex = search.previousOf(side, vertex);
-    if (vertex < 0) return 0;
-    const alongM = mainAlongM[indexOnMain.get(vertex)!]!;
-    return side === Side.source ? alongM : best.distanceM - alongM;
-  }
+  const loops = countLoops(network, best);
+  const leastDetourCost = (1 - MAX_SHARED) * best.durationS * COST_PER_S;
+  const candidates = findCandidates(trip, search, main, best.cost + slackS * COST_PER_S)
+    .filter(({ cost, sharedCost }) => cost - sharedCost >= leastDetourCost)
+    .slice(0, MAX_TRIES);
 
-  /** Once a best path to or from an end meets the main one, it may as well follow it. */
-  function detourThrough(via: number): Detour {
-    const half = (side: Side) => search.trace(side, via, isOnMain).map(({ vertex }) => vertex);
-    const [back, onward] = [half(Side.source).reverse(), half(Side.target)];
-    const head = main.slice(0, indexOnMain.get(back[0]!) ?? 0);
-    const tail = main.slice((indexOnMain.get(onward.at(-1)!) ?? main.length) + 1);
-    const vertices = head.concat(back, via, onward, tail);
-    const [from, to] = [head.length, vertices.length - tail.length];
-    return { vertices, from, via: from + back.length, to };
-  }
-
-  const candidates = search
-    .settleWithin(best.cost + slackS * COST_PER_S)
-    .map((via) => ({
-      via,
-      cost: search.costVia(via),
-      shared: (leastSharedM(Side.source, via) + leastSharedM(Side.target, via)) / best.distanceM,
-    }))
-    .filter(({ shared }) => shared <= MAX_SHARED)
-    .sort((a, b) => a.cost - b.cost);
-
-  const triedAtCost = new Map<number, number>();
-  let tries = 0;
-  for (const { via, cost } of candidates) {
-    if (triedAtCost.get(via) === cost) continue;
-    if (paths.length === count || tries++ === MAX_TRIES) break;
-    const detour = detourThrough(via);
-    for (let i = detour.from; i < detour.to; i++) triedAtCost.set(detour.vertices[i]!, cost);
-    if (hasLoop(trip, detour) || !isLocallyBest(trip, probe, detour)) continue;
-    const path = trip.pathThrough(detour.vertices, cost);
-    const slowerS = path.durationS - best.durationS;
-    if (slowerS > slackS || path.turnsRound !== best.turnsRound) continue;
-    if (paths.every((other) => isDistinct(other, path))) paths.push(path);
+  for (const { via, cost, sharedCost } of candidates) {
+    // Penalties are no part of a detour's size.
+    const detourCost = Math.min(cost - sharedCost, (best.durationS + slackS) * COST_PER_S);
+    if (!isLocallyBest(trip, search, probe, via, detourCost * LOCALLY_BEST_SHARE)) continue;
+    const path = trip.pathThrough(unpack(search, via, best, main), cost);
+    const isFit =
+      path.durationS <= best.durationS + slackS &&
+      path.turnsRound === best.turnsRound &&
+      paths.every((other) => areDistinct(other, path)) &&
+      countLoops(network, path) <= loops;
+    if (isFit && paths.push(path) === count) break;
   }
   return paths.sort((a, b) => a.durationS - b.durationS);
 }

@@ -1,9 +1,9 @@
 import { buildNetwork } from '../graph/buildNetwork';
 import { RoadCollector } from '../graph/collector';
-import { lengthOfM } from '../graph/network';
 import { measureReach } from '../graph/reach';
 import { resolveRestrictions } from '../graph/restrictions';
 import { buildTurnGraph } from '../graph/turnGraph';
+import { findWaysOn } from '../guidance/waysOn';
 import type { PartBuilder } from '../region/part';
 import { customize } from './cch/customize';
 import { contract } from './cch/hierarchy';
@@ -41,13 +41,14 @@ export function createRoadBuilder(dir: string): PartBuilder {
         ),
         timedVertices: findTimedVertices(network, graph),
         segmentIndex: indexSegments(network),
+        waysOn: findWaysOn(network),
       });
 
-      const lengthM = network.roadIndex.reduce((sum, _, s) => sum + lengthOfM(network, 2 * s), 0);
+      const lengthM = network.lengthM.reduce((sum, segmentM) => sum + segmentM, 0);
       return {
         'km of road': Math.round(lengthM / 1000),
         'turn restrictions': collected.restrictions.length - skippedCount,
-        'broken turn restrictions skipped': skippedCount,
+        'turn restrictions skipped': skippedCount,
       };
     },
   };

@@ -13,7 +13,7 @@ const AVOIDED_FACTOR = 200;
  * For each step into stricter access, and more than any detour. So a restricted road is entered
  * only where a trip can't otherwise leave its start or reach its end.
  */
-const RESTRICTED_COST = 2 ** 23;
+export const RESTRICTED_COST = 2 ** 23;
 
 /** All that changes costs from one moment to the next. */
 export interface Conditions {
@@ -64,18 +64,21 @@ export class Costs {
 
   readonly weightOf: WeightOf = (vertex, turn) => this.ofLeaving(vertex, turn, 0);
 
+  /** How much stricter access gets at a turn from an edge: Infinity where it is closed. */
+  stepsIntoRestricted(from: number, turn: number): number {
+    const { rules, edgeOf, target } = this.graph;
+    const passage = rules[turn] ? strictestAccess(rules[turn], this.conditions.clock) : Access.open;
+    const access = Math.max(passage, this.accessTo(edgeOf[target[turn]!]!));
+    return access === Access.closed ? Infinity : Math.max(0, access - this.accessTo(from));
+  }
+
   private ofTurn(from: number, turn: number): number {
     const { network, graph } = this;
     const to = graph.edgeOf[graph.target[turn]!]!;
     const paysToll = this.avoided & Trait.toll && landmarkAfter(network, from)?.isTollPoint;
-    if ((paysToll || this.isAvoided(to)) && !this.isAvoided(from)) return UNREACHABLE;
-
-    const rules = graph.rules[turn];
-    const passage = rules ? strictestAccess(rules, this.conditions.clock) : Access.open;
-    const access = Math.max(passage, this.accessTo(to));
-    if (access === Access.closed) return UNREACHABLE;
-    const stepsIn = Math.max(0, access - this.accessTo(from));
-    return Math.round(graph.delayS[turn]! * COST_PER_S) + stepsIn * RESTRICTED_COST;
+    if ((paysToll || this.isAvoided(to)) && !this.isAvoided(from)) return Infinity;
+    const penalty = this.stepsIntoRestricted(from, turn) * RESTRICTED_COST;
+    return Math.round(graph.delayS[turn]! * COST_PER_S) + penalty;
   }
 }
 

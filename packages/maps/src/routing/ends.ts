@@ -8,7 +8,9 @@ import {
   type RoutingRefusal,
 } from '@driver-alert/core';
 import { Access } from '../graph/tags/access';
+import { findTurn } from '../graph/turnGraph';
 import type { Search } from './cch/search';
+import { RESTRICTED_COST, type Costs } from './costs';
 import type { Metric } from './metrics';
 import { Trip, type Path } from './path';
 import type { Snap, Spot } from './snap';
@@ -22,9 +24,10 @@ const POSITION_ERROR_M = 15;
 /** An end that can't be reached moves at most this far, and this share of the trip. */
 const NEARBY_M = 400;
 const NEARBY_SHARE = 1 / 3;
-/** A scrap has less road than this, counting each direction, and gives way to twice its size. */
-const MAX_SCRAP_M = 20_000;
-const SCRAP_FACTOR = 2;
+/** More road than a gated estate or a factory yard has, counting each direction. */
+const MAX_SCRAP_M = 50_000;
+
+const isScrapBeside = (sizeM: number, otherM: number) => sizeM <= MAX_SCRAP_M && 2 * sizeM < otherM;
 
 interface End {
   point: RouteOrigin;
@@ -38,13 +41,28 @@ interface End {
 const networkSizeM = ({ spots, reachM }: End) =>
   Math.max(...spots.map(({ edge }) => reachM[edge]!));
 
+/**
+ * Whether a path takes a restricted road as a way through, for want of any other. The streets
+ * behind a gate are often not tagged private themselves, so a scrap beyond one is the trip's end.
+ */
+function trespasses({ graph, reach }: Roads, costs: Costs, { vertices, legs }: Path): boolean {
+  return legs.some(({ edge }, index) => {
+    if (index === legs.length - 1) return false;
+    const turn = findTurn(graph, vertices[index]!, vertices[index + 1]!);
+    if (costs.stepsIntoRestricted(edge, turn) === 0) return false;
+    const sidesM = [legs.slice(0, index + 1), legs.slice(index + 1)].map((side) =>
+      side.reduce((sizeM, leg) => Math.max(sizeM, reach.publicM[leg.edge]!), 0),
+    );
+    return Math.min(...sidesM) > 0 && !isScrapBeside(Math.min(...sidesM), Math.max(...sidesM));
+  });
+}
+
 export function createConnector(roads: Roads, bounds: BBox, snap: Snap, search: Search) {
   /** Moves an end from a scrap to a nearby road of a larger network, if there is one. */
   function leaveScrap(end: End, nearbyM: number): boolean {
     const sizeM = networkSizeM(end);
-    if (sizeM > MAX_SCRAP_M) return false;
     const connects = (edge: number) =>
-      end.isUsable(edge) && end.reachM[edge]! > sizeM * SCRAP_FACTOR;
+      end.isUsable(edge) && isScrapBeside(sizeM, end.reachM[edge]!);
     const spots = snap(end.point, end.nearestScoreM + nearbyM, connects);
     if (spots.length > 0) end.spots = spots;
     return spots.length > 0;
@@ -86,7 +104,8 @@ export function createConnector(roads: Roads, bounds: BBox, snap: Snap, search: 
     while (start.spots.length > 0 && end.spots.length > 0) {
       const trip = new Trip(roads, metric, start.spots, end.spots);
       const best = trip.bestPath(search);
-      if (best) return { trip, best };
+      const isLawful = best && (best.cost < RESTRICTED_COST || !trespasses(roads, costs, best));
+      if (isLawful) return { trip, best };
       const smallerFirst = [start, end].sort((a, b) => networkSizeM(a) - networkSizeM(b));
       if (!smallerFirst.some((loose) => leaveScrap(loose, nearbyM))) break;
     }

@@ -31,7 +31,7 @@ const setOffCost = (start: Spot) => (turnsRoundAt(start) ? RELUCTANCE_S * COST_P
 export class Trip {
   /** The search sets out from the vertices after the start, so that it can come back round to it. */
   readonly sources: (Label & { start: Spot })[] = [];
-  readonly targets: Label[];
+  readonly targets: Label[] = [];
 
   constructor(
     readonly roads: Pick<Roads, 'network' | 'graph'>,
@@ -49,12 +49,11 @@ export class Trip {
       }
     }
     this.sources.sort((a, b) => a.cost - b.cost);
-    this.targets = ends.flatMap(({ edge, offsetM }) =>
-      verticesOn(graph, edge).map((vertex) => ({
-        vertex,
-        cost: costs.ofStretch(edge, 0, offsetM),
-      })),
-    );
+    for (const { edge, offsetM } of ends) {
+      // Never nothing, so that a trip to a junction does not go on into a road that starts there.
+      const cost = Math.max(1, costs.ofStretch(edge, 0, offsetM));
+      for (const vertex of verticesOn(graph, edge)) this.targets.push({ vertex, cost });
+    }
   }
 
   bestPath(search: Search): Path | null {
@@ -62,11 +61,8 @@ export class Trip {
     const top = search.run(this.metric.weights, this.sources, this.targets, direct?.cost);
     if (!top) return direct;
     const before = search.trace(Side.source, top.vertex).reverse();
-    const labels = before.concat(top, search.trace(Side.target, top.vertex));
-    return this.pathThrough(
-      labels.map(({ vertex }) => vertex),
-      top.cost,
-    );
+    const after = search.trace(Side.target, top.vertex);
+    return this.pathThrough(before.concat(top.vertex, after), top.cost);
   }
 
   /** Takes the vertices from one of `sources` to one of `targets`. */

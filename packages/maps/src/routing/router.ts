@@ -63,7 +63,7 @@ export function openRouter(dir: string, locality: Locality): Router {
     route(from, to, options) {
       const paths = findPaths(from, to, options);
       if ('refusal' in paths) return paths;
-      const routes = describeRoutes(roads.network, paths, {
+      const routes = describeRoutes(roads.network, roads.waysOn, paths, {
         destination: to,
         drivingSide: locality.drivingSide,
         clockAfter: (elapsedS) => timetable.clockAt(options.departAtMs + elapsedS * SECOND_MS),

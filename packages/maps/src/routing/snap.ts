@@ -126,7 +126,7 @@ export function createSnap(network: RoadNetwork, segmentIndex: Uint8Array | null
     const isAccepted = ({ edge }: Spot) => accepts(edge);
     let spots: Spot[] = [];
     for (let radiusM = 0; spots.length === 0 && radiusM < maxScoreM;) {
-      radiusM = Math.min(maxScoreM, radiusM * 3 || FIRST_RADIUS_M);
+      radiusM = Math.min(maxScoreM, radiusM * 2 || FIRST_RADIUS_M);
       spots = spotsWithin(from, radiusM).filter(isAccepted);
     }
     const [best] = spots.sort((a, b) => a.scoreM - b.scoreM);

@@ -7,6 +7,7 @@ import { join } from 'node:path';
 import type { RoadNetwork } from '../graph/network';
 import type { Reach } from '../graph/reach';
 import type { TurnGraph } from '../graph/turnGraph';
+import { RegionError } from '../osm/extract';
 import type { Hierarchy } from './cch/hierarchy';
 
 export interface Roads {
@@ -20,6 +21,8 @@ export interface Roads {
   timedVertices: [condition: string, vertices: number[]][];
   /** A Flatbush of the segments; null where there is none. */
   segmentIndex: Uint8Array | null;
+  /** By edge: the one after it that needs no prompt. */
+  waysOn: Int32Array;
 }
 
 const FOLDER = 'roads';
@@ -49,7 +52,11 @@ export function loadRoads(dir: string): Roads {
   const root = readFileSync(join(dir, FOLDER, ROOT_FILE), 'utf8');
   return JSON.parse(root, (_, value: Partial<StoredArray> | null) => {
     if (value?.arrayType === undefined) return value;
-    const { buffer, byteOffset } = readFileSync(join(dir, FOLDER, value.file!));
-    return new ARRAY_TYPES[value.arrayType](buffer, byteOffset, value.length);
+    const bytes = readFileSync(join(dir, FOLDER, value.file!));
+    const ArrayType = ARRAY_TYPES[value.arrayType];
+    if (bytes.length !== value.length! * ArrayType.BYTES_PER_ELEMENT) {
+      throw new RegionError(`The roads of the region in ${dir} are damaged. Import it again.`);
+    }
+    return new ArrayType(bytes.buffer, bytes.byteOffset, value.length);
   }) as Roads;
 }

@@ -18,8 +18,8 @@ const LATE_MARGIN_S = 60;
 const SAMPLE_MS = 5 * MINUTE_MS;
 
 function conditionsOn(network: RoadNetwork, graph: TurnGraph, vertex: number, turn: number) {
-  const rulesOn = (end: number) => carriagewayOf(network, graph.edgeOf[end]!)!.rules;
-  const [before, after] = [rulesOn(vertex), rulesOn(graph.target[turn]!)];
+  const before = carriagewayOf(network, graph.edgeOf[vertex]!)!.rules;
+  const after = carriagewayOf(network, graph.edgeOf[graph.target[turn]!]!)!.rules;
   const own = graph.rules[turn];
   if (!own && !before.some(isTimed) && !after.some(isTimed)) return [];
   return [...before, ...(own ?? []), ...after]

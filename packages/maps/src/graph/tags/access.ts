@@ -1,5 +1,6 @@
 import type { Tags } from '../../osm/elements';
 import {
+  anyTime,
   directedReaders,
   possibleValues,
   type Clock,
@@ -59,3 +60,5 @@ export function strictestAccess(rules: readonly Rule[], clock: Clock): Access {
   }
   return strictest;
 }
+
+export const atWorst = (rules: readonly Rule[]): Access => strictestAccess(rules, anyTime);

@@ -11,6 +11,8 @@ export interface Timed<Value> {
 /** Whether a condition holds. Null where that can't be known, or is so for only part of the time. */
 export type Clock = (condition: string) => boolean | null;
 
+export const anyTime: Clock = () => null;
+
 /** A semicolon that is not inside brackets. */
 const CLAUSE_SEPARATOR = /;(?![^(]*\))/;
 const OTHER_USERS =

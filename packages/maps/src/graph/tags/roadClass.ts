@@ -70,6 +70,6 @@ function classOf(tags: Tags): RoadClass | undefined {
 
 /** Null for a way that is no road, or none that a car could use. */
 export function readRoadClass(tags: Tags): RoadClass | null {
-  const roadClass = (tags.highway ?? tags.route) === undefined ? undefined : classOf(tags);
+  const roadClass = classOf(tags);
   return roadClass && !isUnusable(tags) ? roadClass : null;
 }

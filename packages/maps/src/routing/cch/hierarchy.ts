@@ -7,7 +7,7 @@
  * An arc is kept at its lower end, in one of two *rows*: row 2v holds the arcs that lead up from v,
  * and row 2v + 1 those that come down to it. `row & 1` is called the row's *side*.
  */
-import FlatQueue from 'flatqueue';
+
 import { groupByKey, lowerBound } from '../../graph/sorted';
 import type { TurnGraph } from '../../graph/turnGraph';
 
@@ -141,14 +141,19 @@ export function contract(graph: TurnGraph): Hierarchy {
 }
 
 /** Some vertices and all their ancestors, each once, in ascending order. */
-export function withAncestors({ parent }: Hierarchy, vertices: Iterable<number>): number[] {
-  const queue = new FlatQueue();
-  for (const vertex of vertices) queue.push(vertex, vertex);
+export function withAncestors({ parent }: Hierarchy, vertices: number[]): number[] {
+  // The lowest of the climbers takes a step, and two that meet go on as one.
+  const climbers = vertices.toSorted((a, b) => b - a);
   const found: number[] = [];
-  for (let vertex = queue.pop(), last; vertex !== undefined; last = vertex, vertex = queue.pop()) {
-    if (vertex === last) continue;
+  while (climbers.length > 0) {
+    const vertex = climbers.pop()!;
+    let at = climbers.length;
+    if (at > 0 && climbers[at - 1] === vertex) continue;
     found.push(vertex);
-    if (parent[vertex]! >= 0) queue.push(parent[vertex]!, parent[vertex]!);
+    const next = parent[vertex]!;
+    if (next < 0) continue;
+    for (; at > 0 && climbers[at - 1]! < next; at--) climbers[at] = climbers[at - 1]!;
+    climbers[at] = next;
   }
   return found;
 }

@@ -39,13 +39,16 @@ export class MinCut {
     const terminals = Math.max(1, Math.floor(size * TERMINAL_SHARE));
     for (let i = 0; i < size; i++) {
       cameBy[line[from + i]!] = i < terminals ? SOURCE : i < size - terminals ? UNREACHED : SINK;
-      if (i < terminals) queue[i] = line[from + i]!;
+    }
+    let frontier = 0;
+    for (let i = from; i < from + terminals; i++) {
+      if (this.facesOutward(line[i]!)) queue[frontier++] = line[i]!;
     }
     while (flowing.length > 0) flow[flowing.pop()!] = 0;
 
     for (let total = 0; total < (toBeat * size) / 2;) {
       const before = total;
-      let reached = terminals;
+      let reached = frontier;
       for (let i = 0; i < reached; i++) {
         const junction = queue[i]!;
         for (let arm = firstArm[junction]!; arm < firstArm[junction + 1]!; arm++) {
@@ -56,8 +59,9 @@ export class MinCut {
           else if (cameBy[next] === UNREACHED) cameBy[(queue[reached++] = next)] = edge;
         }
       }
-      if (total === before) return total / Math.min(reached, size - reached);
-      for (let i = terminals; i < reached; i++) cameBy[queue[i]!] = UNREACHED;
+      const near = terminals + reached - frontier;
+      if (total === before) return total / Math.min(near, size - near);
+      for (let i = frontier; i < reached; i++) cameBy[queue[i]!] = UNREACHED;
     }
     return Infinity;
   }
@@ -65,6 +69,15 @@ export class MinCut {
   /** After a cut that was completed. */
   isOnSourceSide(junction: number): boolean {
     return this.cameBy[junction] !== UNREACHED && this.cameBy[junction] !== SINK;
+  }
+
+  /** Whether a source has a neighbour that is none. No round needs to look at the others. */
+  private facesOutward(junction: number): boolean {
+    const { firstArm, arms, startJunction } = this.network;
+    for (let arm = firstArm[junction]!; arm < firstArm[junction + 1]!; arm++) {
+      if (this.cameBy[startJunction[arms[arm]! ^ 1]!] !== SOURCE) return true;
+    }
+    return false;
   }
 
   private augment(lastEdge: number): number {

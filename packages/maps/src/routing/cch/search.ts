@@ -92,27 +92,35 @@ export class Search {
     return this.previous[2 * vertex + side]!;
   }
 
-  /**
-   * The vertices of the turn graph from the one after `vertex` to a side's end, or else to the
-   * first for which `isLast` holds. Each arc is split into the triangle that gave it its weight.
-   */
-  trace(side: Side, vertex: number, isLast?: (vertex: number) => boolean): Label[] {
-    const path: Label[] = [];
+  /** The path's vertices from the one after `vertex` to a side's end, or to the first in `until`. */
+  trace(side: Side, vertex: number, until?: { has(vertex: number): boolean }): number[] {
+    const path: number[] = [];
     const ahead: Label[] = [];
-    for (let near: Label = { vertex, cost: this.costOf(side, vertex) }; ;) {
-      if (ahead.length === 0) {
-        const next = this.previousOf(side, near.vertex);
-        if (next < 0) return path;
-        ahead.push({ vertex: next, cost: this.costOf(side, next) });
-      }
-      const middle = this.split(side, near, ahead[ahead.length - 1]!);
-      if (middle) {
-        ahead.push(middle);
-        continue;
-      }
-      path.push((near = ahead.pop()!));
-      if (isLast?.(near.vertex)) return path;
+    for (let near = this.labelOf(side, vertex)!; ;) {
+      let far = ahead.pop() ?? this.labelOf(side, this.previousOf(side, near.vertex));
+      if (!far) return path;
+      for (let middle; (middle = this.split(side, near, far)); far = middle) ahead.push(far);
+      path.push((near = far).vertex);
+      if (until?.has(near.vertex)) return path;
     }
+  }
+
+  /** The first vertex that lies `cost` or more toward a side's end; null if that end is nearer. */
+  labelAway(side: Side, vertex: number, cost: number): Label | null {
+    let near = this.labelOf(side, vertex)!;
+    const wanted = near.cost - cost;
+    let far: Label | null = near;
+    while (far && far.cost > wanted)
+      far = this.labelOf(side, this.previousOf(side, (near = far).vertex));
+    for (let middle; far && (middle = this.split(side, near, far));) {
+      if (middle.cost > wanted) near = middle;
+      else far = middle;
+    }
+    return far;
+  }
+
+  private labelOf(side: Side, vertex: number): Label | null {
+    return vertex < 0 ? null : { vertex, cost: this.costOf(side, vertex) };
   }
 
   private plant(labels: Label[], side: Side): number[] {
@@ -123,7 +131,10 @@ export class Search {
     });
   }
 
-  /** Null where the arc is a turn. The middle tends to rank high, so the scan starts at the top. */
+  /**
+   * The third vertex of the triangle that gave an arc its weight; null where the arc is a turn.
+   * It tends to rank high, so the scan starts at the top.
+   */
   private split(side: Side, near: Label, far: Label): Label | null {
     const { weights } = this;
     const { firstBelow, belowArc, belowVertex } = this.hierarchy;
