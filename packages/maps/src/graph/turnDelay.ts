@@ -1,5 +1,12 @@
 import type { Locality } from '../region/part';
-import { armsAfter, isDrivable, roadOf, turnBetweenDeg, type RoadNetwork } from './network';
+import {
+  armsAfter,
+  carriagewayOf,
+  isDrivable,
+  roadOf,
+  turnBetweenDeg,
+  type RoadNetwork,
+} from './network';
 import { Rank } from './tags/roadClass';
 
 export const TURN_ROUND_S = 25;
@@ -7,9 +14,10 @@ const BOARD_FERRY_S = 600;
 /** Keeps routes from cutting corners through forecourts and car parks. */
 const ENTER_SERVICE_ROAD_S = 8;
 const GIVE_WAY_S = 2;
-/** For a right angle. A turn across the oncoming lane waits for a gap. */
-const NEAR_TURN_S = 2.5;
-const CROSS_TURN_S = 5;
+/** Braking for a right angle and getting back up to speed. A gentle turn needs far less. */
+const CORNER_S_PER_KPH = 0.08;
+/** Waiting for a gap in the oncoming lane. */
+const CROSS_ONCOMING_S = 2.5;
 const STRAIGHT_DEG = 25;
 
 function junctionDelayS(network: RoadNetwork, from: number, to: number, crossingSign: number) {
@@ -21,7 +29,10 @@ function junctionDelayS(network: RoadNetwork, from: number, to: number, crossing
   let delayS = 0;
   const turnDeg = turnBetweenDeg(network, from, to);
   if (Math.abs(turnDeg) > STRAIGHT_DEG) {
-    delayS += (Math.abs(turnDeg) / 90) * (turnDeg * crossingSign > 0 ? CROSS_TURN_S : NEAR_TURN_S);
+    const meanKph =
+      (carriagewayOf(network, from)!.speedKph + carriagewayOf(network, to)!.speedKph) / 2;
+    const crossingS = turnDeg * crossingSign > 0 ? CROSS_ONCOMING_S : 0;
+    delayS += (turnDeg / 90) ** 2 * (meanKph * CORNER_S_PER_KPH + crossingS);
   }
   const givesWay = arms.some((arm) => {
     const { rank, isLink, isRoundabout } = roadOf(network, arm);

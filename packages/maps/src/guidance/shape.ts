@@ -3,6 +3,7 @@ import { startPointOf, type RoadNetwork } from '../graph/network';
 import type { Leg } from './leg';
 
 const MAX_BYTES_PER_POINT = 12;
+const SAME_POINT_M = 0.3;
 
 /**
  * Writes an encoded polyline from the network's whole numbers. Core's `encodePolyline` gives the
@@ -58,7 +59,8 @@ export function drawShape(network: RoadNetwork, legs: readonly Leg[]) {
     const end = startPointOf(network, edge ^ 1);
     for (let point = startPointOf(network, edge) + step; point !== end; point += step) {
       const offsetM = flipOffsetM(network, edge, alongM[point]!);
-      if (offsetM > fromM && offsetM < toM) line.add(lats[point]!, lngs[point]!);
+      if (offsetM > fromM + SAME_POINT_M && offsetM < toM - SAME_POINT_M)
+        line.add(lats[point]!, lngs[point]!);
     }
     if (leg === lastLeg) line.addAt(network, edge, toM);
     else line.add(lats[end]!, lngs[end]!);

@@ -4,7 +4,7 @@
  * there crosses some of them (Bacherle, Bläsius and Zündorf, 2025). The best path through each is a
  * candidate, and is kept if it is little slower, mostly new, and the best way over any short stretch.
  */
-import { endJunctionOf, type RoadNetwork } from '../graph/network';
+import { endJunctionOf, lengthOfM, type RoadNetwork } from '../graph/network';
 import { Side, type Search } from './cch/search';
 import { COST_PER_S } from './costs';
 import type { Path, Trip } from './path';
@@ -13,6 +13,8 @@ import type { Path, Trip } from './path';
 const MAX_SLOWER_SHARE = 0.3;
 const MAX_SLOWER_S = 180;
 const MAX_SHARED = 0.8;
+/** A detour takes at most this many times as long as the stretch that it replaces. */
+const MAX_DETOUR_FACTOR = 3;
 /** Any stretch of this share of a detour must be the best way between its own ends. */
 const LOCALLY_BEST_SHARE = 0.2;
 /** Bounds the time spent on a trip that has no alternative. */
@@ -64,8 +66,11 @@ function findCandidates(trip: Trip, search: Search, main: Map<number, number>, m
 
 /** Each half of a candidate is a best path, so only the stretch around its via can be pointless. */
 function isLocallyBest(trip: Trip, search: Search, probe: Search, via: number, reachCost: number) {
-  const first = search.labelAway(Side.source, via, reachCost);
-  const last = search.labelAway(Side.target, via, reachCost);
+  const edge = trip.roads.graph.edgeOf[via]!;
+  const halfCost = trip.metric.costs.ofStretch(edge, 0, lengthOfM(trip.roads.network, edge)) / 2;
+  if (halfCost >= reachCost) return true;
+  const first = search.labelAway(Side.source, via, reachCost - halfCost);
+  const last = search.labelAway(Side.target, via, reachCost + halfCost);
   const sources = first ? [{ vertex: first.vertex, cost: 0 }] : trip.sources;
   const targets = last ? [{ vertex: last.vertex, cost: 0 }] : trip.targets;
   const cost = search.costVia(via) - (first?.cost ?? 0) - (last?.cost ?? 0);
@@ -111,6 +116,9 @@ export function withAlternatives(
   const leastDetourCost = (1 - MAX_SHARED) * best.durationS * COST_PER_S;
   const candidates = findCandidates(trip, search, main, best.cost + slackS * COST_PER_S)
     .filter(({ cost, sharedCost }) => cost - sharedCost >= leastDetourCost)
+    .filter(
+      ({ cost, sharedCost }) => cost - sharedCost <= MAX_DETOUR_FACTOR * (best.cost - sharedCost),
+    )
     .slice(0, MAX_TRIES);
 
   for (const { via, cost, sharedCost } of candidates) {

@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import type { RoadNetwork } from '../graph/network';
 import type { Reach } from '../graph/reach';
 import type { TurnGraph } from '../graph/turnGraph';
-import { RegionError } from '../osm/extract';
+import { RegionError } from '../osm/errors';
 import type { Hierarchy } from './cch/hierarchy';
 
 export interface Roads {

@@ -105,7 +105,10 @@ export class Search {
     }
   }
 
-  /** The first vertex that lies `cost` or more toward a side's end; null if that end is nearer. */
+  /**
+   * The vertex on which the path is at `cost` from the start of `vertex`, toward a side's end.
+   * Null if that is on the edge of the end itself, or beyond.
+   */
   labelAway(side: Side, vertex: number, cost: number): Label | null {
     let near = this.labelOf(side, vertex)!;
     const wanted = near.cost - cost;
@@ -116,7 +119,8 @@ export class Search {
       if (middle.cost > wanted) near = middle;
       else far = middle;
     }
-    return far;
+    // A label stands at the start of its vertex.
+    return side === Side.source ? far : far && near;
   }
 
   private labelOf(side: Side, vertex: number): Label | null {
