@@ -3,6 +3,7 @@ import { RefusedError, type Town } from '@driver-alert/contract';
 import { decodePolyline, movePoint, type LatLng, type RouteOrigin } from '@driver-alert/core';
 import type { DevTown } from '../town';
 import { placeHazards } from './hazards';
+import { placeLocalMap } from './localMap';
 
 export interface Demo extends Pick<DevTown, 'signIn' | 'clock' | 'url'> {
   town: Town;
@@ -44,5 +45,6 @@ export async function placeDemo({ signIn, clock, url }: DevTown, origin?: RouteO
   const drive = await findDrive(origin ?? town.centre);
   const demo: Demo = { signIn, clock, url, town, start: drive[0]!, drive, routeBetween };
   await placeHazards(demo);
+  await placeLocalMap(demo);
   return demo;
 }
