@@ -21,7 +21,7 @@ const SHOPS: DemoBusiness[] = [
     category: 'restaurant',
     daily: ['07:00', '20:00'],
     picture: shopFront('restaurant', '#B5452E'),
-    at: [220, 35],
+    at: [40, 240],
     servingNow: true,
   },
   {
@@ -55,7 +55,7 @@ const SHOPS: DemoBusiness[] = [
     category: 'food_truck',
     daily: ['11:00', '23:00'],
     picture: foodTruck('#F4B72E'),
-    at: [430, 25],
+    at: [20, -170],
   },
 ];
 

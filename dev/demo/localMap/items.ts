@@ -55,7 +55,7 @@ const ITEMS: DemoItem[] = [
     category: 'books_music',
     price: 0,
     picture: 'books',
-    at: [150, -480],
+    at: [150, -420],
   },
   {
     seller: 'Mateo',
@@ -64,7 +64,7 @@ const ITEMS: DemoItem[] = [
     category: 'electronics',
     price: 3900,
     picture: 'camera',
-    at: [350, 460],
+    at: [10, 440],
   },
   {
     seller: 'Mateo',

@@ -4,7 +4,7 @@ import type { Demo } from '../content';
 import { placeBusiness } from './businesses';
 import { foodTruck } from './businessPictures';
 
-const ROUND_M = 700;
+const ROUND_M = 300;
 const STEP_MS = 5 * SECOND_MS;
 const STEP_M = 30;
 
