@@ -81,8 +81,10 @@ export const TYPE_SCALE = {
 } as const;
 export type TextVariant = keyof typeof TYPE_SCALE;
 
-/** For what floats over the map. */
-export const floating = { boxShadow: '0 2px 10px rgba(10, 13, 18, 0.18)' } as const;
+/** For what floats over the map. The faint ring gives it an edge by night, when no shadow shows. */
+export const floating = {
+  boxShadow: '0 0 0 1px rgba(170, 180, 200, 0.2), 0 2px 10px rgba(10, 13, 18, 0.18)',
+} as const;
 
 /** A meaning's text colour and the ground that goes with it. */
 export const TONES = {
