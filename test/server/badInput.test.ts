@@ -1,8 +1,8 @@
 import { clientFrameSchema, endpoints, refusalSchema } from '@driver-alert/contract';
-import { openRegion } from '@driver-alert/server/region/openRegion';
+import { openPlaces, openRouter } from '@driver-alert/maps';
 import fc from 'fast-check';
 import { sql } from 'kysely';
-import { afterAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { drawMap } from '../../packages/maps/test/support/drawMap';
 import { bent, fitting } from './support/bending';
@@ -10,25 +10,24 @@ import { ON_POSTGRES } from './support/databases';
 import { photoForm } from './support/market';
 import { dump, furnish, tableNames } from './support/scene';
 import { openSocket } from './support/socket';
-import { CENTRE } from './support/standIns';
+import { CENTRE, fixedRegion } from './support/standIns';
 import { sharedTown } from './support/town';
 
 const RUNS = { numRuns: 30, endOnFailure: true };
 
-/** The router, search and tiles do not depend on the database, so one run with them is enough. */
+/** The real router and search, without their threads, which take seconds to start. */
 async function realRegionParts() {
-  const { dir } = await drawMap({
+  const { dir, manifest } = await drawMap({
     drawing: 'A---B---C',
     ways: { ABC: { highway: 'primary', name: 'Main Street' } },
     nodes: { B: { amenity: 'fuel' } },
     origin: CENTRE,
   });
-  const region = await openRegion(dir);
-  afterAll(region.close);
-  return { region, routing: region };
+  const region = { ...fixedRegion, places: openPlaces(dir, manifest.locality) };
+  return { region, routing: openRouter(dir, manifest.locality) };
 }
 
-const town = await sharedTown({ servers: 1, parts: ON_POSTGRES ? {} : await realRegionParts() });
+const town = await sharedTown({ servers: 1, parts: await realRegionParts() });
 const { app } = town.servers[0];
 const { owner, ...things } = await furnish(town);
 const { paths } = (await app.inject('/openapi.json')).json();

@@ -49,6 +49,12 @@ export async function newStorage() {
 /** A program as one file, which starts in a fraction of the time that its source would. */
 export async function bundle(entryPoint: string): Promise<string> {
   const outdir = tempDir('.cache');
-  await build({ ...BUNDLE_OPTIONS, entryPoints: { main: entryPoint }, outdir, sourcemap: false });
+  await build({
+    ...BUNDLE_OPTIONS,
+    entryPoints: { main: entryPoint },
+    outdir,
+    sourcemap: false,
+    minify: true,
+  });
   return join(outdir, 'main.js');
 }
