@@ -48,6 +48,17 @@ test.each(['socket', 'request'])(
   },
 );
 
+test("a restored backup's account is cleared when someone else signs in", async () => {
+  const first = await signedInApp(await startTown());
+  const { id } = first.account.profile.getState().user;
+  for (const key of first.phone.keychain.keys()) first.phone.keychain.remove(key);
+
+  const app = await first.restart();
+  expect(app.account).toBeNull();
+  await app.signIn('bruno');
+  expect(everythingOn(app.phone)).not.toContain(id);
+});
+
 test('an account that could not be deleted stays signed in', async () => {
   const app = await signedInApp(await startTown());
   app.phone.setLink('offline');

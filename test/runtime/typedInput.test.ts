@@ -4,6 +4,7 @@ import {
   serverUrlSchema,
 } from '@driver-alert/mobile/features/account/signInLink';
 import { findPostalCode } from '@driver-alert/mobile/features/permissions/postalCodes';
+import { extractExpoPathFromURL } from 'expo-router/build/fork/extractPathFromURL';
 import { expect, test } from 'vitest';
 
 test.each([
@@ -19,11 +20,15 @@ test.each([
   expect(serverUrlSchema.safeParse(typed).data).toBe(url);
 });
 
-test("a link's address keeps its plus, whether or not the router has decoded it", () => {
+test('a sign-in link comes through the router whole, in a browser and on a phone', () => {
   const link = { email: 'ana+car@example.org', code: 'ABCD2345', server: 'https://a.example.org' };
-  const fragment = appLink(link).split('#')[1];
-  expect(readSignInLink(fragment)).toEqual(link);
-  expect(readSignInLink(decodeURIComponent(fragment))).toEqual(link);
+  const fragment = new URLSearchParams(link).toString();
+  expect(readSignInLink({ '#': fragment })).toEqual(link);
+  expect(readSignInLink({ '#': decodeURIComponent(fragment) })).toEqual(link);
+
+  const onPhone = new URL(extractExpoPathFromURL([], appLink(link)), 'file:');
+  expect(onPhone.pathname).toBe('/sign-in');
+  expect(readSignInLink(Object.fromEntries(onPhone.searchParams))).toEqual(link);
 });
 
 test.each([
@@ -33,7 +38,7 @@ test.each([
   'email=%&code=%',
   'email=a@example.org&code=A&server=file:///a',
 ])('the fragment %s is no sign-in link', (fragment) =>
-  expect(readSignInLink(fragment)).toBeUndefined(),
+  expect(readSignInLink({ '#': fragment })).toBeUndefined(),
 );
 
 const TOWN_CODES = [

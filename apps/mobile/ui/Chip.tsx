@@ -38,9 +38,9 @@ export function Chip({
       onPress={onPress}
       style={styles.target}
     >
-      <Row style={[styles.chip, look, overMap && floating]}>
+      <Row style={[styles.chip, look, overMap && styles.overMap]}>
         {icon && <Icon icon={icon} size={18} color={ink} />}
-        <Text variant="label" color={ink}>
+        <Text variant={overMap ? 'caption' : 'label'} color={ink}>
           {label}
         </Text>
       </Row>
@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   choices: { columnGap: space.sm },
+  overMap: { ...floating, paddingHorizontal: 10 },
   strip: { flexGrow: 0, flexShrink: 0 },
   stripContent: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
 });

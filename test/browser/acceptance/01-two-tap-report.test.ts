@@ -1,5 +1,6 @@
 import { bboxAround, DAY_MS, distanceBetweenM } from '@driver-alert/core';
 import { expect, test } from '../support';
+import { openHazardSheet } from '../support/hazards';
 
 test('two taps put a pothole at the current position, for seven days', async ({ town }) => {
   const ana = await town.phone('Ana');
@@ -18,7 +19,7 @@ test('two taps put a pothole at the current position, for seven days', async ({ 
   expect(hazards.map((one) => Date.parse(one.expiresAt) - Date.parse(one.createdAt))).toEqual([
     7 * DAY_MS,
   ]);
-  await ana.tapPin('hazards');
+  await openHazardSheet(ana);
   await expect(ana.text('Expires in 7 days')).toBeVisible();
   await expect(ana.text('You reported this')).toBeVisible();
   await expect(ana.text('No hazards reported nearby')).toBeHidden();

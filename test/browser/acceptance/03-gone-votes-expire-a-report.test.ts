@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { movePoint } from '@driver-alert/core';
 import { expect, test } from '../support';
+import { openHazardSheet } from '../support/hazards';
 
 test('three Gone votes expire a camera report, and it leaves every map', async ({ town }) => {
   const [ana, bruno] = await Promise.all([town.phone('Ana'), town.phone('Bruno')]);
@@ -13,7 +14,7 @@ test('three Gone votes expire a camera report, and it leaves every map', async (
   }
   await expect.poll(() => ana.mapFeatures('hazards')).toHaveLength(1);
 
-  await bruno.tapPin('hazards');
+  await openHazardSheet(bruno);
   await expect(bruno.text('2 voted gone')).toBeVisible();
   await bruno.tap('Gone');
 

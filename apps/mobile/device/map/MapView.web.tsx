@@ -1,4 +1,11 @@
-import { getVersion, Map as GlMap, setWorkerUrl, type MapMouseEvent } from 'maplibre-gl';
+import {
+  getVersion,
+  GPUInitializationError,
+  Map as GlMap,
+  setWorkerUrl,
+  type MapMouseEvent,
+  type MapOptions,
+} from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { toEdges } from './coordinates';
@@ -17,6 +24,18 @@ const toOptions = ({ centre, zoom, bearingDeg, pitchDeg }: PointCamera) => ({
   bearing: bearingDeg,
   pitch: pitchDeg,
 });
+
+/** Where WebGL is off there is no map, and alerts and guidance go on without one. */
+function openMap(container: HTMLElement, options: Omit<MapOptions, 'container'>) {
+  try {
+    return new GlMap({ container, ...options });
+  } catch (error) {
+    if (!(error instanceof GPUInitializationError)) throw error;
+    container.textContent = "This browser can't draw the map.";
+    Object.assign(container.style, { display: 'grid', placeItems: 'center', color: 'gray' });
+    return undefined;
+  }
+}
 
 function carryOut(map: GlMap, move: CameraMove) {
   const { padding, durationMs: duration } = move;
@@ -65,8 +84,7 @@ export function MapView(props: MapViewProps) {
 
   useEffect(() => {
     if (!container.current) return;
-    const map = new GlMap({
-      container: container.current,
+    const map = openMap(container.current, {
       style: styleUrl,
       ...toOptions(start),
       interactive: !isStill,
@@ -74,6 +92,7 @@ export function MapView(props: MapViewProps) {
       renderWorldCopies: false,
       locale: { 'Map.Title': label },
     });
+    if (!map) return;
     const context: LoadedMap = { map, pressHandlers: new Map() };
     const reportViewport = () => latest().onViewport?.(viewportOf(map));
     const onGesture = ({ originalEvent }: { originalEvent?: unknown }) => {

@@ -6,14 +6,14 @@ import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { LinkStep } from './LinkStep';
 import { BackToMap } from './SignedIn';
-import { readSignInLink } from './signInLink';
+import { NO_LINK, readSignInLink } from './signInLink';
 import { TownStep } from './TownStep';
 
 type StepName = 'email' | 'code' | 'town';
 
 export function SignInScreen() {
   const { isRestored, account, serverUrl, endedByServer } = useStore(useRuntime().session.store);
-  const link = readSignInLink(useLocalSearchParams<{ '#'?: string }>()['#']);
+  const link = readSignInLink(useLocalSearchParams<Record<string, string>>());
   const [step, setStep] = useState<StepName>('email');
   const [email, setEmail] = useState(link?.email ?? '');
 
@@ -23,7 +23,7 @@ export function SignInScreen() {
   };
 
   if (!isRestored) return null;
-  if (link) return <LinkStep link={link} onDone={() => router.setParams({ '#': undefined })} />;
+  if (link) return <LinkStep link={link} onDone={() => router.setParams(NO_LINK)} />;
   if (account) return <BackToMap />;
   if (step === 'town' || serverUrl === null) {
     return <TownStep serverUrl={serverUrl} onDone={() => setStep('email')} />;

@@ -47,5 +47,5 @@ export function WelcomePicture() {
 
 const styles = StyleSheet.create({
   // It takes the room that the form leaves, so it gives way to the keyboard.
-  frame: { flexGrow: 1, maxHeight: 420, borderRadius: radius.xl, overflow: 'hidden' },
+  frame: { flexGrow: 1, maxHeight: 560, borderRadius: radius.xl, overflow: 'hidden' },
 });

@@ -17,11 +17,18 @@ export const hostOf = (serverUrl: string): string => new URL(serverUrl).host;
 const linkSchema = endpoints.verifyCode.body.extend({ server: serverUrlSchema.optional() });
 export type SignInLink = z.infer<typeof linkSchema>;
 
-/** Reads a link's fragment. The router may have decoded it already, so a `+` is a plus. */
-export function readSignInLink(fragment = ''): SignInLink | undefined {
-  const fields = new URLSearchParams(fragment.replaceAll('+', '%2B'));
-  return linkSchema.safeParse(Object.fromEntries(fields)).data;
+/**
+ * The mailed link has its fields in the fragment, which no server sees. The app's has them in the
+ * query, because on a phone the router drops a link's fragment.
+ */
+export function readSignInLink(params: Partial<Record<string, string>>): SignInLink | undefined {
+  const fields = { ...params, ...Object.fromEntries(new URLSearchParams(params['#'])) };
+  // The router decodes a link twice, which turns an address's plus into a space.
+  const email = String(fields.email).replaceAll(' ', '+');
+  return linkSchema.safeParse({ ...fields, email }).data;
 }
 
+export const NO_LINK = { '#': undefined, email: undefined, code: undefined, server: undefined };
+
 export const appLink = (link: Required<SignInLink>): string =>
-  `driveralert://sign-in#${new URLSearchParams(link).toString()}`;
+  `driveralert://sign-in?${new URLSearchParams(link).toString()}`;

@@ -6,13 +6,19 @@ import { useShallow } from 'zustand/shallow';
 import type { MapLayer } from '../../device';
 import { useAccount, useSetting, writesTo } from '../../runtime';
 import { showToast } from '../../ui';
-import { MapSource, openMapSheet, Pins, toPointFeatures, type PinLook } from '../map';
+import { MapSource, openMapSheet, Pins, toPointFeatures, useMapSheet, type PinLook } from '../map';
 import { HazardSheet } from './HazardSheet';
 
-const HAZARD_LOOK: PinLook = {
-  layout: { 'icon-image': ['get', 'image'], 'icon-anchor': 'bottom', 'icon-allow-overlap': true },
+/** The pin whose sheet is open stands out. */
+const lookWith = (openId: string): PinLook => ({
+  layout: {
+    'icon-image': ['get', 'image'],
+    'icon-anchor': 'bottom',
+    'icon-allow-overlap': true,
+    'icon-size': ['case', ['==', ['get', 'id'], openId], 1.35, 1],
+  },
   paint: { 'icon-opacity': ['case', ['get', 'isQueued'], 0.6, 1] },
-};
+});
 
 const WARNING_LAYERS: MapLayer[] = [
   { id: 'warnings', type: 'symbol', minzoom: 13, layout: { 'icon-image': ['get', 'image'] } },
@@ -55,8 +61,12 @@ export function HazardPins() {
     [hazards, queued, isShown],
   );
 
+  const sheet = useMapSheet();
+  const openId = (sheet?.type === HazardSheet && sheet.key) || '';
+  const look = useMemo(() => lookWith(openId), [openId]);
+
   function open(id: string) {
-    if (hazards.some((hazard) => hazard.id === id)) openMapSheet(<HazardSheet id={id} />);
+    if (hazards.some((hazard) => hazard.id === id)) openMapSheet(<HazardSheet key={id} id={id} />);
     else showToast('Your report is waiting for a connection');
   }
 
@@ -66,7 +76,7 @@ export function HazardPins() {
       <Pins
         id="hazards"
         pins={pins}
-        look={HAZARD_LOOK}
+        look={look}
         clusterColor={HAZARD_KINDS.road_hazard.color}
         onPress={open}
       />

@@ -6,7 +6,18 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount, useFormatDistance, useHere, useNowMs } from '../../runtime';
-import { Banner, Button, Column, IconButton, Row, Sheet, space, SymbolDisc, Tag } from '../../ui';
+import {
+  Banner,
+  Button,
+  ButtonRow,
+  Column,
+  IconButton,
+  Row,
+  Sheet,
+  space,
+  SymbolDisc,
+  Tag,
+} from '../../ui';
 import { closeMapSheet } from '../map';
 import { showFlagSheet } from '../moderation';
 import { describeConfirms, describeExpiry } from './words';
@@ -17,7 +28,7 @@ function Votes({ id }: { id: string }) {
   if (id in reportedAtMs) return <Banner text="You reported this" icon={IconCheck} />;
   if (votedIds.includes(id)) return <Banner text="Thanks for your vote" icon={IconCheck} />;
   return (
-    <Row gap="sm" wrap>
+    <ButtonRow>
       <Button
         label="Still there"
         kind="secondary"
@@ -32,7 +43,7 @@ function Votes({ id }: { id: string }) {
         style={styles.vote}
         onPress={() => reports.vote(id, 'gone')}
       />
-    </Row>
+    </ButtonRow>
   );
 }
 
@@ -80,4 +91,4 @@ export function HazardSheet({ id }: { id: string }) {
   );
 }
 
-const styles = StyleSheet.create({ vote: { flexGrow: 1, paddingHorizontal: space.md } });
+const styles = StyleSheet.create({ vote: { paddingHorizontal: space.md } });

@@ -7,7 +7,7 @@ import {
 } from '@driver-alert/core';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAccount, useTown } from '../../runtime';
+import { useAccount, useTown, WRITE_RULES } from '../../runtime';
 import {
   radius,
   Sheet,
@@ -54,7 +54,7 @@ export function ReportSheet({ sighting }: { sighting: Sighting }) {
     });
     outcome.catch((error: unknown) => {
       dismissToast();
-      showFailure("Your report wasn't sent", error);
+      showFailure(WRITE_RULES.reportHazard.failure, error);
     });
   }
 

@@ -46,7 +46,7 @@ export function HomeLayout(slots: HomeLayoutProps) {
     () => setMapCovered({ top, right: 0, bottom, left: cardsWidth }),
     [top, bottom, cardsWidth],
   );
-  useToastClearance(useIsFocused() ? bottom - insets.bottom : undefined);
+  useToastClearance(useIsFocused() ? bottom - insets.bottom + space.sm : undefined);
 
   function onGapLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // In a browser, a screen under another has no size.

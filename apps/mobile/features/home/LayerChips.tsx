@@ -16,7 +16,7 @@ export function LayerChips() {
     <View
       role="group"
       aria-label="Map layers"
-      style={{ marginHorizontal: -space.lg, marginVertical: -space.xs }}
+      style={{ marginLeft: -space.lg, marginRight: -space.md, marginVertical: -space.xs }}
     >
       <ChipStrip>
         {keysOf(LABELS).map((name) => (

@@ -5,6 +5,7 @@ import IconX from '@tabler/icons-react-native/IconX';
 import { useStore } from 'zustand';
 import { useAccount, useIsOnline, WRITE_RULES, writesTo } from '../../runtime';
 import { Banner, IconButton } from '../../ui';
+import { OutsideTownBanner } from '../map';
 
 function ConnectionBanner() {
   const { nearby, outbox } = useAccount();
@@ -58,12 +59,13 @@ function TroubleBanner() {
   return <Trouble text={text} onDismiss={() => alike.forEach(({ id }) => outbox.discard(id))} />;
 }
 
-/** What stands between this phone and the server. */
+/** Whatever keeps the map from being whole and current. */
 export function StatusBanners() {
   return (
     <>
       <ConnectionBanner />
       <TroubleBanner />
+      <OutsideTownBanner />
     </>
   );
 }

@@ -1,6 +1,7 @@
 export { HomeMap } from './HomeMap';
 export { closeMapSheet, openMapSheet, useMapSheet } from './mapSheet';
 export { recentre, setMapCovered, useDrivingView, useMapFrame } from './mapView';
+export { OutsideTownBanner, useIsInTown } from './OutsideTown';
 export { LABEL_FONT, Pins, toPointFeatures, type PinLook } from './Pins';
 export { RecentreButton } from './RecentreButton';
 export { MapPreview, pickPoint } from './SmallMaps';

@@ -68,17 +68,20 @@ export function createNearby<Thing extends Placed>(
 
   async function ask(cells: number[], interest: Interest) {
     const asked = cells.flatMap((cell) => polls.get(cell) ?? []);
-    const mark = (change: Partial<(typeof asked)[number]>) =>
-      asked.forEach((poll) => Object.assign(poll, change));
-    mark({ isAsking: true, dueAtMs: clock.steadyMs() + pollIntervalMs });
-    try {
-      await refill(cells, interest);
-      mark({ isAsking: false, isAnswered: true });
-      publish(false);
-    } catch {
-      mark({ isAsking: false, dueAtMs: clock.steadyMs() + RETRY_INTERVAL_MS });
-      publish(true);
+    for (const poll of asked) {
+      poll.isAsking = true;
+      poll.dueAtMs = clock.steadyMs() + pollIntervalMs;
     }
+    const isAnswered = await refill(cells, interest).then(
+      () => true,
+      () => false,
+    );
+    for (const poll of asked) {
+      poll.isAsking = false;
+      if (isAnswered) poll.isAnswered = true;
+      else poll.dueAtMs = Math.min(poll.dueAtMs, clock.steadyMs() + RETRY_INTERVAL_MS);
+    }
+    publish(!isAnswered);
   }
 
   function askForDue() {

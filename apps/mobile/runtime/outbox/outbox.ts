@@ -82,6 +82,9 @@ export function createOutbox(scope: Scope, events: Events) {
     for (const write of store.getState().pending) {
       const { maxAgeMs = Infinity } = WRITE_RULES[write.name];
       if (device.clock.now() - write.queuedAtMs > maxAgeMs) {
+        // Whoever submitted it has long since looked away, so this has to be a lasting notice.
+        waiters.get(write)?.resolve(null);
+        waiters.delete(write);
         giveUp(write, new Error(`There was no connection for ${maxAgeMs / MINUTE_MS} minutes.`));
       }
     }

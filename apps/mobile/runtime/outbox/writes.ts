@@ -43,7 +43,7 @@ const RULES = {
 export type WriteName = keyof typeof RULES;
 
 /** The endpoints that go through the outbox. Each can be sent twice with the effect of once. */
-export const WRITE_RULES: Record<WriteName, WriteRule> = RULES;
+export const WRITE_RULES: typeof RULES & Record<WriteName, WriteRule> = RULES;
 
 export type Write<Name extends WriteName = WriteName> = {
   [N in Name]: {
