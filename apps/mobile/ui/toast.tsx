@@ -19,10 +19,15 @@ interface ToastOptions {
   durationMs?: number;
 }
 
+/** Enough to clear a screen's footer. */
+const DEFAULT_CLEARANCE = { bottom: 84, left: 0 };
+const clearance = createStore(() => DEFAULT_CLEARANCE);
+
 function ToastCard({ text, detail, leading, action }: ToastOptions & { text: string }) {
   const styles = useStyles();
+  const { left } = useStore(clearance);
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, left > 0 && { maxWidth: '100%', paddingLeft: left }]}>
       <Row gap="md" role="status" style={styles.card}>
         {leading}
         <Column grow style={styles.words}>
@@ -81,21 +86,17 @@ export function showFailure(what: string, error: unknown): void {
   });
 }
 
-/** Enough to clear a screen's footer. */
-const DEFAULT_CLEARANCE_DP = 84;
-const clearance = createStore(() => DEFAULT_CLEARANCE_DP);
-
-/** Keeps toasts this far above the bottom of the safe area while the caller is mounted. */
-export function useToastClearance(clearanceDp: number | undefined): void {
+/** Keeps toasts this far from the bottom of the safe area and from the left edge, in dp. */
+export function useToastClearance({ bottom, left } = DEFAULT_CLEARANCE): void {
   useEffect(() => {
-    clearance.setState(clearanceDp ?? DEFAULT_CLEARANCE_DP);
-    return () => clearance.setState(DEFAULT_CLEARANCE_DP);
-  }, [clearanceDp]);
+    clearance.setState({ bottom, left });
+    return () => clearance.setState(DEFAULT_CLEARANCE);
+  }, [bottom, left]);
 }
 
 /** Mounted once, inside the gesture and safe-area roots. */
 export function Toasts() {
-  const offset = useSafeAreaInsets().bottom + useStore(clearance);
+  const offset = useSafeAreaInsets().bottom + useStore(clearance).bottom;
   return (
     <Toaster
       position="bottom-center"

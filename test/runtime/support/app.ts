@@ -60,9 +60,9 @@ export async function startApp(town, { skewMs = 0, ...parts } = {}) {
   const runtime = startRuntime(phone.device);
   await runtime.ready;
   const account = () => runtime.session.store.getState().account;
-  onTestFinished(() => {
+  onTestFinished(async () => {
     account()?.dispose();
-    town.servers[0].app.server.closeAllConnections();
+    await settle();
   });
 
   const app = {

@@ -47,7 +47,7 @@ export function ReportSheet({ sighting }: { sighting: Sighting }) {
     closeMapSheet();
     device.haptic('success');
     const dismissToast = showToast(`${kind.label} reported`, {
-      detail: device.network.online.get() ? undefined : "It's sent once you're back online.",
+      detail: device.network.online.get() ? undefined : 'Waiting for a signal',
       leading: <SymbolDisc symbol={kind} size={36} />,
       action: { label: 'Undo', onPress: () => reports.undo(id) },
       durationMs: UNDO_MS,

@@ -4,14 +4,23 @@
  */
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, useToastClearance } from '../../ui';
 import { MapCredit, setMapCovered } from '../map';
 
 /** In landscape, the cards' share of the width. The car and the controls have the rest. */
 const CARD_COLUMN_SHARE = 0.5;
 const MAX_CARD_WIDTH = 420;
+
+/** Kept free for the controls, and for the bar under them, however many banners there are. */
+const BOTTOM_ROW_DP = 90;
 
 interface HomeLayoutProps {
   map: ReactNode;
@@ -30,7 +39,7 @@ interface HomeLayoutProps {
 }
 
 export function HomeLayout(slots: HomeLayoutProps) {
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isWide = width > height;
   const cardsWidth = isWide
@@ -46,15 +55,17 @@ export function HomeLayout(slots: HomeLayoutProps) {
     () => setMapCovered({ top, right: 0, bottom, left: cardsWidth }),
     [top, bottom, cardsWidth],
   );
-  useToastClearance(useIsFocused() ? bottom - insets.bottom + space.sm : undefined);
+  const toastsAt = { bottom: bottom - insets.bottom + space.sm, left: cardsWidth };
+  useToastClearance(useIsFocused() ? toastsAt : undefined);
 
   function onGapLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // In a browser, a screen under another has no size.
     if (layout.width > 0) setGap(layout);
   }
 
+  const maxHeight = height - insets.bottom - (isWide ? 1 : 2) * BOTTOM_ROW_DP;
   const cards = (
-    <View style={[styles.cards, { paddingTop: insets.top + space.sm }]}>
+    <View style={[styles.cards, { paddingTop: insets.top + space.sm, maxHeight }]}>
       {slots.top}
       {slots.banners}
     </View>
@@ -102,7 +113,13 @@ const styles = StyleSheet.create({
   overlay: { ...open, flex: 1, flexDirection: 'row' },
   cardColumn: { ...open, justifyContent: 'space-between' },
   mainColumn: { ...open, flex: 1 },
-  cards: { ...open, gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.xs },
+  cards: {
+    ...open,
+    overflow: 'hidden',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingBottom: space.sm,
+  },
   gap: { ...open, flex: 1, overflow: 'hidden' },
   left: { ...side, left: space.md, alignItems: 'flex-start' },
   right: { ...side, right: space.md, alignItems: 'flex-end' },

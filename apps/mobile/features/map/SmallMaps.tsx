@@ -2,8 +2,7 @@ import { MAP_IMAGES } from '@driver-alert/contract';
 import { distanceBetweenM, metresPerDegreeLng, type LatLng } from '@driver-alert/core';
 import IconMapPinFilled from '@tabler/icons-react-native/IconMapPinFilled';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { MapLayer, PointCamera } from '../../device';
 import { useEndpoint } from '../../runtime';
 import {
@@ -107,7 +106,7 @@ interface PinPickerProps {
 
 function PinPicker({ title, start, onDone }: PinPickerProps) {
   const styles = useStyles();
-  const { height } = useSafeAreaFrame();
+  const { height } = useWindowDimensions();
   const [point, setPoint] = useState(start);
   const place = useEndpoint('describePoint', { query: point }).data?.place;
   return (

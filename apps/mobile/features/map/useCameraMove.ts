@@ -1,7 +1,7 @@
 import type { LatLng } from '@driver-alert/core';
 import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import type { CameraMove, Padding, PointCamera } from '../../device';
@@ -11,7 +11,7 @@ import type { Pose } from './pose';
 const TRANSITION_MS = 600;
 const FRAME_MARGIN_DP = 40;
 
-/** `carAt` is how far down the uncovered map the car stands. */
+/** `carAt` is how far down the car stands, between the screen's top and the controls. */
 const BROWSING = { zoom: 15.8, pitchDeg: 45, carAt: 0.62 };
 const DRIVING = { zoom: 16.8, pitchDeg: 55, carAt: 0.84 };
 
@@ -46,18 +46,17 @@ export function useCameraMove(pose: Pose | null, here: LatLng): CameraMove | nul
     mapView,
     useShallow(({ viewport, ...wishes }) => wishes),
   );
-  const { height } = useSafeAreaFrame();
+  const { height } = useWindowDimensions();
   const durationMs = useReducedMotion() ? 0 : TRANSITION_MS;
-  const { right, bottom, left } = covered;
 
   const following = useMemo((): CameraMove => {
-    // Banners come and go at the top; the car's place does not depend on them.
-    const top = (height - bottom) * (2 * (isDriving ? DRIVING : BROWSING).carAt - 1);
-    const padding = { top: Math.max(0, Math.round(top)), right, bottom, left };
+    const top = (height - covered.bottom) * (2 * (isDriving ? DRIVING : BROWSING).carAt - 1);
+    // A banner moves the car only where it would otherwise come close.
+    const padding = { ...covered, top: Math.max(covered.top, Math.round(top)) };
     return pose === null
       ? { ...browsingCamera(here), padding, durationMs: 0, easing: 'ease' }
       : { ...behindCar(pose, isDriving), padding, durationMs: pose.glideMs, easing: 'linear' };
-  }, [pose, here, isDriving, height, right, bottom, left]);
+  }, [pose, here, isDriving, height, covered]);
 
   const framing = useMemo(
     (): CameraMove | null =>
