@@ -20,7 +20,7 @@ import { Serialized } from './http/serialized';
 
 const KEPT_BYTES = { cells: 512 * 1024 * 1024, replies: 64 * 1024 * 1024 };
 /** What the objects around the JSON take. */
-const OVERHEAD_BYTES = { cell: 1000, entry: 120, reply: 1000 };
+const OVERHEAD_BYTES = { cell: 1000, thing: 32, reply: 1000 };
 
 type Thing = LatLng & { expiresAt?: string };
 
@@ -35,50 +35,61 @@ interface Layer {
   read: (cells: number[]) => Promise<Thing[]>;
 }
 
-/** A thing, and where it stands in its cell's JSON, after a comma. */
-interface Entry extends LatLng {
-  expiresAtMs: number;
-  start: number;
-  end: number;
+/** The things of a cell, column by column, which is compact and quick to scan. */
+interface Cell {
+  /** Each thing after a comma. */
+  json: Buffer;
+  /** Where each thing starts in `json`. */
+  starts: number[];
+  lats: number[];
+  lngs: number[];
+  expiriesMs: number[];
 }
 
-interface Cell {
-  json: Buffer;
-  entries: Entry[];
+/** The things of a cell that go into a reply, by their index. */
+interface Choice {
+  cell: Cell;
+  things: number[];
 }
 
 function serializeCell(things: Thing[]): Cell {
   let text = '';
-  let end = 0;
-  const entries = things.map((thing) => {
-    const { lat, lng, expiresAt } = thing;
-    const [start, piece] = [end, `,${JSON.stringify(thing)}`];
+  let bytes = 0;
+  const starts = things.map((thing) => {
+    const [start, piece] = [bytes, `,${JSON.stringify(thing)}`];
     text += piece;
-    end += Buffer.byteLength(piece);
-    return { lat, lng, expiresAtMs: expiresAt ? Date.parse(expiresAt) : Infinity, start, end };
+    bytes += Buffer.byteLength(piece);
+    return start;
   });
-  // A buffer from Node's shared pool would keep the whole pool alive.
-  return { json: Buffer.alloc(end, text), entries };
+  return {
+    // A buffer from Node's shared pool would keep the whole pool alive.
+    json: Buffer.alloc(bytes, text),
+    starts,
+    lats: things.map(({ lat }) => lat),
+    lngs: things.map(({ lng }) => lng),
+    expiriesMs: things.map(({ expiresAt }) => (expiresAt ? Date.parse(expiresAt) : Infinity)),
+  };
 }
 
 /** Crowded cells give up their oldest first, so a wide view still shows something everywhere. */
-function thin(cells: Cell[], room: number): void {
-  cells.sort((a, b) => a.entries.length - b.entries.length);
-  cells.forEach(({ entries }, index) => {
-    const fairShare = Math.round(room / (cells.length - index));
-    entries.length = Math.min(entries.length, fairShare);
-    room -= entries.length;
+function thin(choices: Choice[], room: number): void {
+  choices.sort((a, b) => a.things.length - b.things.length);
+  choices.forEach(({ things }, index) => {
+    const fairShare = Math.round(room / (choices.length - index));
+    things.length = Math.min(things.length, fairShare);
+    room -= things.length;
   });
 }
 
-function serializeReply(name: string, cells: Cell[], truncated: boolean): Serialized {
+function serializeReply(name: string, choices: Choice[], truncated: boolean): Serialized {
   const pieces: Uint8Array[] = [Buffer.from(`{"${name}":[`)];
-  for (const { json, entries } of cells) {
+  for (const { cell, things } of choices) {
     let runStart: number | undefined;
-    entries.forEach(({ start, end }, index) => {
-      runStart ??= pieces.length === 1 ? start + ','.length : start;
-      if (entries[index + 1]?.start === end) return;
-      pieces.push(json.subarray(runStart, end));
+    things.forEach((thing, index) => {
+      runStart ??= cell.starts[thing];
+      if (things[index + 1] === thing + 1) return;
+      const run = cell.json.subarray(runStart, cell.starts[thing + 1]);
+      pieces.push(pieces.length === 1 ? run.subarray(','.length) : run);
       runStart = undefined;
     });
   }
@@ -109,23 +120,28 @@ export function createMapLayer({ bus, clock }: Context, layer: Layer) {
   const keptCells = createCache(bus, {
     load,
     maxSize: KEPT_BYTES.cells,
-    sizeOf: ({ json, entries }) =>
-      OVERHEAD_BYTES.cell + json.length + entries.length * OVERHEAD_BYTES.entry,
+    sizeOf: ({ json, starts }) =>
+      OVERHEAD_BYTES.cell + json.length + starts.length * OVERHEAD_BYTES.thing,
     staleKeys: (message) =>
       message.to === 'cells' && changedBy.includes(message.event.type) ? message.cells : [],
   });
 
   function cut(whole: Cell[], box: BBox, nowMs: number) {
     let goodUntilMs = Infinity;
-    function isWanted(entry: Entry) {
-      if (!bboxContains(box, entry) || entry.expiresAtMs <= nowMs) return false;
-      goodUntilMs = Math.min(goodUntilMs, entry.expiresAtMs);
-      return true;
-    }
-    const cells = whole.map(({ json, entries }) => ({ json, entries: entries.filter(isWanted) }));
-    const truncated = cells.reduce((sum, { entries }) => sum + entries.length, 0) > maxPerReply;
-    if (truncated) thin(cells, maxPerReply);
-    return { reply: serializeReply(name, cells, truncated), goodUntilMs };
+    const choices = whole.map((cell): Choice => {
+      const things = [];
+      for (let thing = 0; thing < cell.starts.length; thing++) {
+        const point = { lat: cell.lats[thing] ?? NaN, lng: cell.lngs[thing] ?? NaN };
+        const expiresAtMs = cell.expiriesMs[thing] ?? NaN;
+        if (!bboxContains(box, point) || expiresAtMs <= nowMs) continue;
+        if (expiresAtMs < goodUntilMs) goodUntilMs = expiresAtMs;
+        things.push(thing);
+      }
+      return { cell, things };
+    });
+    const truncated = choices.reduce((sum, { things }) => sum + things.length, 0) > maxPerReply;
+    if (truncated) thin(choices, maxPerReply);
+    return { reply: serializeReply(name, choices, truncated), goodUntilMs };
   }
 
   const keptReplies = new LRUCache<string, ReturnType<typeof cut> & { madeOf: string }>({

@@ -30,7 +30,12 @@ export async function addHeaders(app: FastifyInstance, settings: Settings): Prom
       includeSubDomains: false,
     },
   });
-  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
+  const noSniffing = helmet.xContentTypeOptions();
+  app.addHook('onRequest', (request, reply, done) => {
+    // The reply to a call with a token is never shown as a page, and drivers get one twice a minute.
+    const protect = request.headers.authorization?.startsWith('Bearer') ? noSniffing : secure;
+    protect(request.raw, reply.raw, () => done());
+  });
 
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
