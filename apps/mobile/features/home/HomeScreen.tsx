@@ -2,6 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { AlertBanner, AlertsSwitch, ForegroundOnlyNotice } from '../alerts';
+import { AssistantButton } from '../assistant';
 import { BusinessMarkers, SharingBanner } from '../businesses';
 import { HazardPins, NoHazardsNote, ReportButton } from '../hazards';
 import { useNoticeToasts } from '../inbox';
@@ -80,6 +81,7 @@ export function HomeScreen() {
       controls={
         mode !== 'choosing' && (
           <>
+            <AssistantButton isWake={mode === 'navigating'} />
             <ReportButton />
           </>
         )

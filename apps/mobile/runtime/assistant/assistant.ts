@@ -100,7 +100,7 @@ export function createAssistant(account: Driving) {
 
       store.setState({ transcript: heard.text });
       const reply = await respond(
-        decide(heard.text, situation.read(sighting, question)),
+        decide(heard.text, situation.read(question, sighting)),
         isCurrent,
       );
       if (!reply) return;
@@ -127,7 +127,7 @@ export function createAssistant(account: Driving) {
     },
 
     submit: (text: string) => {
-      const decision = decide(text, situation.read(drive.car.getState(), standingQuestion()));
+      const decision = decide(text, situation.read(standingQuestion()));
       store.setState({ transcript: text });
       void respond(decision, interrupt());
     },

@@ -28,13 +28,13 @@ export function watchSituation(account: Driving) {
     noteAnswer: (reply: Reply) => void (lastAnswer = { reply, afterPrompt: drive.lastPrompt() }),
     forgetReport: () => (lastReport = undefined),
 
-    read(sighting: Sighting | null, question: Question | undefined): Situation {
+    read(question: Question | undefined, sighting?: Sighting | null): Situation {
       const { user, town } = account.profile.getState();
       const alert = drive.lastAlert();
       return {
         nowMs: clock.nowMs(),
         units: user.units,
-        sighting,
+        sighting: sighting ?? drive.car.getState(),
         reportableTypes: town.hazardTypes,
         destination: drive.trip.getState().plan?.destination ?? null,
         guidance: drive.guidance.getState(),

@@ -24,7 +24,9 @@ async function findListed(
     limit: MAX_LISTED_CANDIDATES,
   });
   return businesses.map((business) => {
-    const { id, name, category, address, lat, lng } = business;
+    const { id, name, category, lat, lng } = business;
+    // A truck is wherever it stands now.
+    const address = business.isMobile ? '' : business.address;
     return {
       id,
       name,

@@ -1,17 +1,15 @@
 import { distance } from 'fastest-levenshtein';
 import { wordsOf } from '../text';
-import { utteranceOf } from './parse/utterance';
+import { wordSet } from './parse/utterance';
 import type { OfferedPlace } from './replies';
 
 /** An English recogniser makes "and cap" of ANCAP, so spaces are ignored and some letters too. */
 const MAX_MISHEARD_SHARE = 0.25;
 const MIN_NAME_LENGTH = 2;
 
-const AROUND_A_NAME = new Set(
-  'the one on in at to go take me us navigate with let i will want pick choose station gas petrol'.split(
-    ' ',
-  ),
-);
+const AROUND_A_NAME = wordSet(`
+  the one on in at to go take me us navigate with lets i ill want pick choose station gas petrol
+  um uh er ok okay yes yeah please thanks`);
 
 const namingWords = (text: string) => wordsOf(text).filter((word) => !AROUND_A_NAME.has(word));
 
@@ -26,7 +24,7 @@ function misheardShare(said: string, { name, detail = '' }: OfferedPlace): numbe
 
 /** The place that "the Shell" or "the one on Main Street" means; of several alike, the first. */
 export function pickByName(text: string, places: OfferedPlace[]): OfferedPlace | undefined {
-  const said = namingWords(utteranceOf(text).text).join('');
+  const said = namingWords(text).join('');
   if (said.length < MIN_NAME_LENGTH) return undefined;
   const shares = places.map((place) => misheardShare(said, place));
   const best = Math.min(...shares);

@@ -31,7 +31,7 @@ export interface Reply {
 
 export const REPLIES = {
   notUnderstood: {
-    text: 'Sorry, I didn\'t understand. You can say "nearest gas station", "weather", or "navigate to" a place.',
+    text: "Sorry, I didn't understand. You can say “nearest gas station”, “weather”, or “navigate to” a place.",
     question: { kind: 'whatThen' },
   },
   unavailable: { text: "I can't get that right now." },
@@ -47,7 +47,7 @@ export const REPLIES = {
   alreadyVoted: { text: "You've already answered that one." },
   still_there: { text: 'Thanks. Marked as still there.' },
   gone: { text: 'Thanks. Marked as gone.' },
-  muted: { text: 'Muted. Say "unmute" to hear directions and alerts again.' },
+  muted: { text: 'Muted. Say “unmute” to hear directions and alerts again.' },
   unmuted: { text: 'The voice is back on.' },
 } satisfies Record<string, Reply>;
 
@@ -100,9 +100,9 @@ export const noneNearbyReply = (category: NearbyCategory): Reply => ({
 export const notFoundReply = (query: string): Reply => ({ text: `I couldn't find ${query}.` });
 
 export function chooseAgainReply(places: OfferedPlace[]): Reply {
-  const numbers = NUMBER_WORDS.slice(0, places.length).map((word) => `"number ${word}"`);
+  const numbers = NUMBER_WORDS.slice(0, places.length).map((word) => `“number ${word}”`);
   return {
-    text: `Say ${numbers.join(', ')} or "cancel".`,
+    text: `Say ${numbers.join(', ')} or “cancel”.`,
     question: { kind: 'whichPlace', places },
   };
 }
@@ -118,7 +118,7 @@ export const shouldReportReply = (type: HazardType, sighting: Sighting): Reply =
 });
 
 export const reportedReply = (type: HazardType, isSent: boolean): Reply => ({
-  text: `${labelOf(type)} reported. ${isSent ? '' : "It will be sent when you're back online. "}Say "undo" to take it back.`,
+  text: `${labelOf(type)} reported. ${isSent ? '' : "It will be sent when you're back online. "}Say “undo” to take it back.`,
   question: { kind: 'shouldUndo' },
 });
 

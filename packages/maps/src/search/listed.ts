@@ -2,8 +2,8 @@
 import { BUSINESS_CATEGORIES } from '@driver-alert/core';
 import type { BusinessCategory, LatLng, NearbyCategory } from '@driver-alert/core';
 import { categoryPhrases, isOfKind } from './categories';
+import type { Candidate } from './matches';
 import { categoryReadings, queryWordsOf } from './readings';
-import type { Candidate } from './search';
 import { contextOf, spellingsOf } from './spellings';
 
 export interface ListedPlace extends LatLng {

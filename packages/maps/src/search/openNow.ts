@@ -17,13 +17,14 @@ function asServerDate(wall: DateTime): Date {
 
 /** Reads `opening_hours` tags. The answer is null where a tag is missing, vague or broken. */
 export function createOpenCheck({ timeZone, countryCode }: Locality) {
-  // The country decides which days are public holidays.
-  const place = countryCode
-    ? ({ address: { country_code: countryCode.toLowerCase() } } as Nominatim)
-    : null;
-  const schedules = new LRUCache<string, OpeningHours>({
+  // For the public holidays. The library has Britain's only by nation, and most are England's.
+  const address = {
+    country_code: countryCode?.toLowerCase(),
+    ...(countryCode === 'GB' && { state: 'England' }),
+  };
+  const schedules = new LRUCache<string, OpeningHours | 'broken'>({
     max: KEPT_SCHEDULES,
-    memoMethod: (hours) => new OpeningHours(hours, place),
+    memoMethod: (hours) => new OpeningHours(hours, countryCode ? ({ address } as Nominatim) : null),
   });
   const dates = new LRUCache<number, Date>({
     max: 1,
@@ -36,8 +37,9 @@ export function createOpenCheck({ timeZone, countryCode }: Locality) {
     const date = dates.memo(Math.floor(nowMs / MINUTE_MS));
     try {
       const schedule = schedules.memo(hours);
-      return schedule.getUnknown(date) ? null : schedule.getState(date);
+      return schedule === 'broken' || schedule.getUnknown(date) ? null : schedule.getState(date);
     } catch {
+      schedules.set(hours, 'broken');
       return null;
     }
   };

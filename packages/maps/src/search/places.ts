@@ -4,8 +4,9 @@ import type { Locality } from '../region/part';
 import { isOfKind, NEARBY_MAP_CATEGORIES } from './categories';
 import { parseCoordinates } from './coordinates';
 import { listedCandidate, type ListedPlace } from './listed';
+import { houseCandidate, type Candidate } from './matches';
 import { createOpenCheck } from './openNow';
-import { createSearch, houseCandidate, type Candidate } from './search';
+import { createSearch } from './search';
 import { openStore } from './store';
 
 const MAX_RESULTS = 10;
@@ -80,14 +81,12 @@ export function openPlaces(dir: string, locality: Locality): Places {
     listed: ListedPlace[] = [],
   ): FoundPlace {
     const { id, name, detail, category, lat, lng, hours } = candidate;
-    const business = listed.find((place) => place.id === id);
-    return {
-      ...{ id: String(id), name, detail, category, lat, lng },
-      distanceM: Math.round(distanceBetweenM(near, candidate)),
-      ...(business
-        ? { openNow: business.openNow, businessId: business.id }
-        : { openNow: isOpen(hours, nowMs) }),
-    };
+    const distanceM = Math.round(distanceBetweenM(near, candidate));
+    const place = { id: String(id), name, detail, category, lat, lng, distanceM };
+    const business = listed.find((each) => each.id === id);
+    if (!business) return { ...place, openNow: isOpen(hours, nowMs) };
+    const street = detail || (store.streetAt(place)?.name ?? '');
+    return { ...place, detail: street, openNow: business.openNow, businessId: business.id };
   }
 
   function candidateAt(point: LatLng): Candidate | undefined {
@@ -110,7 +109,7 @@ export function openPlaces(dir: string, locality: Locality): Places {
     search(query, near, nowMs, listed = []) {
       const point = parseCoordinates(query);
       if (point) return [pastedPoint(point, near)];
-      const ranked = search(query, near, listed.map(listedCandidate), 2 * MAX_RESULTS);
+      const ranked = search(query, near, listed.map(listedCandidate));
       return firstDistinct(ranked).map((candidate) => present(candidate, near, nowMs, listed));
     },
 

@@ -34,15 +34,20 @@ function closestWord(term: Term, words: string[], allowsTypos: boolean, taken: n
   return closest;
 }
 
+function costOutsideName(term: Term, context: string[], allowsTypos: boolean): number {
+  if (term.isOptional) return UNUSED_SMALL_WORD_COST;
+  // The 9 of "main st 9" is a house, and not the start of a postal code.
+  const whole = /^\d{1,2}$/.test(term.text) ? { ...term, isLast: false } : term;
+  return CONTEXT_COST + closestWord(whole, context, allowsTypos).cost;
+}
+
 function spellingCost(reading: Reading, name: string[], context: string[], allowsTypos: boolean) {
   const taken: number[] = [];
   let cost = reading.cost;
   let typedWeight = 0;
   for (const term of reading.terms) {
     const inName = closestWord(term, name, allowsTypos, taken);
-    const elsewhere = term.isOptional
-      ? UNUSED_SMALL_WORD_COST
-      : CONTEXT_COST + closestWord(term, context, allowsTypos).cost;
+    const elsewhere = costOutsideName(term, context, allowsTypos);
     if (inName.cost > elsewhere || inName.at < 0) {
       cost += elsewhere;
       continue;

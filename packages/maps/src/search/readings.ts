@@ -3,6 +3,7 @@
  * Hotel" is a name, or a hotel on Park Street. Every reading is searched, and the ranking decides.
  */
 import { wordsOf } from '@driver-alert/core';
+import { equivalentsOf, SMALL_WORDS } from './abbreviations';
 import { houseKeyOf } from './spellings';
 import { isOneEditFrom, termsOf, TYPO_COST, UNFINISHED_COST, type Term } from './terms';
 
@@ -99,4 +100,19 @@ export function respacedReadings(words: string[], vocabulary: ReadonlySet<string
     }
   }
   return respaced.flatMap((variant) => nameReadings(variant, RESPACED_COST));
+}
+
+/** "Main" and "5th" can stand for a name; "west", "street" and "12" cannot. */
+const isDistinctive = (word: string) =>
+  /\d\D{2}/.test(word) || (!SMALL_WORDS.has(word) && equivalentsOf(word).length === 0);
+
+/**
+ * With ever more words left out: first any one, as a spoken name may have one too many, and then
+ * those at the end, where a pasted address has its state and country.
+ */
+export function* partialReadings(words: string[]): Generator<Reading[]> {
+  const readingsOf = (kept: string[]) => (kept.some(isDistinctive) ? nameReadings(kept) : []);
+  yield words.flatMap((_, at) => readingsOf(words.toSpliced(at, 1)));
+  for (let length = words.length - 2; length > 0; length--)
+    yield readingsOf(words.slice(0, length));
 }

@@ -19,7 +19,7 @@ const MIN_SHORTENED_LENGTH = 3;
 const MIN_TYPO_LENGTH = 3;
 const MIN_UNFINISHED_TYPO_LENGTH = 5;
 
-const hasDigit = (word: string) => /\d/.test(word);
+const digitsOf = (word: string) => word.replace(/\D/g, '');
 
 export function termsOf(words: readonly string[]): Term[] {
   const hasLargeWord = words.some((word) => !SMALL_WORDS.has(word));
@@ -33,25 +33,23 @@ export function termsOf(words: readonly string[]): Term[] {
 
 /** Whether a term also stands for the longer words that begin with it. */
 export const isPrefix = ({ text, isLast }: Term): boolean =>
-  isLast || (text.length >= MIN_SHORTENED_LENGTH && !hasDigit(text));
-
-/** A wrong digit makes another address, not a misspelling. */
-export const mayHaveTypo = ({ text }: Term): boolean =>
-  text.length >= MIN_TYPO_LENGTH && !hasDigit(text);
+  isLast || (text.length >= MIN_SHORTENED_LENGTH && !/\d/.test(text));
 
 /** Whether one wrong, extra, missing or swapped letter parts a term from a word, or its start. */
 export function isOneEditFrom({ text, isLast }: Term, word: string): boolean {
+  if (text.length < MIN_TYPO_LENGTH) return false;
   const mayGoOn = isLast && text.length >= MIN_UNFINISHED_TYPO_LENGTH;
   if (word.length < text.length - 1 || (word.length > text.length + 1 && !mayGoOn)) return false;
   let at = 0;
   while (at < text.length && text[at] === word[at]) at++;
   const isSwap = text[at] === word[at + 1] && text[at + 1] === word[at];
-  return (
+  const isOneEdit =
     restsAgree(text, at + 1, word, at + 1, mayGoOn) ||
     restsAgree(text, at + 1, word, at, mayGoOn) ||
     restsAgree(text, at, word, at + 1, mayGoOn) ||
-    (isSwap && restsAgree(text, at + 2, word, at + 2, mayGoOn))
-  );
+    (isSwap && restsAgree(text, at + 2, word, at + 2, mayGoOn));
+  // A wrong digit makes another address, not a misspelling.
+  return isOneEdit && digitsOf(text) === digitsOf(word);
 }
 
 /** Runs over the whole vocabulary, so it cuts no strings. */
@@ -67,5 +65,5 @@ export function termCost(term: Term, word: string, allowsTypos: boolean): number
   if (word.startsWith(term.text) && isPrefix(term)) {
     return term.isLast ? UNFINISHED_COST : SHORTENED_COST;
   }
-  return allowsTypos && mayHaveTypo(term) && isOneEditFrom(term, word) ? TYPO_COST : Infinity;
+  return allowsTypos && isOneEditFrom(term, word) ? TYPO_COST : Infinity;
 }

@@ -16,12 +16,8 @@ import {
   spellingsOf,
   valuesOf,
 } from '../spellings';
+import { between, cutBySquares, squareOf, squaresAround } from './squares';
 import type { Locate } from './towns';
-
-/** A square is 435 m tall. */
-const SQUARES_PER_DEGREE = 256;
-const COLUMNS = 360 * SQUARES_PER_DEGREE;
-const NEIGHBOURS = [-COLUMNS, 0, COLUMNS].flatMap((row) => [row - 1, row, row + 1]);
 
 const MAIN_ROAD = /^(?:motorway|trunk|primary|secondary)$/;
 const PATH = /^(?:footway|path|cycleway|steps|bridleway|track)$/;
@@ -41,15 +37,10 @@ interface Piece {
   postalCodes: string[];
 }
 
-const squareOf = ({ lat, lng }: LatLng) =>
-  Math.floor(lat * SQUARES_PER_DEGREE) * COLUMNS + Math.floor(lng * SQUARES_PER_DEGREE);
-
 const cornersOf = ({ west, south, east, north }: BBox) => [
   { lat: south, lng: west },
   { lat: north, lng: east },
 ];
-
-const halfway = (a: LatLng, b: LatLng) => ({ lat: (a.lat + b.lat) / 2, lng: (a.lng + b.lng) / 2 });
 
 /** Takes the pieces of one name, by square, apart into streets. */
 function* streetsOf(pieces: Map<number, Piece>, locate: Locate) {
@@ -64,7 +55,7 @@ function* streetsOf(pieces: Map<number, Piece>, locate: Locate) {
       if (part?.town !== town) continue;
       left.delete(square);
       street.push(part);
-      for (const offset of NEIGHBOURS) squares.push(square + offset);
+      squares.push(...squaresAround(square));
     }
     yield street;
   }
@@ -145,7 +136,7 @@ export function collectStreets(db: Database) {
       ROAD_CLASS_PROMINENCE * (MAIN_ROAD.test(highway) ? 1 : PATH.test(highway) ? -1 : 0);
     if (!piece.hasRoad || prominence > piece.prominence) {
       const middle = line.length >> 1;
-      const point = halfway(line[middle - 1]!, line[middle]!);
+      const point = between(line[middle - 1]!, line[middle]!, 0.5);
       Object.assign(piece, { name: names[0], point, prominence, hasRoad: true });
     }
     piece.otherNames.push(...names.slice(1).filter((name) => !piece.otherNames.includes(name)));
@@ -158,13 +149,8 @@ export function collectStreets(db: Database) {
       const refs = valuesOf(tags.ref).flatMap((ref) => [ref, ref.replace(/[ -]/g, '')]);
       const names = [...valuesOf(tags.name), ...refs, ...otherNamesOf(tags)];
       if (names.length === 0) return;
-      const squares = points.slice(1).map((point, at) => squareOf(halfway(points[at]!, point)));
-      let start = 0;
-      for (const [at, square] of squares.entries()) {
-        if (square === squares[at + 1]) continue;
-        addLine(names, square, points.slice(start, at + 2), tags.highway!);
-        start = at + 1;
-      }
+      for (const { square, line } of cutBySquares(points))
+        addLine(names, square, line, tags.highway!);
     },
 
     addHouse({ lat, lng }: LatLng, street: string, tags: Tags) {

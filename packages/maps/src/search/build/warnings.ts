@@ -1,14 +1,13 @@
 /** The fixed speed cameras and level crossings that a car can meet. */
 import { bboxCentre, bboxOf, distanceBetweenM, METRES_PER_DEGREE } from '@driver-alert/core';
 import type { RoadWarning } from '@driver-alert/core';
+import { readRoad } from '../../graph/road';
 import type { LocatedWay, OsmNode } from '../../osm/elements';
 
 /** A crossing has a node for each track and carriageway, and a camera often one for each lane. */
 const SAME_SITE_M = 40;
 
 const DEAD_RAILWAYS = new Set(['abandoned', 'disused', 'razed', 'dismantled', 'proposed']);
-const CAR_ROAD =
-  /^(?:motorway|trunk|primary|secondary|tertiary|unclassified|residential|living|service|road)/;
 
 interface Candidate extends RoadWarning {
   isOnRoad: boolean;
@@ -55,7 +54,7 @@ export function collectWarnings() {
       for (const nodeId of nodeIds) {
         const candidate = candidates.get(nodeId);
         if (candidate?.type !== 'level_crossing') continue;
-        candidate.isOnRoad ||= CAR_ROAD.test(tags.highway ?? '');
+        candidate.isOnRoad ||= readRoad(tags, () => 0) !== null;
         if (tags.railway) candidate.hasLiveTrack ||= !DEAD_RAILWAYS.has(tags.railway);
       }
     },
