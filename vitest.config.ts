@@ -17,6 +17,8 @@ const serverTests = (database) => ({
 
 export default defineConfig({
   test: {
+    // By default one core stays free, which is half of a small machine.
+    maxWorkers: '100%',
     projects: [
       {
         test: {
@@ -28,6 +30,16 @@ export default defineConfig({
       },
       serverTests('sqlite'),
       ...(process.env.TEST_DATABASE_URL ? [serverTests('postgres')] : []),
+      {
+        test: {
+          name: 'builds',
+          include: ['test/builds/*.test.ts'],
+ execArgv: ['--import', 'tsx'],
+ fileParallelism: false,
+          hookTimeout: 1_200_000,
+          testTimeout: 60_000,
+        },
+      },
       {
         test: {
           name: 'real',

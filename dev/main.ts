@@ -13,8 +13,7 @@ import { placeDemo } from './demo/content';
 import { DEMO_REGION_DIR, DEMO_START, prepareDemoRegion } from './demo/region';
 import { openGateway } from './gateway';
 import { PHONE_METRO_PORT, startPhoneMetro, startWebMetro } from './metro';
-import { PANEL_PATH } from './panelApi';
-import { createPanelServer } from './panelServer';
+import { createPanelServer, isForPanel } from './panelServer';
 import { openDevTown } from './town';
 
 const USAGE = `Usage: npm run dev -- [--port 4000] [--lan] [--fresh]
@@ -109,9 +108,6 @@ async function main(): Promise<void> {
   const demo = await placeDemo(town, regionDir === DEMO_REGION_DIR ? DEMO_START : undefined);
   const { timeZone } = locality;
   const panel = await createPanelServer({ town, demo, timeZone, onClockMoved: saveClock });
-  // `/` is the panel in a tab, and the app in the panel's frame.
-  const isForPanel = ({ url = '', headers }: IncomingMessage) =>
-    url === '/' ? headers['sec-fetch-dest'] === 'document' : url.startsWith(PANEL_PATH);
   gateway.route((request) => {
     if (isForPanel(request)) return panel;
     return isForServer(request) ? town.app : metro.url;

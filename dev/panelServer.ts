@@ -1,3 +1,4 @@
+import type { IncomingMessage } from 'node:http';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import fastify, { type FastifyInstance } from 'fastify';
@@ -20,6 +21,10 @@ const PAGE = `<!doctype html>
 <link rel="stylesheet" href="${PANEL_PATH}/main.css">
 <body>
 <script type="module" src="${PANEL_PATH}/main.js"></script>`;
+
+/** `/` is the panel in a tab, and the app in the panel's frame. */
+export const isForPanel = ({ url = '', headers }: IncomingMessage): boolean =>
+  url === '/' ? headers['sec-fetch-dest'] === 'document' : url.startsWith(PANEL_PATH);
 
 interface PanelParts {
   town: DevTown;

@@ -80,6 +80,8 @@ export async function openTown(
     url,
     clock,
     pageErrors,
+    server,
+    gateway,
     mailbox: server.mailbox,
     db: server.context.db,
     /** The position of a node of the map. */

@@ -1,0 +1,2 @@
+/** Metro fills this in while it bundles. */
+export const routeFiles = require.context('./routes');

@@ -1,0 +1,118 @@
+/** Renders each screen with the platform's own components, against a real server. */
+import './support/nativeModules';
+import { bboxAround } from '@driver-alert/core';
+import { App } from '@driver-alert/mobile/App';
+import { mapKit } from '@driver-alert/mobile/device/map';
+import { CameraView } from '@driver-alert/mobile/device/photos/CameraView';
+import { routeFiles } from '@driver-alert/mobile/routeFiles';
+import { startRuntime } from '@driver-alert/mobile/runtime/runtime';
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native/pure';
+import { router } from 'expo-router';
+import { Platform } from 'react-native';
+import { createSimulatedPhone } from '../../dev/app/simulator/phone';
+
+const { url, start, ids, mailed } = JSON.parse(process.env.PHONE_TEST_TOWN)[Platform.OS];
+
+/** Each file in the routes folder that has no test of its own, so that a new screen is covered by itself. */
+const SCREENS = routeFiles
+  .keys()
+  .map((file) => file.replace(/^\.|(index)?\.tsx?$/g, ''))
+  .filter((path) => !/^\/([_+].*|sign-in|listen)?$/.test(path));
+
+/** What shows that a screen has got its data from the server. */
+const LOADED = {
+  '/chats/': 'It is.',
+  '/chats/[id]': 'Still available?',
+  '/inbox': 'It is.',
+  '/market/': 'Oak desk',
+  '/market/[id]': 'Oak desk',
+  '/my-business/': 'Taco Wheels',
+  '/my-items': 'Bicycle',
+  '/my-reports': 'Pothole',
+  '/review': 'Oak desk',
+};
+
+globalThis.WebSocket = require('ws');
+configure({ asyncUtilTimeout: 20_000 });
+
+const phone = createSimulatedPhone({ serverUrl: url, transport: { fetch: globalThis.nodeFetch } });
+const device = { ...phone.device, CameraView, map: { ...mapKit, keepOffline: async () => {} } };
+const { session, queries, ready } = startRuntime(device);
+const complaints = jest.spyOn(console, 'error');
+
+const press = (name) =>
+  waitFor(() => fireEvent.press(screen.getByRole('button', { name, disabled: false })));
+
+beforeAll(async () => {
+  phone.moveTo(start);
+  await ready;
+  render(<App device={device} />);
+  // Replies and fixes come when they will, as on a phone, and not inside `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+afterEach(() => {
+  expect(complaints.mock.calls.splice(0)).toEqual([]);
+});
+
+afterAll(async () => {
+  screen.unmount();
+  await session.signOut();
+});
+
+test('/sign-in renders, and leads to the map', async () => {
+  await screen.findByLabelText(/e-mail/i);
+  await session.signIn(mailed);
+  await screen.findByRole('button', { name: 'Report' });
+
+  // The native map, and all that is on it, mounts once it has a size.
+  const nativeEvent = { layout: { x: 0, y: 0, width: 390, height: 800 } };
+  const map = screen.UNSAFE_getByType(mapKit.View);
+  map.find(({ props }) => props.onLayout).props.onLayout({ nativeEvent });
+  map.props.onViewport({ ...map.props.start, bounds: bboxAround(start, 2000) });
+  await waitFor(() => screen.UNSAFE_getAllByType(mapKit.Source));
+});
+
+test('the report sheet renders, and files a report', async () => {
+  await press('Report');
+  await press('Police');
+  await screen.findByRole('button', { name: 'Undo' });
+});
+
+test.each([
+  ['hazards', /Crash|Pothole|Police/],
+  ['businesses', /Taco Wheels/],
+])('a pin among the %s opens its sheet', async (id, name) => {
+  const source = () => screen.UNSAFE_getAllByType(mapKit.Source).find((one) => one.props.id === id);
+  await waitFor(() => expect(source().props.data.features).not.toEqual([]));
+  source().props.onPress(source().props.data.features[0]);
+  await screen.findByRole('heading', { name });
+  await press('Close');
+});
+
+test('Route options, Navigation and the alert banner render', async () => {
+  await press(/Where to/);
+  fireEvent.changeText(await screen.findByPlaceholderText(/./), 'library');
+  await press(/^Town Library/);
+  await press('Start');
+  await screen.findByRole('button', { name: /^End/ });
+  phone.moveTo({ ...start, headingDeg: 0, speedMps: 14 });
+  await screen.findByText('Still there?');
+  await press(/^End/);
+});
+
+test.each(SCREENS)('%s renders', async (path) => {
+  router.navigate(path.replace(/(\w+)\/\[id]/, (_, kind) => `${kind}/${ids[kind]}`));
+  await screen.findByRole('button', { name: 'Back' });
+  if (path in LOADED) await screen.findAllByText(LOADED[path], { exact: false });
+  await waitFor(() => expect(queries.isFetching()).toBe(0));
+  await press('Back');
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Back' })).toBeNull());
+});
+
+test('/listen opens the assistant over the map', async () => {
+  router.navigate('/listen');
+  await waitFor(() => expect(phone.store.getState().isListening).toBe(true));
+  phone.say('nearest gas station');
+  await screen.findByRole('button', { name: /Fuel Stop/ });
+});
