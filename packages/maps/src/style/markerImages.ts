@@ -76,29 +76,23 @@ const PRICE_TAG: SpriteImage = {
   fit: { content: [12, 8], stretch: [15, 15] },
 };
 
-const CAR: SpriteImage = {
-  width: 60,
-  height: 60,
+/** A white disc in a blue glow. */
+const puck = (centre: number, radius: number, face: string): SpriteImage => ({
+  width: 2 * centre,
+  height: 2 * centre,
   svg:
-    disc(30, 30, 29, BLUE, 'opacity="0.16"') +
-    disc(30, 30, 21, WHITE, SHADOW) +
-    `<path d="M30 17l10 23-10-5-10 5z" fill="${BLUE}" stroke="${BLUE}" stroke-width="3" stroke-linejoin="round"/>`,
-};
+    disc(centre, centre, centre - 1, BLUE, 'opacity="0.16"') +
+    disc(centre, centre, radius, WHITE, SHADOW) +
+    face,
+});
 
-const POSITION: SpriteImage = {
-  width: 44,
-  height: 44,
-  svg:
-    disc(22, 22, 21, BLUE, 'opacity="0.16"') +
-    disc(22, 22, 11, WHITE, SHADOW) +
-    disc(22, 22, 8, BLUE),
-};
+const ARROW = `<path d="M30 17l10 23-10-5-10 5z" fill="${BLUE}" stroke="${BLUE}" stroke-width="3" stroke-linejoin="round"/>`;
 
 export function markerImages(): Record<string, SpriteImage> {
   const images: Record<string, SpriteImage> = {
     [MAP_IMAGES.priceTag]: PRICE_TAG,
-    [MAP_IMAGES.car]: CAR,
-    [MAP_IMAGES.position]: POSITION,
+    [MAP_IMAGES.car]: puck(30, 21, ARROW),
+    [MAP_IMAGES.position]: puck(22, 11, disc(22, 22, 8, BLUE)),
     [MAP_IMAGES.destination]: pin(INK, CHEQUERED_FLAG),
   };
   for (const type of HAZARD_TYPES) {

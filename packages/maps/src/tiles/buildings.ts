@@ -6,7 +6,7 @@ import type { Tags } from '../osm/elements';
 import { isUnderground } from './areaTags';
 import { areaOf, isInside, type Point } from './plane';
 import type { StoredFeature } from './records';
-import type { Drawing } from './schema';
+import type { Drawing, Properties } from './schema';
 import { tagTable } from './tagTable';
 
 const LEVEL_M = 3.2;
@@ -67,7 +67,8 @@ export function replacedBy(parts: BuildingPart[]): (building: StoredFeature) => 
     const within = index.search(...box, (i) => isInside(parts[i]!.anchor, geometry));
     const covered = within.reduce((sum, i) => sum + parts[i]!.area, 0);
     return (
-      covered > MIN_COVERED_SHARE * areaOf(geometry) && !('part' in JSON.parse(propertiesJson))
+      covered > MIN_COVERED_SHARE * areaOf(geometry) &&
+      !(JSON.parse(propertiesJson) as Properties).part
     );
   };
 }
