@@ -62,7 +62,7 @@ function departure(network: RoadNetwork, { legs, turnsRound }: Course, until: nu
 
 function promptFor(
   network: RoadNetwork,
-  { legs, drivingSide }: Course,
+  { legs, pointIndices, drivingSide }: Course,
   cue: Cue,
   until: number,
 ): Prompt {
@@ -77,6 +77,7 @@ function promptFor(
     roadName: sign.towards || sign.road,
     exitNumber: sign.exitNumber || undefined,
     roundabout: action.kind === 'roundabout' ? action.way : undefined,
+    endIndex: action.kind === 'roundabout' ? pointIndices[cue.onto] : undefined,
     lanes: lanesFor(carriagewayOf(network, inEdge)!.lanes, action, drivingSide),
   };
 }
@@ -96,21 +97,11 @@ function place(
   at: number,
   until: number,
 ): RouteStep {
-  const { maneuver, instruction, roadName, exitNumber, roundabout, lanes } = prompt;
-  const distanceM = rounded(spanM(legs, at, until));
-  const durationS = rounded(spanS(legs, at, until));
-  const pointIndex = pointIndices[at]!;
-  return {
-    maneuver,
-    instruction,
-    distanceM,
-    durationS,
-    pointIndex,
-    roadName,
-    exitNumber,
-    roundabout,
-    lanes,
-  };
+  return Object.assign(prompt, {
+    distanceM: rounded(spanM(legs, at, until)),
+    durationS: rounded(spanS(legs, at, until)),
+    pointIndex: pointIndices[at]!,
+  });
 }
 
 export function buildSteps(network: RoadNetwork, waysOn: Int32Array, course: Course): RouteStep[] {

@@ -7,7 +7,7 @@
 import { endJunctionOf, lengthOfM, type RoadNetwork } from '../graph/network';
 import { Side, type Search } from './cch/search';
 import { COST_PER_S } from './costs';
-import type { Path, Trip } from './path';
+import { countBeforeSource, type Path, type Trip } from './path';
 
 /** An alternative may be slower by the greater of these. */
 const MAX_SLOWER_SHARE = 0.3;
@@ -78,11 +78,11 @@ function isLocallyBest(trip: Trip, search: Search, probe: Search, via: number, r
 }
 
 /** Once a best path from or to an end meets the main one, it may as well follow it. */
-function unpack(search: Search, via: number, best: Path, main: Map<number, number>): number[] {
+function unpack(search: Search, via: number, best: number[], main: Map<number, number>): number[] {
   const back = search.trace(Side.source, via, main).reverse();
   const onward = search.trace(Side.target, via, main);
-  const head = best.vertices.slice(1, main.get(back[0]!) ?? 0);
-  const tail = best.vertices.slice((main.get(onward.at(-1)!) ?? Infinity) + 1);
+  const head = best.slice(0, main.get(back[0]!) ?? 0);
+  const tail = best.slice((main.get(onward.at(-1)!) ?? Infinity) + 1);
   return head.concat(back, via, onward, tail);
 }
 
@@ -106,11 +106,12 @@ export function withAlternatives(
   probe: Search,
 ): Path[] {
   const paths = [best];
-  if (count === 1 || best.legs.length === 1) return paths;
+  if (count === 1) return paths;
   const { network } = trip.roads;
   const slackS = Math.max(MAX_SLOWER_S, best.durationS * MAX_SLOWER_SHARE);
   const main = new Map<number, number>();
-  for (let index = 1; index < best.vertices.length; index++) main.set(best.vertices[index]!, index);
+  const searched = best.vertices.slice(countBeforeSource(best.legs[0]!.fromM));
+  searched.forEach((vertex, index) => main.set(vertex, index));
 
   const loops = countLoops(network, best);
   const leastDetourCost = (1 - MAX_SHARED) * best.durationS * COST_PER_S;
@@ -125,7 +126,7 @@ export function withAlternatives(
     // Penalties are no part of a detour's size.
     const detourCost = Math.min(cost - sharedCost, (best.durationS + slackS) * COST_PER_S);
     if (!isLocallyBest(trip, search, probe, via, detourCost * LOCALLY_BEST_SHARE)) continue;
-    const path = trip.pathThrough(unpack(search, via, best, main), cost);
+    const path = trip.pathThrough(unpack(search, via, searched, main), cost);
     const isFit =
       path.durationS <= best.durationS + slackS &&
       path.turnsRound === best.turnsRound &&

@@ -25,13 +25,24 @@ const RELUCTANCE_S = 150;
 /** Farther from the road than this, a car has yet to join it and can do so either way. */
 const ON_THE_ROAD_M = 30;
 
-const turnsRoundAt = (start: Spot) => start.isAgainstHeading && start.gapM <= ON_THE_ROAD_M;
+const turnsRoundAt = (start: Spot) =>
+  start.isAgainstHeading === true && start.gapM <= ON_THE_ROAD_M;
 const setOffCost = (start: Spot) => (turnsRoundAt(start) ? RELUCTANCE_S * COST_PER_S : 0);
 
+/** Those that pass, or all of them if none does. */
+function preferring(spots: Spot[], passes: (spot: Spot) => boolean): Spot[] {
+  return spots.some(passes) ? spots.filter(passes) : spots;
+}
+
+/**
+ * How many of a path's vertices come before its source. From the middle of an edge, the search
+ * sets out at the vertices after it, so that it can come back round to that edge.
+ */
+export const countBeforeSource = (startOffsetM: number): number => (startOffsetM > 0 ? 1 : 0);
+
 export class Trip {
-  /** The search sets out from the vertices after the start, so that it can come back round to it. */
-  readonly sources: (Label & { start: Spot })[] = [];
-  readonly targets: Label[] = [];
+  readonly sources: (Label & { start: Spot })[];
+  readonly targets: (Label & { end: Spot })[];
 
   constructor(
     readonly roads: Pick<Roads, 'network' | 'graph'>,
@@ -39,37 +50,47 @@ export class Trip {
     private readonly starts: Spot[],
     private readonly ends: Spot[],
   ) {
-    const { graph } = roads;
-    const { costs } = metric;
-    for (const start of starts) {
-      const vertex = graph.firstVertex[start.edge]!;
-      for (let turn = graph.firstTurn[vertex]!; turn < graph.firstTurn[vertex + 1]!; turn++) {
-        const cost = setOffCost(start) + costs.ofLeaving(vertex, turn, start.offsetM);
-        this.sources.push({ vertex: graph.target[turn]!, cost, start });
-      }
-    }
-    this.sources.sort((a, b) => a.cost - b.cost);
-    for (const { edge, offsetM } of ends) {
-      // Never nothing, so that a trip to a junction does not go on into a road that starts there.
-      const cost = Math.max(1, costs.ofStretch(edge, 0, offsetM));
-      for (const vertex of verticesOn(graph, edge)) this.targets.push({ vertex, cost });
-    }
+    // At a junction, a trip leaves by an edge that starts there and arrives by one that ends there.
+    this.sources = preferring(
+      starts,
+      (spot) => spot.offsetM === 0 && spot.isAgainstHeading === null,
+    )
+      .flatMap((start) => this.sourcesAt(start))
+      .sort((a, b) => a.cost - b.cost);
+    this.targets = preferring(ends, (spot) => spot.offsetM > 0).flatMap((end) => {
+      const cost = metric.costs.ofStretch(end.edge, 0, end.offsetM);
+      return verticesOn(roads.graph, end.edge).map((vertex) => ({ vertex, cost, end }));
+    });
   }
 
   bestPath(search: Search): Path | null {
     const direct = this.pathWithinOneEdge();
-    const top = search.run(this.metric.weights, this.sources, this.targets, direct?.cost);
-    if (!top) return direct;
+    const top = search.run(this.metric.weights, this.sources, this.targets);
+    if (!top || (direct && direct.cost <= top.cost)) return direct;
     const before = search.trace(Side.source, top.vertex).reverse();
     const after = search.trace(Side.target, top.vertex);
     return this.pathThrough(before.concat(top.vertex, after), top.cost);
   }
 
   /** Takes the vertices from one of `sources` to one of `targets`. */
-  pathThrough(vertices: number[], cost: number): Path {
-    const { start } = this.sources.find(({ vertex }) => vertex === vertices[0])!;
-    const end = this.ends.find(({ edge }) => edge === this.roads.graph.edgeOf[vertices.at(-1)!])!;
-    return this.measure(start, vertices, end, cost);
+  pathThrough(searched: number[], cost: number): Path {
+    const { firstVertex } = this.roads.graph;
+    const { start } = this.sources.find(({ vertex }) => vertex === searched[0])!;
+    const { end } = this.targets.find(({ vertex }) => vertex === searched.at(-1))!;
+    const before = [firstVertex[start.edge]!].slice(0, countBeforeSource(start.offsetM));
+    return this.measure(start, before.concat(searched), end, cost);
+  }
+
+  private sourcesAt(start: Spot) {
+    const { firstVertex, firstTurn, target } = this.roads.graph;
+    const vertex = firstVertex[start.edge]!;
+    if (countBeforeSource(start.offsetM) === 0) return [{ vertex, cost: setOffCost(start), start }];
+    const sources = [];
+    for (let turn = firstTurn[vertex]!; turn < firstTurn[vertex + 1]!; turn++) {
+      const cost = setOffCost(start) + this.metric.costs.ofLeaving(vertex, turn, start.offsetM);
+      sources.push({ vertex: target[turn]!, cost, start });
+    }
+    return sources;
   }
 
   private pathWithinOneEdge(): Path | null {
@@ -79,15 +100,15 @@ export class Trip {
       if (!end || end.offsetM < start.offsetM) continue;
       const cost =
         setOffCost(start) + this.metric.costs.ofStretch(start.edge, start.offsetM, end.offsetM);
-      if (!best || cost < best.cost) best = this.measure(start, [], end, cost);
+      if (!best || cost < best.cost)
+        best = this.measure(start, [this.roads.graph.firstVertex[start.edge]!], end, cost);
     }
     return best;
   }
 
-  private measure(start: Spot, onward: number[], end: Spot, cost: number): Path {
+  private measure(start: Spot, vertices: number[], end: Spot, cost: number): Path {
     const { network, graph } = this.roads;
     const { costs } = this.metric;
-    const vertices = [graph.firstVertex[start.edge]!].concat(onward);
     const turnsRound = turnsRoundAt(start);
     const path: Path = { vertices, legs: [], cost, durationS: 0, distanceM: 0, turnsRound };
     for (let i = 0; i < vertices.length; i++) {

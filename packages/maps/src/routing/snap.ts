@@ -13,8 +13,8 @@ export interface Spot {
   gapM: number;
   /** The gap, and as many metres again as this road is less likely than the ideal one. */
   scoreM: number;
-  /** Whether the position's heading runs against the edge. */
-  isAgainstHeading: boolean;
+  /** Whether the position's heading runs against the edge; null if it has none. */
+  isAgainstHeading: boolean | null;
 }
 
 /** Someone at rest is seldom in a tunnel, on a bridge or on a highway. */
@@ -84,7 +84,7 @@ function spotsOn(network: RoadNetwork, segment: number, from: RouteOrigin, maxSc
       offsetM: flipOffsetM(network, edge, atM),
       gapM,
       scoreM,
-      isAgainstHeading: offDeg(edge) > AGAINST_DEG,
+      isAgainstHeading: headingDeg === null ? null : offDeg(edge) > AGAINST_DEG,
     }));
   }
   return spots;
