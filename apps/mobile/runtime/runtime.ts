@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { createStore } from 'zustand';
 import type { DeviceServices } from '../device';
 import { createPermissions } from './permissions';
@@ -6,6 +7,9 @@ import type { Phone } from './scope';
 import { createSession } from './session';
 import { DEFAULT_SETTINGS } from './settings';
 import { createShelf } from './stored';
+
+// zod would compile its parsers from text, which the web app's security policy forbids.
+z.config({ jitless: true });
 
 export type Runtime = ReturnType<typeof createRuntime>;
 
