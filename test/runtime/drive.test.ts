@@ -144,3 +144,15 @@ test('routes that come late for a destination that was left behind are dropped',
   await app.account.api('findRoutes', { body: { from: north(0), to: north(1) } });
   expect(drive.preview.getState()).toMatchObject({ destination: null, routes: [] });
 });
+
+test('a fix tells only the readers of the car and the guidance, and a tick tells nobody', async () => {
+  const { app, drive } = await setUp();
+  await drive.navigateTo(DEPOT);
+  await passBy(app, north(14));
+  const told = [];
+  for (const [name, part] of Object.entries({ ...drive, ...drive.driveBy })) {
+    part.subscribe?.(() => told.push(name));
+  }
+  await passBy(app, north(28));
+  expect(told).toEqual(['car', 'guidance']);
+});

@@ -9,6 +9,8 @@ import { useColors } from './useTheme';
 
 /** Twice the size, as WCAG asks. Past that the map would be all labels. */
 export const MAX_TEXT_SCALE = 2;
+/** What is read while driving is large to begin with, and must leave the road in view. */
+export const DRIVING_TEXT_SCALE = 1.3;
 
 export function typeStyle(variant: TextVariant): TextStyle {
   const { size, line, weight } = TYPE_SCALE[variant];

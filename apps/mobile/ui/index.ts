@@ -16,4 +16,5 @@ export * from './Text';
 export * from './theme';
 export * from './toast';
 export * from './Touchable';
+export * from './useIsCramped';
 export * from './useTheme';

@@ -1,9 +1,11 @@
 import { DANGER_KINDS, isRoadWarning, type Alert, type HazardVote } from '@driver-alert/core';
+import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount, useFormatDistance } from '../../runtime';
 import {
   Column,
+  DRIVING_TEXT_SCALE,
   floating,
   radius,
   Row,
@@ -14,11 +16,16 @@ import {
   touch,
   Touchable,
   useColors,
+  useIsCramped,
 } from '../../ui';
 
 /** A hazard this close takes the banner from the question about one that was just passed. */
 const PRESSING_M = 300;
 const THANKS_MS = 1500;
+
+const Words = (props: ComponentProps<typeof Text>) => (
+  <Text color="onInverse" maxFontSizeMultiplier={DRIVING_TEXT_SCALE} {...props} />
+);
 
 function Votes({ alert }: { alert: Alert }) {
   const { reports, drive, device } = useAccount();
@@ -33,17 +40,17 @@ function Votes({ alert }: { alert: Alert }) {
   }
   const answer = (label: string, vote: HazardVote) => (
     <Touchable onPress={() => cast(vote)} style={[styles.answer, { backgroundColor: onInverse }]}>
-      <Text variant="headline" style={{ color }}>
+      <Words variant="headline" style={{ color }}>
         {label}
-      </Text>
+      </Words>
     </Touchable>
   );
 
   return (
     <Column gap="xs" style={styles.votes}>
-      <Text variant="caption" color="onInverse" centred>
+      <Words variant="caption" centred>
         Still there?
-      </Text>
+      </Words>
       <Row gap="sm">
         {answer('Yes', 'still_there')}
         {answer('Gone', 'gone')}
@@ -55,9 +62,9 @@ function Votes({ alert }: { alert: Alert }) {
 function Next({ alert }: { alert: Alert }) {
   const formatDistance = useFormatDistance();
   return (
-    <Text variant="label" color="onInverse" tabular numberOfLines={1} style={styles.next}>
+    <Words variant="label" tabular numberOfLines={1} style={styles.next}>
       Then {DANGER_KINDS[alert.type].label.toLowerCase()} · {formatDistance(alert.distanceM)}
-    </Text>
+    </Words>
   );
 }
 
@@ -67,6 +74,7 @@ export function AlertBanner() {
   const alerts = useStore(drive.alerts);
   const { reportedAtMs, votedIds } = useStore(reports.own);
   const formatDistance = useFormatDistance();
+  const isCramped = useIsCramped();
 
   const mayVote = ({ id, type }: Alert) =>
     !isRoadWarning(type) && !(id in reportedAtMs) && !votedIds.includes(id);
@@ -77,6 +85,7 @@ export function AlertBanner() {
   if (!alert) return null;
 
   const kind = DANGER_KINDS[alert.type];
+  const isAhead = ahead.includes(alert);
   const next = ahead.find((each) => each !== alert);
   return (
     <View
@@ -84,30 +93,22 @@ export function AlertBanner() {
       aria-label="Hazard alert"
       style={[styles.banner, { backgroundColor: kind.color }]}
     >
-      <Row wrap>
+      <Row wrap={!isCramped}>
         <Row style={styles.what}>
-          <SymbolDisc symbol={kind} size={60} />
+          <SymbolDisc symbol={kind} size={isCramped ? 44 : 60} />
           <Column style={styles.words}>
-            <Text variant="headline" color="onInverse" role="alert">
+            <Words variant="headline" role="alert">
               {kind.label}
-            </Text>
-            <Text
-              variant={alert.passedAtMs === null ? 'display' : 'title'}
-              color="onInverse"
-              tabular
-            >
-              {alert.passedAtMs === null ? formatDistance(alert.distanceM) : 'Passed'}
-            </Text>
-            {alert.isOtherSide && (
-              <Text variant="caption" color="onInverse">
-                On the other side
-              </Text>
-            )}
+            </Words>
+            <Words variant={isAhead && !isCramped ? 'display' : 'title'} tabular>
+              {isAhead ? formatDistance(alert.distanceM) : 'Passed'}
+            </Words>
+            {alert.isOtherSide && <Words variant="caption">On the other side</Words>}
           </Column>
         </Row>
         {mayVote(alert) && <Votes alert={alert} />}
       </Row>
-      {next && <Next alert={next} />}
+      {next && !isCramped && <Next alert={next} />}
     </View>
   );
 }

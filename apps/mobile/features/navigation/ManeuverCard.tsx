@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useFormatDistance } from '../../runtime';
 import {
   Column,
+  DRIVING_TEXT_SCALE,
   floating,
   Icon,
   radius,
@@ -13,14 +14,13 @@ import {
   Text,
   themedStyles,
   useColors,
+  useIsCramped,
 } from '../../ui';
 import { LaneArrows, ManeuverArrow } from './ManeuverArrow';
 import { useGuidance } from './useGuidance';
 
 const LANES_WITHIN_M = 800;
 const NOW_WITHIN_M = 15;
-/** This type is large to begin with, and the card must leave the road in view. */
-const CARD_TEXT_SCALE = 1.3;
 
 function Distance() {
   const formatDistance = useFormatDistance();
@@ -28,7 +28,7 @@ function Distance() {
     toStepM < NOW_WITHIN_M ? 'Now' : formatDistance(toStepM),
   );
   return (
-    <Text variant="display" color="onInverse" tabular maxFontSizeMultiplier={CARD_TEXT_SCALE}>
+    <Text variant="display" color="onInverse" tabular maxFontSizeMultiplier={DRIVING_TEXT_SCALE}>
       {distance}
     </Text>
   );
@@ -36,6 +36,7 @@ function Distance() {
 
 function Maneuver({ step, destinationName }: { step: RouteStep; destinationName: string }) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const exit = step.exitNumber ?? step.roundabout?.exit;
   const isArrival = step.maneuver.startsWith('arrive');
   return (
@@ -53,10 +54,10 @@ function Maneuver({ step, destinationName }: { step: RouteStep; destinationName:
           )}
         </Row>
         <Text
-          variant="title"
+          variant={isCramped ? 'headline' : 'title'}
           color="accentOnInverse"
-          numberOfLines={2}
-          maxFontSizeMultiplier={CARD_TEXT_SCALE}
+          numberOfLines={isCramped ? 1 : 2}
+          maxFontSizeMultiplier={DRIVING_TEXT_SCALE}
         >
           {isArrival ? destinationName : step.roadName || step.instruction}
         </Text>
@@ -174,7 +175,7 @@ const useStyles = themedStyles((colors) => ({
     borderBottomRightRadius: radius.xl,
   },
   lost: { backgroundColor: colors.warningSoft },
-  lanes: { justifyContent: 'center' },
+  lanes: { justifyContent: 'center', paddingVertical: space.xs },
   lane: { flexBasis: 48, flexShrink: 1 },
   thenRoad: { flexShrink: 1 },
 }));

@@ -16,7 +16,7 @@ import { PALETTES } from '../../ui';
 import { MapSource } from '../map';
 import { useGuidance } from './useGuidance';
 
-const ARROW_M = { before: 22, after: 26, barb: 7 };
+const ARROW_M = { before: 24, after: 34, barb: 11 };
 const BARB_DEG = 140;
 
 const stroke = (id: string, color: string, widthDp: number): MapLayer => ({
@@ -31,14 +31,17 @@ const stroke = (id: string, color: string, widthDp: number): MapLayer => ({
 });
 
 const LAYERS = [
-  stroke('turn-edge', PALETTES.day.inverse, 8),
-  stroke('turn', PALETTES.day.onInverse, 5),
+  stroke('turn-edge', PALETTES.day.inverse, 10),
+  stroke('turn', PALETTES.day.onInverse, 6.5),
 ];
 
-function arrowThrough({ polyline }: Route, { pointIndex }: RouteStep): LatLng[][] {
+function arrowThrough(
+  { polyline }: Route,
+  { pointIndex, endIndex = pointIndex }: RouteStep,
+): LatLng[][] {
   const path = measurePath(polyline);
-  const turnM = path.pointsAlongM[pointIndex] ?? 0;
-  const [fromM, toM] = [turnM - ARROW_M.before, turnM + ARROW_M.after];
+  const fromM = (path.pointsAlongM[pointIndex] ?? 0) - ARROW_M.before;
+  const toM = (path.pointsAlongM[endIndex] ?? 0) + ARROW_M.after;
   const bendsM = path.pointsAlongM.filter((alongM) => alongM > fromM && alongM < toM);
   const tip = pointAlong(path, toM);
   const barb = (deg: number) => movePoint(tip, ARROW_M.barb, tip.headingDeg + deg);

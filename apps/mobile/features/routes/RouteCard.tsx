@@ -16,10 +16,12 @@ function HazardCount({ polyline }: Pick<Route, 'polyline'>) {
 interface RouteCardProps {
   route: Route;
   isChosen: boolean;
+  /** The only route has the whole width, and lies in one line. */
+  isAlone: boolean;
   onPress: () => void;
 }
 
-export function RouteCard({ route, isChosen, onPress }: RouteCardProps) {
+export function RouteCard({ route, isChosen, isAlone, onPress }: RouteCardProps) {
   const styles = useStyles();
   const formatDistance = useFormatDistance();
   return (
@@ -27,7 +29,7 @@ export function RouteCard({ route, isChosen, onPress }: RouteCardProps) {
       role="radio"
       aria-checked={isChosen}
       onPress={onPress}
-      style={[styles.card, isChosen && styles.chosen]}
+      style={[styles.card, isChosen && styles.chosen, isAlone && styles.inLine]}
     >
       <Text variant="title" color={isChosen ? 'accent' : 'text'}>
         {formatDuration(route.durationS)}
@@ -35,7 +37,7 @@ export function RouteCard({ route, isChosen, onPress }: RouteCardProps) {
       <Text variant="detail" color="muted">
         {formatDistance(route.distanceM)}
       </Text>
-      <Column gap="xs" style={styles.tags}>
+      <Column gap="xs" style={[styles.tags, isAlone && styles.inLine]}>
         <HazardCount polyline={route.polyline} />
         {route.hasTolls && <Tag label="Toll" tone="warning" />}
         {route.hasFerry && <Tag label="Ferry" tone="accent" />}
@@ -54,6 +56,13 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.ground,
     backgroundColor: colors.ground,
     alignItems: 'center',
+  },
+  inLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    justifyContent: 'center',
+    columnGap: space.sm,
   },
   chosen: { borderColor: colors.accent, backgroundColor: colors.surface },
   tags: { minHeight: 23, marginVertical: space.xs, alignItems: 'center' },

@@ -100,6 +100,7 @@ export function RouteOptionsSheet({ destination }: { destination: Destination })
               key={route.id}
               route={route}
               isChosen={route === chosen}
+              isAlone={routes.length === 1}
               onPress={() => drive.chooseRoute(index)}
             />
           ))}

@@ -2,7 +2,7 @@
 import type { RouteStep } from '../route';
 import type { Car } from './car';
 import { limitKphAt, nextLegIndex, remainingSAt } from './course';
-import { isOffRoute } from './matching';
+import { goesWrongWay, isOffRoute } from './matching';
 import { alongOf, type Navigation } from './navigation';
 import { pointAlong } from './path';
 import { closeFollower } from './prompts';
@@ -60,5 +60,8 @@ export function shownCarOf({ car, navigation }: DriveState): Car | null {
   const isReckoned = alongOf(navigation) > progress.alongM;
   const isOnLine = progress.strayFixes === 0 && (progress.match?.offsetM ?? Infinity) <= SNAP_M;
   if (!isReckoned && !isOnLine) return car;
-  return { ...car, ...pointAlong(course.path, alongOf(navigation)), speedMps: lastFix.speedMps };
+  const onLine = pointAlong(course.path, alongOf(navigation));
+  // A car that has yet to turn round is not shown as if it had.
+  if (!isReckoned && goesWrongWay(car, onLine)) return car;
+  return { ...car, ...onLine, speedMps: lastFix.speedMps };
 }

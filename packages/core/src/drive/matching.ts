@@ -51,6 +51,9 @@ const turnedDeg = (car: Car, pass: Pick<Pass, 'headingDeg'>) =>
 export const goesSameWay = (car: Car, pass: Pick<Pass, 'headingDeg'>): boolean =>
   turnedDeg(car, pass) <= SAME_WAY_DEG;
 
+export const goesWrongWay = (car: Car, pass: Pick<Pass, 'headingDeg'>): boolean =>
+  turnedDeg(car, pass) >= WRONG_WAY_DEG;
+
 function matchAt(progress: Progress, car: Car, alongM: number, offsetM: number): Progress {
   const match = { lat: car.lat, lng: car.lng, offsetM };
   return { ...progress, alongM, match, strayFixes: 0, offFixes: 0 };
@@ -95,7 +98,6 @@ export function matchFix(path: Path, progress: Progress, before: Car, car: Car):
 
   const setOffM = progress.setOffM ?? sinceMatchM;
   const isInCarPark = !progress.match && sinceMatchM <= setOffM + CAR_PARK_M;
-  const isOff =
-    !isInCarPark && passes.every((pass) => isMoving(car) && turnedDeg(car, pass) >= WRONG_WAY_DEG);
+  const isOff = !isInCarPark && passes.every((pass) => isMoving(car) && goesWrongWay(car, pass));
   return { ...progress, setOffM, strayFixes, offFixes: isOff ? progress.offFixes + 1 : 0 };
 }

@@ -79,6 +79,7 @@ describe('a reroute', () => {
     const { route } = planThrough([at(60, 530), at(60, 0)], { 0: ['depart', 'Make a U-turn'] });
     drive.send({ kind: 'routeAnswer', ticket: drive.effects('reroute')[0].ticket, route });
     expect(drive.said().at(-1)).toMatch(/^New route\. Make a U-turn\./);
+    expect(shownCarOf(drive.state).headingDeg).toBe(drive.state.car.headingDeg);
   });
 
   test('is asked for one at a time, further and further apart while none is answered', () => {

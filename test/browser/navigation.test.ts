@@ -1,0 +1,163 @@
+import { randomUUID } from 'node:crypto';
+import { movePoint } from '@driver-alert/core';
+import { expect, test } from './support';
+import {
+  alertBanner,
+  linesAbout,
+  maneuverCard,
+  navigateTo,
+  reportAt,
+  routeCards,
+  searchFor,
+  showRoutesTo,
+} from './support/driving';
+
+test('a trip goes on after a restart with no network, and warns of nothing twice', async ({
+  town,
+}) => {
+  const bruno = await town.person('Bruno');
+  await reportAt(bruno, 'hidden_police', movePoint(town.at('A'), 700, 0), 180);
+  await reportAt(bruno, 'mobile_camera', movePoint(town.at('A'), 850, 0));
+  await reportAt(bruno, 'pothole', movePoint(town.at('A'), 1500, 0));
+  const ana = await town.phone('Ana');
+  await navigateTo(ana, 'Town Library');
+  await ana.driveRoute({ forM: 200, kph: 53 });
+  await expect(alertBanner(ana)).toContainText(
+    /Hidden police.*On the other side.*Then mobile camera/,
+  );
+  await expect(ana.page.getByRole('img', { name: 'Speed limit 50, exceeded' })).toBeVisible();
+  await ana.screenshot('navigation-two-alerts');
+
+  await test.step('on its side, a small phone still shows every control whole', async () => {
+    const upright = ana.page.viewportSize();
+    await ana.page.setViewportSize({ width: 640, height: 360 });
+    for (const name of ['Yes', 'Report', 'End']) {
+      await expect(ana.button(name)).toBeInViewport({ ratio: 1 });
+    }
+    await ana.screenshot('navigation-landscape');
+    await ana.page.setViewportSize(upright);
+  });
+
+  await ana.setLink('offline');
+  await ana.restart();
+  await expect(maneuverCard(ana)).toContainText('1.8 kmTown Library');
+  const heardBefore = (await ana.spoken()).length;
+  await ana.driveRoute({ forM: 600, kph: 52 });
+  await expect(ana.page.getByRole('img', { name: 'Speed limit 50', exact: true })).toBeVisible();
+  await expect(alertBanner(ana)).toContainText('Pothole');
+  expect((await ana.spoken()).slice(heardBefore).join()).not.toMatch(/police|camera/);
+
+  await ana.moveTo(null);
+  await town.pass(20_000);
+  await expect(maneuverCard(ana)).toContainText('GPS lost');
+  await ana.screenshot('navigation-gps-lost');
+
+  await ana.moveTo({ ...town.at('B'), speedMps: 8, headingDeg: 90 });
+  await ana.drive([town.at('E')], { forM: 200 });
+  await expect(maneuverCard(ana)).toContainText('Off the route');
+  await ana.screenshot('navigation-off-route');
+  await ana.setLink('online');
+  await town.pass(30_000);
+  await expect.poll(() => linesAbout(ana, /^New route/)).toHaveLength(1);
+
+  await ana.tap('Route overview');
+  await expect.poll(() => ana.mapFeatures('route-marks')).toMatchObject([{ name: 'Town Library' }]);
+  await ana.screenshot('navigation-overview');
+  await ana.tap('End');
+  await ana.restart();
+  await expect(ana.button('Where to?')).toBeVisible();
+});
+
+test('a confirmed crash ahead brings the offer of a faster route', async ({ town }) => {
+  const ana = await town.phone('Ana', { at: town.at('S') });
+  await navigateTo(ana, 'Fuel Stop');
+  await ana.driveRoute({ forM: 100 });
+  await expect(maneuverCard(ana)).toContainText('Second Street');
+  const spot = movePoint(town.at('A'), 500, 0);
+  for (const name of ['Bruno', 'Carla']) await reportAt(await town.person(name), 'crash', spot);
+
+  await expect(ana.page.getByRole('dialog', { name: /^Save \d+ min/ })).toBeVisible();
+  expect(await linesAbout(ana, /A faster route saves/)).toHaveLength(1);
+  await ana.screenshot('faster-route');
+  await ana.tap('Take it');
+  await expect(maneuverCard(ana)).toContainText('First Street');
+});
+
+test('home and recent destinations are kept on the phone', async ({ town }) => {
+  const ana = await town.phone('Ana');
+  await ana.tap('Where to?');
+  await ana.tap(/^Home/);
+  await searchFor(ana, 'Town Library');
+  await ana.tap('Gas');
+  await ana.tap(/^Fuel Stop/);
+  await ana.tap('Start');
+  await ana.tap('End');
+
+  await ana.restart();
+  await ana.tap('Where to?');
+  await expect(ana.button(/^Fuel Stop/)).toBeVisible();
+  await ana.expectAccessible();
+  await ana.screenshot('search');
+  await ana.tap(/^Home/);
+  await expect(ana.page.getByRole('dialog', { name: 'Town Library' })).toContainText('2 km');
+});
+
+test('Route options says why there are no routes, and recovers', async ({ town }) => {
+  const ana = await town.phone('Ana');
+  await ana.page.route('**/routes', (request) => request.abort(), { times: 1 });
+  await showRoutesTo(ana, 'Fuel Stop');
+  await expect(ana.text('Routes unavailable')).toBeVisible();
+  await ana.tap('Try again');
+  await expect(routeCards(ana).first()).toBeChecked();
+
+  await test.step('a tap on the map chooses another route', async () => {
+    await expect(async () => {
+      const { x, y } = (await ana.mapFeatures('route-marks')).find(({ index }) => index === 1);
+      await ana.page.mouse.click(x, y);
+      await expect(routeCards(ana).nth(1)).toBeChecked({ timeout: 2000 });
+    }).toPass();
+  });
+
+  await ana.setLink('offline');
+  await ana.page.getByRole('checkbox', { name: 'Avoid highways' }).click();
+  await expect(ana.text("New routes can't be found while you're offline.")).toBeVisible();
+  await ana.setLink('online');
+  await expect(routeCards(ana).first()).toBeVisible();
+});
+
+test('Route options says when a business will have closed by the arrival', async ({ town }) => {
+  const ana = await town.phone('Ana', { at: town.at('S') });
+  const [day, close] = await ana.page.evaluate((closingMs) => {
+    const closing = new Date(closingMs);
+    return [closing.getDay(), closing.toTimeString().slice(0, 5)];
+  }, town.clock.now() + 120_000);
+  const shop = {
+    name: 'Corner Bakery',
+    category: 'shop',
+    isMobile: false,
+    address: '',
+    photoUrl: null,
+  };
+  const body = {
+    id: randomUUID(),
+    ...shop,
+    ...town.at('F'),
+    hours: [{ day, open: '00:00', close }],
+  };
+  await (await town.person('Diego')).call('createBusiness', { body });
+
+  await showRoutesTo(ana, 'Corner Bakery');
+  await expect(ana.text('Closed when you arrive')).toBeVisible();
+  await ana.screenshot('routes-closed');
+});
+
+test('with background location refused, a notice says that the app must stay open', async ({
+  town,
+}) => {
+  const permissions = { backgroundLocation: 'undetermined' };
+  const ana = await town.phone('Ana', { permissions, promptAnswer: 'denied' });
+  await ana.page.getByRole('switch', { name: 'Alerts off' }).click();
+  await ana.tap('Continue');
+  await expect(ana.text('Alerts work only while the app is open')).toBeVisible();
+  await expect(ana.page.getByRole('switch', { name: 'Alerts on' })).toBeChecked();
+});
