@@ -83,6 +83,12 @@ describe('a business', () => {
   });
 });
 
+test('a search from a hair beside a business finds it', async () => {
+  const { truck } = await openTruck({ lat: 1e-200, lng: 0 });
+  const search = { near: { lat: 0, lng: 0 }, fragments: ['taco'], categories: [], limit: 5 };
+  expect(await findBusinessesNear(town.servers[0].context, search)).toEqual([truck]);
+});
+
 test("the map's kept reply lasts only until something in it changes or runs out", async () => {
   const spot = freshSpot();
   const count = async () =>

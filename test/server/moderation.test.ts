@@ -142,3 +142,12 @@ test('a seller cannot shake off a case by deleting the item', async () => {
   expect(await caseOf(item)).toBeUndefined();
   expect(await outcomeOf(flag(witness, 'item', { id: randomUUID() }))).toBe('not_found');
 });
+
+test("a case stays open while anyone's flag does, and closes with the last flagger's account", async () => {
+  const [item, flaggers] = [await sell(witness), [await town.signIn(), await town.signIn()]];
+  for (const flagger of flaggers) await flag(flagger, 'item', item);
+  await flaggers[0].call('deleteMe', {});
+  expect((await caseOf(item)).flags).toHaveLength(1);
+  await flaggers[1].call('deleteMe', {});
+  expect([await caseOf(item), await caseOf(item, 'decided')]).toEqual([undefined, undefined]);
+});

@@ -23,7 +23,8 @@ export function inCellsOf(box: BBox) {
 
 /** On a plane, which within a town errs by far less than a rounded distance shows. */
 export function squaredDistanceM(from: LatLng) {
-  const northM = sql`((lat - ${from.lat}) * ${METRES_PER_DEGREE})`;
-  const eastM = sql`((lng - ${from.lng}) * ${metresPerDegreeLng(from.lat)})`;
+  // Adding a full turn rounds off differences so tiny that PostgreSQL would refuse to square them.
+  const northM = sql`((lat + 360 - ${from.lat + 360}) * ${METRES_PER_DEGREE})`;
+  const eastM = sql`((lng + 360 - ${from.lng + 360}) * ${metresPerDegreeLng(from.lat)})`;
   return sql<number>`(${northM} * ${northM} + ${eastM} * ${eastM})`;
 }

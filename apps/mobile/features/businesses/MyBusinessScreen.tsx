@@ -28,8 +28,8 @@ import { BusinessPhoto, FactRows, StatusTags } from './BusinessFacts';
 import { LiveSwitches } from './LiveSwitches';
 
 const MODERATED = {
-  hidden: 'A moderator has hidden your business. Your inbox says why.',
-  removed: 'A moderator has removed your business. Your inbox says why.',
+  hidden: 'A moderator has hidden your business. See your inbox.',
+  removed: 'A moderator has removed your business. See your inbox.',
 };
 
 const openEditor = () => router.push('/my-business/edit');

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@driver-alert/core';
 import type { Setup } from '../../context';
 import { DONE } from '../../http/routes';
-import { refreshItemsOf } from '../items/service';
+import { announceSellerName } from '../items/service';
 import { endSessions, sweepSessions } from './sessions';
 import { mailCode, sweepCodes, verifyCode } from './signIn';
 import { getUser, toUser, updateUser } from './users';
@@ -26,7 +26,7 @@ export function accountRoutes(setup: Setup): void {
   route('updateMe', ({ user, body }) =>
     writeAs(user, async (tx) => {
       const updated = await updateUser(tx, user.id, body);
-      if (body.displayName !== undefined) await refreshItemsOf(tx, user.id);
+      if (body.displayName !== undefined) await announceSellerName(tx, user.id);
       return { user: toUser(updated, settings) };
     }),
   );

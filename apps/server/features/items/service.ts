@@ -18,7 +18,16 @@ export async function setItemStanding(tx: Tx, id: string, standing: Standing): P
   if (row) await saveItem(tx, { ...row, standing });
 }
 
-/** After the seller's name or standing has changed. */
+/** One event for each cell renews the map's kept replies, and phones get the rest from those. */
+export async function announceSellerName({ db, publish }: Tx, sellerId: string): Promise<void> {
+  const byCell = new Map((await itemsOf(db, sellerId)).map((row) => [row.cell, row]));
+  for (const [cell, row] of byCell) {
+    const event = { type: 'itemChanged', item: toItem(row) } as const;
+    if (cell !== null) publish({ to: 'cells', cells: [cell], event });
+  }
+}
+
+/** After the seller's standing has changed. */
 export async function refreshItemsOf(tx: Tx, sellerId: string): Promise<void> {
   for (const row of await itemsOf(tx.db, sellerId)) await saveItem(tx, row);
 }

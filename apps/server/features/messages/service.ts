@@ -33,26 +33,27 @@ export async function refreshThreads(tx: Tx, about: Subject | { 'me.counterpartI
   );
 }
 
-/** Before an account is deleted. It gives the threads that live on with their other side. */
-export async function leaveThreads({ db, lock }: Tx, userId: string): Promise<{ id: string }[]> {
+/** Before an account is deleted. Its threads live on for as long as their other side does. */
+export async function leaveThreads({ db }: Tx, userId: string): Promise<{ id: string }[]> {
   const own = db
     .selectFrom('conversationSides')
-    .select('conversationId as id')
+    .select('conversationId')
     .where('userId', '=', userId);
-  await lock(...(await own.execute()).map(({ id }) => `conversation:${id}`));
-  await db
-    .deleteFrom('conversations')
-    .where('id', 'in', own.where('counterpartId', 'is', null))
+  // First, so that it waits for the other side, should that be deleting its account too.
+  const threads = await db
+    .updateTable('conversations')
+    .set(UNKEYED)
+    .where('id', 'in', own)
+    .returning('id')
     .execute();
   await db
     .updateTable('conversations')
     .set({ formerSubject: null })
     .where('ownerId', '=', userId)
     .execute();
-  return db
-    .updateTable('conversations')
-    .set(UNKEYED)
-    .where('id', 'in', own)
-    .returning('id')
+  await db
+    .deleteFrom('conversations')
+    .where('id', 'in', own.where('counterpartId', 'is', null))
     .execute();
+  return threads;
 }

@@ -32,17 +32,20 @@ export const selectSides = (db: Db) =>
     .select(['counterpart.displayName', 'counterpart.standing as counterpartStanding'])
     .select(['items.title', 'items.photoUrls', 'items.standing as itemStanding'])
     .select(['businesses.name', 'businesses.photoUrl', 'businesses.standing as businessStanding'])
-    .select(({ selectFrom, fn }) => {
-      const messages = selectFrom('messages').whereRef('conversationId', '=', 'conversations.id');
+    .select((eb) => {
+      const messages = eb
+        .selectFrom('messages')
+        .whereRef('conversationId', '=', 'conversations.id');
       const block = (from: 'me.userId' | 'me.counterpartId', to: typeof from) =>
-        selectFrom('blocks')
+        eb
+          .selectFrom('blocks')
           .select('blockedId')
           .whereRef('blocks.userId', '=', from)
           .whereRef('blockedId', '=', to);
       return [
         messages.select('messages.id').orderBy('seq', 'desc').limit(1).as('lastMessageId'),
         messages
-          .select(fn.countAll<number>().as('count'))
+          .select(eb.fn.countAll<number>().as('count'))
           .whereRef('seq', '>', 'me.readSeq')
           .whereRef('senderId', '<>', 'me.userId')
           .as('unreadCount'),

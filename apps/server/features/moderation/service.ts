@@ -1,23 +1,22 @@
+import { sql } from 'kysely';
 import type { Tx } from '../../db/writes';
 
-/** Before an account is deleted: a case that only its flags kept open leaves the queue. */
-export async function withdrawFlagsOf({ db, lock }: Tx, userId: string): Promise<void> {
-  const withdrawn = await db
-    .selectFrom('flags')
-    .select('caseId')
-    .where('userId', '=', userId)
+/** Before an account is deleted, and its flags with it: a case that only they kept open closes. */
+export async function withdrawFlagsOf({ db }: Tx, userId: string): Promise<void> {
+  const waiting = db.selectFrom('flags').where('resolved', '=', false);
+  const flagged = waiting.select('caseId').where('userId', '=', userId);
+  const firstByOthers = waiting
+    .select(db.fn.min('createdAtMs').as('first'))
+    .where('userId', '<>', userId)
+    .where('caseId', '=', sql.ref<string>('cases.id'));
+
+  const update = db.updateTable('cases').where('id', 'in', flagged);
+  // The first write waits for whoever is adding a flag, so that the second sees it.
+  await update.set({ openedAtMs: null }).execute();
+  await update.set({ openedAtMs: firstByOthers }).execute();
+  await db
+    .deleteFrom('cases')
+    .where('id', 'in', flagged)
+    .where((eb) => eb.and({ openedAtMs: null, decidedAtMs: null }))
     .execute();
-  await lock(...withdrawn.map(({ caseId }) => `case:${caseId}`));
-  await db.deleteFrom('flags').where('userId', '=', userId).execute();
-  for (const { caseId } of withdrawn) {
-    const openedAtMs = db
-      .selectFrom('flags')
-      .select(db.fn.min('createdAtMs').as('first'))
-      .where((eb) => eb.and({ caseId, resolved: false }));
-    await db.updateTable('cases').set({ openedAtMs }).where('id', '=', caseId).execute();
-    await db
-      .deleteFrom('cases')
-      .where((eb) => eb.and({ id: caseId, openedAtMs: null, decidedAtMs: null }))
-      .execute();
-  }
 }
