@@ -1,7 +1,9 @@
 import { gzipSync } from 'node:zlib';
-import { openExtract, openTiles, readManifest } from '@driver-alert/maps';
+import { openExtract, openRouter, openTiles, readManifest } from '@driver-alert/maps';
 import { createOSMStream } from 'osm-pbf-parser-node';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { DEMO_START, prepareDemoRegion } from '../../dev/demo/region';
+import { scratchFolder } from '../../packages/maps/test/support/drawMap';
 import { areasOver, featuresAt, isWet, tileAt } from '../../packages/maps/test/support/readTiles';
 import { realExtractNames, realExtractPath, realRegion } from '../support/realRegion';
 
@@ -95,4 +97,27 @@ test('the Empire State Building has its height and its setbacks', async () => {
     Math.max(...areasOver(tiles, 'buildings', { lat, lng }).map(({ heightM }) => heightM));
   expect(heightAt(40.74844, -73.98566)).toBeGreaterThan(370);
   expect(heightAt(40.74818, -73.98505)).toSatisfy((heightM) => heightM > 10 && heightM < 120);
+});
+
+test('the demo has its river, and roads that join across its tiles, and is made once', async () => {
+  const dir = scratchFolder();
+  await prepareDemoRegion(dir);
+  const { id, locality } = readManifest(dir);
+  const tiles = openTiles(dir);
+  onTestFinished(tiles.close);
+  expect([isWet(tiles, { lat: -34.89, lng: -56.22 }), isWet(tiles, DEMO_START)]).toEqual([
+    true,
+    false,
+  ]);
+
+  const [cerro, carrasco] = [
+    { lat: -34.885, lng: -56.255 },
+    { lat: -34.885, lng: -56.06 },
+  ];
+  const options = { avoidTolls: false, avoidHighways: false, isReroute: false, departAtMs: 0 };
+  const minutes = openRouter(dir, locality).travelTimeS(cerro, carrasco, options) / 60;
+  expect(minutes).toSatisfy((value) => value > 15 && value < 60);
+
+  await prepareDemoRegion(dir);
+  expect(readManifest(dir).id).toBe(id);
 });

@@ -5,7 +5,7 @@ import type { OsmVisitor } from './extract';
 
 export type ElementKind = OsmRelation['members'][number]['type'];
 
-export const NANODEGREES = 1e9;
+const NANODEGREES = 1e9;
 const MEMBER_KINDS = ['node', 'way', 'relation'] as const;
 const GROUP_KINDS = [undefined, 'node', 'node', 'way', 'relation'] as const;
 
