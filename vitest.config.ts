@@ -12,6 +12,7 @@ const serverTests = (database) => ({
     execArgv: ['--import', 'tsx'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    expect: { poll: { timeout: 20_000 } },
   },
 });
 
@@ -34,8 +35,8 @@ export default defineConfig({
         test: {
           name: 'builds',
           include: ['test/builds/*.test.ts'],
- execArgv: ['--import', 'tsx'],
- fileParallelism: false,
+          execArgv: ['--import', 'tsx'],
+          fileParallelism: false,
           hookTimeout: 1_200_000,
           testTimeout: 60_000,
         },

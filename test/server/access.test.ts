@@ -1,6 +1,6 @@
 /** Every route that the server registers, called as a guest, a stranger, a moderator and the owner. */
 import { randomUUID } from 'node:crypto';
-import { subscribe } from 'node:diagnostics_channel';
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { MAP_PATHS, SIGNED_OUT_CLOSE_CODE } from '@driver-alert/contract';
 import { bboxAround } from '@driver-alert/core';
 import { expect, test } from 'vitest';
@@ -11,17 +11,18 @@ import { CENTRE } from './support/standIns';
 import { sharedTown } from './support/town';
 
 const registered = new Set<string>();
-subscribe('fastify.initialization', ({ fastify }) =>
+const noteRoutes = ({ fastify }) =>
   fastify.addHook('onRoute', ({ method, url }) => {
     for (const each of [method].flat()) if (each !== 'HEAD') registered.add(`${each} ${url}`);
-  }),
-);
-
+  });
+subscribe('fastify.initialization', noteRoutes);
 const town = await sharedTown({
   servers: 1,
   settings: { METRICS_TOKEN: randomUUID() },
   parts: { webAppDir: import.meta.dirname },
 });
+unsubscribe('fastify.initialization', noteRoutes);
+
 const [stranger, moderator, owner, buyer] = await Promise.all(
   ['Stranger', 'Moderator', 'Owner', 'Buyer'].map((name) => town.signIn(name)),
 );

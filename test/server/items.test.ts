@@ -2,7 +2,7 @@ import { LIMITS, thumbnailUrl } from '@driver-alert/contract';
 import { bboxAround, cellOf, DAY_MS, distanceBetweenM, movePoint } from '@driver-alert/core';
 import { PER_REPLY, PER_USER } from '@driver-alert/server/limits';
 import sharp from 'sharp';
-import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import {
   askAbout,
   flag,
@@ -21,14 +21,14 @@ import {
 import { outcomeOf, race, sharedTown } from './support/town';
 
 // Small enough to reach in a few requests.
-vi.mock('@driver-alert/server/limits', async (original) => {
-  const limits = await original();
-  return {
-    ...limits,
-    PER_USER: { ...limits.PER_USER, items: 25, unusedPhotos: 5 },
-    PER_REPLY: { ...limits.PER_REPLY, itemsOnMap: 12, itemsInList: 4 },
-  };
-});
+for (const [limits, lower] of [
+  [PER_USER, { items: 25, unusedPhotos: 5 }],
+  [PER_REPLY, { itemsOnMap: 12, itemsInList: 4 }],
+]) {
+  const real = { ...limits };
+  Object.assign(limits, lower);
+  afterAll(() => Object.assign(limits, real));
+}
 
 const town = await sharedTown();
 const buyer = await town.signIn('Bea');
