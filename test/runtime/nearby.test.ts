@@ -1,5 +1,6 @@
 import {
   bboxAround,
+  boxOfCells,
   cellBBox,
   cellOf,
   cellsIn,
@@ -7,7 +8,7 @@ import {
   HOUR_MS,
   SECOND_MS,
 } from '@driver-alert/core';
-import { boxOfCells, compactGroups } from '@driver-alert/mobile/runtime/nearby/boxes';
+import { compactGroups } from '@driver-alert/mobile/runtime/nearby/boxes';
 import { createHoldings } from '@driver-alert/mobile/runtime/nearby/holdings';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';

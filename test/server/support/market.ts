@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { bboxAround, cellsIn, movePoint } from '@driver-alert/core';
-import { boxOfCells } from '@driver-alert/mobile/runtime/nearby/boxes';
+import { bboxAround, boxOfCells, cellsIn, movePoint } from '@driver-alert/core';
 import sharp from 'sharp';
 import { CENTRE } from './standIns';
 

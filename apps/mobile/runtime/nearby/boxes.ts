@@ -1,16 +1,7 @@
-import { bboxOf, cellBBox, countCellsIn, type BBox } from '@driver-alert/core';
+import { boxOfCells, countCellsIn } from '@driver-alert/core';
 
 /** A request may cover this many times the cells that it is made for. */
 const MAX_COVER = 4;
-
-/** The smallest box of whole cells that holds them all. */
-export const boxOfCells = (cells: number[]): BBox =>
-  bboxOf(
-    cells.map(cellBBox).flatMap(({ west, south, east, north }) => [
-      { lat: south, lng: west },
-      { lat: north, lng: east },
-    ]),
-  );
 
 export const halves = (cells: number[]): number[][] => [
   cells.slice(0, cells.length / 2),

@@ -1,11 +1,11 @@
 /** Keeps one kind of thing current in the wanted cells: by pushes, and by a poll behind them. */
-import { cellOf, SECOND_MS, type BBox } from '@driver-alert/core';
+import { boxOfCells, cellOf, SECOND_MS, type BBox } from '@driver-alert/core';
 import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import type { Events } from '../events';
 import type { Scope } from '../scope';
 import type { Area, Interest } from './area';
-import { boxOfCells, compactGroups, halves } from './boxes';
+import { compactGroups, halves } from './boxes';
 import { createHoldings, type Placed } from './holdings';
 
 const POLL_INTERVAL_MS = 30 * SECOND_MS;

@@ -2,7 +2,7 @@
  * The world as a grid, numbered row by row from the south-west. A phone asks for and listens to
  * whole cells, so the server learns where a driver is to a few kilometres and no better.
  */
-import type { BBox } from './bbox';
+import { bboxOf, type BBox } from './bbox';
 import type { LatLng } from './point';
 
 /** A power of two, so that cell borders are exact in floating point. A cell is 3.5 km tall. */
@@ -42,6 +42,15 @@ export function cellBBox(cell: number): BBox {
   const sizeDeg = 1 / CELLS_PER_DEGREE - BORDER_DEG;
   return { west, south, east: west + sizeDeg, north: south + sizeDeg };
 }
+
+/** The smallest box of whole cells that holds them all. */
+export const boxOfCells = (cells: number[]): BBox =>
+  bboxOf(
+    cells.map(cellBBox).flatMap(({ west, south, east, north }) => [
+      { lat: south, lng: west },
+      { lat: north, lng: east },
+    ]),
+  );
 
 /** Whether the box holds the whole of each cell that it touches. */
 export function isWholeCells({ west, south, east, north }: BBox): boolean {
