@@ -20,6 +20,7 @@ export const REQUESTS_PER_MINUTE: Partial<Record<EndpointName, number>> = {
   openConversation: 30,
   sendMessage: 120,
   flag: 20,
+  searchPlaces: 300,
   findStops: 30,
   getWeather: 30,
   ask: 10,

@@ -31,7 +31,8 @@ export const SCHEMA = `
   CREATE INDEX entries_by_category ON entries (category, lat, lng);
   CREATE INDEX entries_by_position ON entries (lat, lng);
   CREATE VIRTUAL TABLE entry_words USING fts5 (
-    spellings, context, content = '', detail = column, columnsize = 0, tokenize = ascii
+    spellings, context,
+    content = '', detail = column, columnsize = 0, tokenize = ascii, prefix = '1 2'
   );
   CREATE VIRTUAL TABLE vocabulary USING fts5vocab (entry_words, row);
   CREATE VIRTUAL TABLE street_bounds USING rtree (id, west, east, south, north);
