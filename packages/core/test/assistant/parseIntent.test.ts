@@ -63,7 +63,8 @@ describe('reports', () => {
         turn off police alerts | warn me about potholes | avoid the accident | open the camera | I hate potholes
         hazard lights | put the hazards on | I pressed it by accident | stock market crash | I need the police
         I'm going to crash at my friend's | there's a crash in the housing market | I got a new camera
-        I'm a wreck | cancel the crash report | tell me about the accident ahead | crash course`,
+        I'm a wreck | cancel the crash report | tell me about the accident ahead | crash course
+        thank you, officer | oops, accident | hazards on | police near me | I doubt there's a cop ahead`,
       "the app's own voice": 'Police reported ahead | Crash reported. Say undo to take it back.',
     }),
   )('%s never files a report', (_, phrases) => {

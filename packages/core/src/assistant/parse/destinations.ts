@@ -36,6 +36,10 @@ const NAMES_DISH = anywhere(DISH);
 const NEARBY = either(`
   near ?by|near (?:me|us|here)|close (?:by|to (?:me|us|here))|a?round here|in (?:the|this) area|
   (?:on|along) (?:the|my|our|this) (?:way|route)|en route`);
+const SEEKING_WORDS = new RegExp(
+  `^(?:an? |any |(?:the |my )?(?:nearest|closest|nearby) )+| ${NEARBY}$`,
+  'g',
+);
 const IS_NEAR = anywhere(NEARBY, 'near(?:est)?|closest|close$|closet|next|around$|ahead|coming up');
 const SEEKS = anywhere(`
   find|locate|search|look(?:ing)? for|needs?|want|could (?:use|do with|go for)|fancy|craving|(?:low|short) on|out of|
@@ -108,10 +112,6 @@ const SAVED_PLACES = keysOf(SAVED).map((place) => ({
 }));
 
 const ANY_ONE = opening('an?|some|any|somewhere|(?:the )?(?:nearest|closest|next)');
-const SEEKING_WORDS = new RegExp(
-  `^(?:an? |any |(?:the |my )?(?:nearest|closest|nearby) )+| ${NEARBY}$`,
-  'g',
-);
 
 function navigateTo(place: string, { quote }: Utterance): Intent {
   const name = place.replace(SEEKING_WORDS, '');

@@ -72,6 +72,7 @@ const IS_OFF_THE_ROAD =
   /\b(?:in|on|of|with) (?:my|our|your|his|her) (?!left|right|lane|side|way|route|direction)/;
 /** It was cut short, or it asks for something to be switched: "hazards on". */
 const DANGLES = /(?:^|(?<!lights) )(?:on|off|in|at|is|are|an?|the)$/;
+const MERELY_REFERS = opening('the|that|this|i|we|to|it');
 const MAY_BE_A_SEARCH = anywhere(
   '^next|near ?by|near (?:me|us|here)|a?round(?: here)?$|(?:my|our|the) (?:route|way)$|area',
 );
@@ -86,43 +87,36 @@ const without = (text: string, ...parts: RegExp[]) =>
   parts.reduce((rest, part) => rest.replace(part, '').trim(), text);
 
 function readsAsScene(text: string, mention: Mention): boolean {
+  // "Watch out, there is…" announces twice.
   const before = without(mention.before, OPENS_WITH_ORDER, SIGHTING, SIGHTING, NAMED_ROAD);
-  const after = without(
-    mention.after,
-    ENDS_WITH_ORDER,
-    NAMED_ROAD,
-    ...(isOrder(text) ? [/^report/] : []),
-  );
+  const rest = without(mention.after, ENDS_WITH_ORDER, NAMED_ROAD);
+  const after = isOrder(text) ? without(rest, /^report/) : rest;
   const isAnnounced = isOrder(text) || SIGHTING.test(text);
   const isHere = HERE.test(text) || text.search(NAMED_ROAD) >= 0;
-
-  if (
-    IS_KNOWN_THING.test(before) ||
-    [IS_OPINION, IS_OFF_THE_ROAD, DANGLES].some((fault) => fault.test(after))
-  )
-    return false;
-  // A strange word right after the hazard's makes something else of it: "Crash Burger".
-  if (countStrange(without(before, ADJECTIVES)) + countStrange(after.split(' ')[0]!) > 0)
-    return false;
-  if (!isAnnounced && MAY_BE_A_SEARCH.test(text)) return false;
-  if (
-    !isAnnounced &&
-    !isHere &&
-    /^(?:the|that|this|i|we|to|it)\b/.test(before) &&
-    !/ (?:is|are) /.test(mention.name)
-  )
-    return false;
   const signs = isHere ? 1 + Number(isAnnounced) : Number(/\breport/.test(text));
-  return countStrange(`${before} ${after}`) <= signs * STRANGE_WORDS_PER_SIGN;
+
+  const faults = [
+    IS_KNOWN_THING.test(before),
+    [IS_OPINION, IS_OFF_THE_ROAD, DANGLES].some((pattern) => pattern.test(after)),
+    !isAnnounced && MAY_BE_A_SEARCH.test(text),
+    !isAnnounced && !isHere && MERELY_REFERS.test(before) && !/ (?:is|are) /.test(mention.name),
+    // A strange word beside the hazard's makes something else of it: "app crash", "Crash Burger".
+    countStrange(`${without(before, ADJECTIVES)} ${after.split(' ')[0]!}`) > 0,
+    countStrange(`${before} ${after}`) > signs * STRANGE_WORDS_PER_SIGN,
+  ];
+  return !faults.includes(true);
 }
 
 const HEDGES = anywhere(
   'think|thought|guess|reckon|believe|maybe|perhaps|possibl[ey]|probably|might|may|could be',
 );
+/** "Thanks, officer" and "oops, accident" are no sightings, though only the hazard is left of them. */
+const COURTESY = anywhere('thanks?|sorry|oops|whoops|hello|hi|good|great|excuse|help|yes|sure');
 const ASKS_LEAVE = opening('(?:can|could|may) (?:i|we) report');
 
 /** A report, or a doubt that the driver can settle, or nothing where no report can be meant. */
-export function readReport({ text, hasQuestionMark, isRequest }: Utterance): Intent | undefined {
+export function readReport(utterance: Utterance): Intent | undefined {
+  const { text, leadIn, hasQuestionMark, isRequest } = utterance;
   const mention = findHazard(text);
   if (!mention || NAME_ENDING.test(mention.after)) return undefined;
   const vetoes = [ASKS, DENIES, SUPPOSES, IS_HEARSAY_OR_PAST, WANTS_SOMETHING_ELSE];
@@ -132,6 +126,7 @@ export function readReport({ text, hasQuestionMark, isRequest }: Utterance): Int
   if (ASKS_LEAVE.test(text)) return doubt;
   if (QUESTION_OPENING.test(text) || (isRequest ? !isOrder(text) : hasQuestionMark))
     return undefined;
+  if (text === mention.name && !text.includes(' ') && COURTESY.test(leadIn)) return doubt;
   // "Can you report potholes?" may ask only whether that is possible.
   if (isRequest && text === `report ${mention.name}` && text.endsWith('s')) return doubt;
   // "A crash, I mean police" leaves it open which of the two was meant.

@@ -4,6 +4,8 @@ import { wordsOf } from '../../text';
 export interface Utterance {
   /** The words that carry the meaning, with one space between each. */
   text: string;
+  /** The greetings and manners that came before them. */
+  leadIn: string;
   hasQuestionMark: boolean;
   /** It opened with "can you" or the like, which makes a question mark mere politeness. */
   isRequest: boolean;
@@ -82,7 +84,7 @@ export function utteranceOf(said: string): Utterance {
 
   const joined = () => words.map(({ word }) => word).join(' ');
   const countIn = (text = '') => wordsOf(text).length;
-  const isRequest = HAS_REQUEST.test(joined());
+  const fullText = joined();
   for (;;) {
     const leading = countIn(LEAD_IN.exec(joined())?.[0]);
     const trailing = countIn(SIGN_OFF.exec(joined())?.[0]);
@@ -95,7 +97,8 @@ export function utteranceOf(said: string): Utterance {
   return {
     text,
     hasQuestionMark: /[?？¿]/.test(said),
-    isRequest,
+    leadIn: fullText.slice(0, fullText.lastIndexOf(text)),
+    isRequest: HAS_REQUEST.test(fullText),
     quote(part) {
       const first = countIn(text.slice(0, text.lastIndexOf(part)));
       return said.slice(words[first]!.start, words[first + countIn(part) - 1]!.end);

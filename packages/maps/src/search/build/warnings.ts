@@ -54,7 +54,7 @@ export function collectWarnings() {
       for (const nodeId of nodeIds) {
         const candidate = candidates.get(nodeId);
         if (candidate?.type !== 'level_crossing') continue;
-        candidate.isOnRoad ||= readRoad(tags, () => 0) !== null;
+        candidate.isOnRoad ||= readRoad(tags, 0) !== null;
         if (tags.railway) candidate.hasLiveTrack ||= !DEAD_RAILWAYS.has(tags.railway);
       }
     },
