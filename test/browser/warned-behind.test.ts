@@ -1,5 +1,4 @@
 import { measurePath, pointAlong } from '@driver-alert/core';
-import { DEMO_START } from '../../dev/demo/region';
 import { expect, test } from './support';
 import { alertBanner, linesAbout, maneuverCard, routeCards } from './support/driving';
 
