@@ -1,7 +1,6 @@
 import type { Hours } from '@driver-alert/core';
-import { StyleSheet } from 'react-native';
 import { useDevice } from '../../../runtime';
-import { Field, ListRow, presentSheet, Section, Text } from '../../../ui';
+import { Field, ListRow, presentSheet, Section } from '../../../ui';
 import { describeDay, WEEK } from '../words';
 import { DaySheet } from './DaySheet';
 
@@ -27,11 +26,7 @@ export function HoursField({ openings, onChange }: HoursFieldProps) {
           <ListRow
             key={day}
             title={name}
-            trailing={
-              <Text variant="detail" color="muted" tabular style={styles.times}>
-                {describeDay(openings, day, locale)}
-              </Text>
-            }
+            detail={describeDay(openings, day, locale)}
             chevron
             onPress={() => void edit(day, name)}
           />
@@ -40,5 +35,3 @@ export function HoursField({ openings, onChange }: HoursFieldProps) {
     </Field>
   );
 }
-
-const styles = StyleSheet.create({ times: { maxWidth: '55%', textAlign: 'right' } });
