@@ -9,7 +9,8 @@ import { emailOf, MODERATOR } from './demo/people';
 import { fixedAssistant } from './fixedAssistant';
 import { codeIn, createMailbox } from './mailbox';
 
-interface DevTownParts extends Pick<ServerParts, 'region' | 'webAppDir'> {
+interface DevTownParts extends Pick<ServerParts, 'webAppDir'> {
+  region: ServerParts['region'] & ServerParts['routing'];
   /** Where the caller makes it reachable. */
   url: string;
   databaseFile: string;

@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist, withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
 
 /** A store takes each id once, so a town that publishes the app sets its own. */
-const APP_ID = (process.env.APP_ID as string | undefined) ?? 'org.driveralert.app';
+const APP_ID = process.env.APP_ID ?? 'org.driveralert.app';
 
 const BLUE = '#0A5BD8';
 const NOTIFICATION_ICON = './assets/notification.png';

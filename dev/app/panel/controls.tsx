@@ -37,7 +37,7 @@ export function Choice<Value extends string>(props: {
   label: string;
   options: Record<Value, string>;
   value: string;
-  onChange: (value: Value) => void;
+  onChange: (value: NoInfer<Value>) => void;
 }) {
   return (
     <div className="line" role="group" aria-label={props.label}>

@@ -45,7 +45,7 @@ export function createMapShelf() {
   async function load(map: TestMap) {
     if (map === 'montevideo') {
       await prepareDemoRegion(DEMO_REGION_DIR);
-      const at = (_name: string) => ({ lat: DEMO_START.lat, lng: DEMO_START.lng });
+      const at = () => ({ lat: DEMO_START.lat, lng: DEMO_START.lng });
       return { ...(await openFolder(DEMO_REGION_DIR)), at };
     }
     const { xml, at } = sketchToOsm(map);

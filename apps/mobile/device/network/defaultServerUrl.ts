@@ -1,4 +1,4 @@
-const named = process.env.EXPO_PUBLIC_SERVER_URL as string | undefined;
+const named = process.env.EXPO_PUBLIC_SERVER_URL;
 
 /** The server that was named when the app was built. */
 export const defaultServerUrl = named ? new URL(named).origin : null;
