@@ -24,5 +24,9 @@ export function createSmtpMailer(url: string, from: string): Mailer {
     },
     { from, headers: { 'auto-submitted': 'auto-generated' } },
   );
-  return { send: async (mail) => void (await transport.sendMail(mail)) };
+  return {
+    async send(mail) {
+      await transport.sendMail(mail);
+    },
+  };
 }

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { statSync } from 'node:fs';
 import { join } from 'node:path';
@@ -13,6 +14,8 @@ import { bundle, newStorage, runNode, tempDir } from './support/processes';
 import { dump, furnish, tableNames } from './support/scene';
 import { openTown, startTown } from './support/town';
 
+const SERVER = 'test/server/support/maplessServer.ts';
+
 const partsOn = async (storage) => ({ parts: { database: await openDatabase(storage) } });
 
 /** Only SQLite dies with the server, and has to recover. */
@@ -24,7 +27,7 @@ test(`a server that is killed during writes, ${KILLS} times, loses none that it 
   const drivers = await Promise.all([1, 2, 3, 4].map(() => town.signIn()));
   await town.close();
 
-  const program = await bundle('test/server/support/maplessServer.ts');
+  const program = await bundle(SERVER);
   const answered: string[] = [];
   for (let round = 0; round < KILLS; round++) {
     const NOW_MS = String(town.clock.now() + round * HOUR_MS);
@@ -54,6 +57,30 @@ test(`a server that is killed during writes, ${KILLS} times, loses none that it 
     expect([countIn(reports), countIn(votes)]).toEqual([revision, confirmCount]);
   }
 }, 240_000);
+
+const CAN_LIMIT_FILES = process.platform === 'linux' && !ON_POSTGRES;
+
+test.runIf(CAN_LIMIT_FILES)(
+  'a commit that the disk refuses gets a clear error, and heals',
+  async () => {
+    const storage = await newStorage();
+    const town = await openTown(await partsOn(storage));
+    const { token } = await town.signIn();
+    await town.close();
+    const server = runNode([await bundle(SERVER)], {
+      ...storage,
+      NOW_MS: String(town.clock.now()),
+    });
+    const call = createClient({ serverUrl: await server.listening(), token, fetch });
+    const limitFiles = (bytes) =>
+      execFileSync('prlimit', [`--pid=${server.pid}`, `--fsize=${bytes}:`]);
+
+    limitFiles(0);
+    await expect(report(call)).rejects.toThrow('disk is full');
+    limitFiles('unlimited');
+    expect((await report(call)).merged).toBe(false);
+  },
+);
 
 test.skipIf(ON_POSTGRES)('a backup made during writes restores all that came before', async () => {
   const { DATA_DIR } = await newStorage();

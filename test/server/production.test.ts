@@ -3,7 +3,7 @@ import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
-import { join, relative, resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { createClient, MAP_PATHS } from '@driver-alert/contract';
 import { CRASH_DELAY_S } from '@driver-alert/core';
@@ -45,11 +45,13 @@ async function importStreet(name: string, dir: string) {
 }
 
 test.skipIf(ON_POSTGRES)('the bundle holds nothing of the tooling', () => {
-  const sources = ['main', 'worker']
-    .flatMap((name) => JSON.parse(readFileSync(join(dist, `${name}.js.map`), 'utf8')).sources)
-    .map((source) => relative('.', resolve(dist, source)));
-  expect(sources).toContain('apps/server/main.ts');
-  expect(sources.filter((path) => /^(dev|bench|(packages\/\w+\/)?test)\//.test(path))).toEqual([]);
+  // The bundler puts each file's path in a comment above its code.
+  const sources = ['main.js', 'worker.js']
+    .flatMap((name) => readFileSync(join(dist, name), 'utf8').match(/(?<=^\/\/ )\S+\.\w+$/gm))
+    .map((source) => join('apps/server', source));
+  expect(sources).toContain('packages/maps/src/routing/router.ts');
+  const isProduct = (path) => /^(apps\/server|packages\/\w+\/src)\/|node_modules\//.test(path);
+  expect(sources.filter((path) => !isProduct(path))).toEqual([]);
 });
 
 test.skipIf(ON_POSTGRES)('a setting that leads nowhere stops the start with one line', async () => {

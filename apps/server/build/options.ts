@@ -6,8 +6,6 @@ export const BUNDLE_OPTIONS: BuildOptions = {
   platform: 'node',
   target: 'node20',
   format: 'esm',
-  sourcemap: true,
-  sourcesContent: false,
   // These load native code or a thread's script from their own folders.
   external: ['better-sqlite3', 'sharp', 'piscina'],
   // The bundled CommonJS packages need `require` for Node's own modules.

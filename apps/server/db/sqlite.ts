@@ -6,7 +6,6 @@ import {
   sql,
   SqliteDialect,
   SqliteDriver,
-  type DatabaseConnection,
   type SqliteDatabase,
   type SqliteStatement,
 } from 'kysely';
@@ -64,11 +63,17 @@ function adapt(statement: Sqlite.Statement<unknown[], Row>): SqliteStatement {
   };
 }
 
-/** Takes the write lock at the start, so that no other process can make a later step fail. */
-class ImmediateDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection) {
+function createDriver(database: SqliteDatabase, sqlite: Sqlite.Database): SqliteDriver {
+  const driver = new SqliteDriver({ database });
+  // Takes the write lock at the start, so that no other process can make a later step fail.
+  driver.beginTransaction = async (connection) => {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
+  };
+  // On a full disk SQLite rolls back by itself, and a second rollback's error would hide the cause.
+  driver.rollbackTransaction = async (connection) => {
+    if (sqlite.inTransaction) await connection.executeQuery(CompiledQuery.raw('rollback'));
+  };
+  return driver;
 }
 
 /** `file` may be `:memory:`. One server uses a file at a time. */
@@ -85,7 +90,7 @@ export function openSqlite(file: string): Database {
     close: () => connection.close(),
   };
   const dialect = new SqliteDialect({ database });
-  dialect.createDriver = () => new ImmediateDriver({ database });
+  dialect.createDriver = () => createDriver(database, connection);
   const db = new Kysely<Tables>({ dialect });
 
   const emptyLog = () => sql`pragma wal_checkpoint(truncate)`.execute(db).catch(() => undefined);

@@ -21,7 +21,9 @@ export async function openRegion(
   const map = startPart({ part: 'map', dir, locality }, tileThreads);
 
   const parts = [roads, places, map];
-  const close = async () => void (await Promise.all(parts.map((part) => part.close())));
+  const close = async () => {
+    await Promise.all(parts.map((part) => part.close()));
+  };
   const opening = Promise.all([mapAssets(), ...parts.map((part) => part.opened)]);
   const [mapFiles] = await opening.catch(async (error: unknown) => {
     await close();

@@ -35,7 +35,7 @@ export function runNode(args: string[], env: Record<string, string | undefined>)
       }
     }
   }
-  return { ended, listening, stop };
+  return { pid: child.pid, ended, listening, stop };
 }
 
 /** The settings of an empty database of the kind under test, which lasts until the test ends. */
@@ -53,7 +53,6 @@ export async function bundle(entryPoint: string): Promise<string> {
     ...BUNDLE_OPTIONS,
     entryPoints: { main: entryPoint },
     outdir,
-    sourcemap: false,
     minify: true,
   });
   return join(outdir, 'main.js');
