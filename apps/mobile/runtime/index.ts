@@ -9,6 +9,5 @@ export * from './hooks';
 export { noticePath } from './inbox';
 export { discardLocalPhotos, NEW_ITEM, type DraftPhoto, type ItemDraft } from './itemDrafts';
 export { WRITE_RULES, writesTo, type Write } from './outbox/writes';
-export { endpointQuery } from './queries';
 export { startRuntime } from './runtime';
 export type { MapLayerName } from './settings';

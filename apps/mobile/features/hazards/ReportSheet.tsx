@@ -8,17 +8,7 @@ import {
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount, useTown, WRITE_RULES } from '../../runtime';
-import {
-  radius,
-  Sheet,
-  showFailure,
-  showToast,
-  space,
-  SymbolDisc,
-  Text,
-  touch,
-  Touchable,
-} from '../../ui';
+import { Sheet, showFailure, showToast, space, SymbolDisc, Text, touch, Touchable } from '../../ui';
 import { closeMapSheet } from '../map';
 
 const UNDO_MS = 5 * SECOND_MS;
@@ -81,6 +71,6 @@ const styles = StyleSheet.create({
     minHeight: touch.driving,
     alignItems: 'center',
     gap: space.xs,
-    borderRadius: radius.lg,
+    paddingHorizontal: space.xs,
   },
 });

@@ -21,6 +21,7 @@ const MAX_CARD_WIDTH = 420;
 
 /** Kept free for the controls, and for the bar under them, however many banners there are. */
 const BOTTOM_ROW_DP = 90;
+const TOAST_DP = 72;
 
 interface HomeLayoutProps {
   map: ReactNode;
@@ -55,7 +56,9 @@ export function HomeLayout(slots: HomeLayoutProps) {
     () => setMapCovered({ top, right: 0, bottom, left: cardsWidth }),
     [top, bottom, cardsWidth],
   );
-  const toastsAt = { bottom: bottom - insets.bottom + space.sm, left: cardsWidth };
+  // With no room in the gap, a toast goes to the bottom edge rather than over a card.
+  const liftDp = gap.height < TOAST_DP ? 0 : bottom - insets.bottom;
+  const toastsAt = { bottom: liftDp + space.sm, left: cardsWidth };
   useToastClearance(useIsFocused() ? toastsAt : undefined);
 
   function onGapLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
