@@ -2,6 +2,7 @@
 import '@expo/metro-runtime';
 import { App } from '@driver-alert/mobile/App';
 import type { Device } from '@driver-alert/mobile/device';
+import { transport } from '@driver-alert/mobile/device/network/transport';
 import { photos } from '@driver-alert/mobile/device/photos/photos';
 import { webStorage } from '@driver-alert/mobile/device/storage/webStorage';
 import { say } from '@driver-alert/mobile/device/voice/say';
@@ -18,6 +19,7 @@ const saved = JSON.parse(sessionStorage.getItem('world') ?? '{}') as SavedWorld;
 
 const phone = createSimulatedPhone({
   serverUrl: location.origin,
+  transport,
   locale: navigator.language,
   state: saved.phone,
   storage: webStorage(sessionStorage, 'app:'),

@@ -3,6 +3,7 @@ import './support/nativeModules';
 import { bboxAround } from '@driver-alert/core';
 import { App } from '@driver-alert/mobile/App';
 import { mapKit } from '@driver-alert/mobile/device/map';
+import { transport } from '@driver-alert/mobile/device/network/transport';
 import { CameraView } from '@driver-alert/mobile/device/photos/CameraView';
 import { routeFiles } from '@driver-alert/mobile/routeFiles';
 import { startRuntime } from '@driver-alert/mobile/runtime/runtime';
@@ -35,7 +36,10 @@ const LOADED = {
 globalThis.WebSocket = require('ws');
 configure({ asyncUtilTimeout: 20_000 });
 
-const phone = createSimulatedPhone({ serverUrl: url, transport: { fetch: globalThis.nodeFetch } });
+const phone = createSimulatedPhone({
+  serverUrl: url,
+  transport: { ...transport, fetch: globalThis.nodeFetch },
+});
 const device = { ...phone.device, CameraView, map: { ...mapKit, keepOffline: async () => {} } };
 const { session, queries, ready } = startRuntime(device);
 const complaints = jest.spyOn(console, 'error');

@@ -96,6 +96,8 @@ export interface Network {
   openSocket: (url: string, listeners: SocketListeners) => Socket;
 }
 
+export type Transport = Omit<Network, 'online'>;
+
 /** The keychain. It can be read while the phone is locked. Keys are letters, digits and `._-`. */
 export interface Secrets {
   get: (key: string) => Promise<string | null>;

@@ -1,5 +1,4 @@
-import type { Network } from '@driver-alert/mobile/device';
-import type { Transport } from '@driver-alert/mobile/device/network/transport';
+import type { Network, Transport } from '@driver-alert/mobile/device';
 import { signalOf, type PhoneStore } from './state';
 
 const ABNORMAL_CLOSE_CODE = 1006;

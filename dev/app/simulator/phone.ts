@@ -5,8 +5,8 @@ import type {
   PermissionName,
   PermissionState,
   Photos,
+  Transport,
 } from '@driver-alert/mobile/device';
-import { transport, type Transport } from '@driver-alert/mobile/device/network/transport';
 import { secretsIn } from '@driver-alert/mobile/device/storage/webStorage';
 import type { Voice } from '@driver-alert/mobile/device/voice/takeTurns';
 import { createStore } from 'zustand/vanilla';
@@ -19,13 +19,13 @@ import { simulateVoice } from './voice';
 
 interface PhoneParts {
   serverUrl: string;
+  transport: Transport;
   locale?: string;
   state?: Partial<PhoneState>;
   clock?: MovableClock;
   /** Hand the same two stores to a second phone, and it is the first one restarted. */
   storage?: KeyValueStorage;
   keychain?: KeyValueStorage;
-  transport?: Partial<Transport>;
   /** A line lasts until this resolves. */
   loudspeaker?: Voice['say'];
   photos?: Photos;
@@ -79,7 +79,7 @@ export function createSimulatedPhone(parts: PhoneParts) {
     location,
     speech,
     recogniser,
-    network: simulateNetwork(store, { ...transport, ...parts.transport }),
+    network: simulateNetwork(store, parts.transport),
     secrets: secretsIn(keychain),
     storage,
     notifications: {

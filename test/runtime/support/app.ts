@@ -36,6 +36,7 @@ export async function startApp(town, { skewMs = 0, ...parts } = {}) {
     serverUrl: town.url,
     clock: createMovableClock(() => town.clock.now() - town.clock.offsetMs() + skewMs),
     transport: {
+      ...transport,
       async fetch(url, init) {
         wire.requests.push(`${init.method} ${decodeURIComponent(url.replace(town.url, ''))}`);
         underWay++;

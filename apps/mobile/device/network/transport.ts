@@ -1,5 +1,5 @@
 /** Requests and sockets, on the web's own interfaces, which React Native has too. */
-import type { Network } from '../types';
+import type { Network, Transport } from '../types';
 
 /** Only XMLHttpRequest tells how much of a body has gone out. */
 const upload: Network['upload'] = (url, { method = 'POST', headers, body, signal }, onProgress) =>
@@ -31,7 +31,5 @@ const openSocket: Network['openSocket'] = (url, { onOpen, onMessage, onClose }) 
     close: () => socket.close(),
   };
 };
-
-export type Transport = Omit<Network, 'online'>;
 
 export const transport: Transport = { fetch: (url, init) => fetch(url, init), upload, openSocket };

@@ -1,7 +1,13 @@
 import type { KeyValueStorage, Secrets } from '../types';
 
+interface StorageArea {
+  getItem(key: string): string | null;
+  setItem(key: string, value: string): void;
+  removeItem(key: string): void;
+}
+
 /** The part of a browser's storage whose keys start with `prefix`. */
-export const webStorage = (area: Storage, prefix: string): KeyValueStorage => ({
+export const webStorage = (area: StorageArea, prefix: string): KeyValueStorage => ({
   get: (key) => area.getItem(prefix + key),
   set: (key, value) => area.setItem(prefix + key, value),
   remove: (key) => area.removeItem(prefix + key),

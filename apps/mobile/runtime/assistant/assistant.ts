@@ -95,8 +95,11 @@ export function createAssistant(account: Driving) {
       store.setState({ phase: 'listening', takesText: false });
       const heard = await drive.voice.listen(hear);
       if (!isCurrent()) return;
-      if (heard?.kind === 'failed') return store.setState({ phase: 'deaf', takesText: true });
-      if (heard?.kind !== 'words') return linger(turn === 0 ? 'unheard' : 'open');
+      if (heard?.kind !== 'words') {
+        if (heard?.kind === 'failed') store.setState({ phase: 'deaf', takesText: true });
+        else linger(turn === 0 ? 'unheard' : 'open');
+        return;
+      }
 
       store.setState({ transcript: heard.text });
       const reply = await respond(
