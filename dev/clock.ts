@@ -14,8 +14,12 @@ export function createMovableClock(source: () => number = () => Date.now()) {
 
   /** A timer that the jump passes fires once, however many of its intervals went by. */
   function setOffsetMs(value: number): void {
+    const backMs = Math.max(0, offsetMs - value);
     offsetMs = value;
-    for (const timer of timers) if (timer.dueMs <= now()) timer.fire();
+    for (const timer of timers) {
+      timer.dueMs -= backMs;
+      if (timer.dueMs <= now()) timer.fire();
+    }
   }
 
   function every(intervalMs: number, listener: () => void): () => void {

@@ -12,12 +12,16 @@ export function parkAtStart({ simulation, world }: CardProps): void {
 }
 
 export function Driving(props: CardProps) {
-  const { car } = props.simulation;
+  const { car, runtime } = props.simulation;
+  const account = useStore(runtime.session.store, (session) => session.account);
   const { position, speedKph, followsRoute, hasSignal } = useStore(car.store);
   const hasRoute = car.hasRoute();
 
   async function startDemoDrive() {
+    // A hazard alerts once in a trip, so each demo drive is a new one.
+    account?.drive.endTrip();
     parkAtStart(props);
+    account?.drive.startAlerts();
     car.drive(props.world.demoDrive);
     await ask('hazards', {});
   }
@@ -33,7 +37,7 @@ export function Driving(props: CardProps) {
             <button onClick={car.leaveRoute}>Leave the route</button>
           </>
         ) : (
-          <button className="primary" onClick={() => act(startDemoDrive)}>
+          <button className="primary" disabled={!account} onClick={() => act(startDemoDrive)}>
             Start the demo drive
           </button>
         )}

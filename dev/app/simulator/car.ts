@@ -12,7 +12,7 @@ import { aheadOn, travel } from '../../path';
 import type { SimulatedPhone } from './phone';
 import type { Position } from './state';
 
-/** When the clock is moved on by an hour, the car does not drive for one. */
+/** When the clock is moved by an hour, the car does not drive for one. */
 const LONGEST_STEP_MS = 10 * SECOND_MS;
 const SWERVE_M = 120;
 
@@ -79,7 +79,7 @@ export function createCar(
   }
 
   clock.every(SECOND_MS, () => {
-    const durationMs = Math.min(clock.now() - steppedAtMs, LONGEST_STEP_MS);
+    const durationMs = Math.min(Math.abs(clock.now() - steppedAtMs), LONGEST_STEP_MS);
     steppedAtMs = clock.now();
     if (recording.length > 0) playRecording();
     else roll(durationMs);
