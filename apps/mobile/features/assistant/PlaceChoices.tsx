@@ -48,7 +48,13 @@ export function PlaceChoices({ places }: { places: OfferedPlace[] }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { minHeight: touch.driving, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  row: {
+    minHeight: touch.driving,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.xs,
+  },
   number: {
     minWidth: NUMBER_DP,
     minHeight: NUMBER_DP,
