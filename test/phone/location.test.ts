@@ -100,6 +100,22 @@ test('on Android one run of the task is always under way, so that timers and spe
   expect(hasEnded).toBe(true);
 });
 
+test('on Android timers go on through a tunnel, and no unbroken runs last ten minutes', async () => {
+  const { system, need } = await launch();
+  await need('drive', true);
+  let [runs, busyS, longestBusyS] = [0, 0, 0];
+  for (let timeS = 0; timeS < 23 * 60; timeS += 5) {
+    runs++;
+    void system.read(T + timeS * 1000).then(() => runs--);
+    await jest.advanceTimersByTimeAsync(5000);
+    busyS = runs > 0 ? busyS + 5 : 0;
+    longestBusyS = Math.max(longestBusyS, busyS);
+  }
+  expect(longestBusyS).toBeLessThan(10 * 60);
+  await jest.advanceTimersByTimeAsync(120_000);
+  expect(runs).toBe(require('react-native').Platform.OS === 'android' ? 1 : 0);
+});
+
 test('fixes start once each permission is given', async () => {
   const { system, need, answerPrompt } = await launch({
     mayLocate: false,

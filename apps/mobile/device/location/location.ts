@@ -8,6 +8,7 @@ import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { waitAtMost } from '../deadline';
 import { promptsAnswered } from '../permissions/answered';
+import { ifPrecise } from '../permissions/ifPrecise';
 import { foreground } from '../screen';
 import type { BackgroundNeed, LocationSource } from '../types';
 import { toFix } from './toFix';
@@ -15,7 +16,10 @@ import { toFix } from './toFix';
 /** The system keeps this name across restarts and updates of the app. */
 const TASK_NAME = 'location';
 const RETRY_MS = 5 * SECOND_MS;
-const TASK_RUN_MS = 10 * SECOND_MS;
+/** How long timers go on after the last fix, for guidance through a tunnel. */
+const TASK_RUN_MS = 4 * MINUTE_MS;
+/** With one more run, this stays under the ten minutes after which expo-task-manager stops timers. */
+const UNBROKEN_RUNS_MS = 5 * MINUTE_MS;
 
 /** A fix that is older than the last by more than this is no repeat: the clock was set back. */
 const REPEAT_WINDOW_MS = MINUTE_MS;
@@ -38,6 +42,7 @@ let areNeedsKnown = false;
 let lastFixMs = 0;
 let watch: Location.LocationSubscription | undefined;
 let endTaskRun: (() => void) | undefined;
+let lastBreakMs = Date.now();
 let reconciled = Promise.resolve();
 let retry: ReturnType<typeof setTimeout> | undefined;
 
@@ -55,7 +60,7 @@ function endWatch(): void {
 }
 
 async function reconcileWatch(): Promise<void> {
-  const { granted } = await Location.getForegroundPermissionsAsync();
+  const { granted } = await Location.getForegroundPermissionsAsync().then(ifPrecise);
   if (granted && foreground.get() && listeners.size > 0) {
     watch ??= await Location.watchPositionAsync(
       // Android offers to switch location on: once is enough, and not at each retry.
@@ -133,12 +138,16 @@ export const location: LocationSource = {
 
 /**
  * Android runs timers only during a task, and ends an app with no screen 2 s after the last one,
- * in mid-sentence or mid-request. So each run lasts until the next has begun.
+ * in mid-sentence or mid-request. So each run lasts until the next has begun, but for a break now
+ * and then, which alone restarts the library's ten minutes.
  */
 const outlastLastRun = () =>
   waitAtMost(TASK_RUN_MS, null, (done) => {
     endTaskRun?.();
     endTaskRun = done;
+    if (Date.now() - lastBreakMs < UNBROKEN_RUNS_MS) return;
+    lastBreakMs = Date.now();
+    done();
   });
 
 /**
