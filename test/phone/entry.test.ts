@@ -2,11 +2,26 @@
 import './support/nativeModules';
 import { device } from '@driver-alert/mobile/device/device';
 import NetInfo from '@react-native-community/netinfo';
+import { render } from '@testing-library/react-native';
+import { registerRootComponent, reloadAppAsync } from 'expo';
+import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import { isTaskDefined } from 'expo-task-manager';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
 
-jest.mock('@driver-alert/mobile/App', () => ({}));
+jest.mock('@driver-alert/mobile/App', () => ({ App: () => null }));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  registerRootComponent: jest.fn(),
+  reloadAppAsync: jest.fn(async () => undefined),
+}));
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+}));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
   setNotificationHandler: jest.fn(),
@@ -37,6 +52,15 @@ test('the entry point defines the location task before anything is rendered', ()
   expect(isTaskDefined('location')).toBe(false);
   require('@driver-alert/mobile');
   expect(isTaskDefined('location')).toBe(true);
+});
+
+test('a second window on Android reloads the app, since the first took the voice with it', () => {
+  require('@driver-alert/mobile');
+  const root = createElement(registerRootComponent.mock.lastCall[0]);
+  render(root).unmount();
+  expect(reloadAppAsync).not.toHaveBeenCalled();
+  render(root).unmount();
+  expect(reloadAppAsync).toHaveBeenCalledTimes(Platform.select({ android: 1, ios: 0 }));
 });
 
 test('the token can be read while the phone is locked', async () => {
@@ -74,4 +98,24 @@ test.each([
   const answer = { status: 'denied', granted: false, canAskAgain };
   Notifications.getPermissionsAsync.mockResolvedValue(answer);
   expect(await device.permissions.check('notifications')).toBe(state);
+});
+
+test.each([
+  [{ ios: { accuracy: 'full' } }, 'granted'],
+  [{ android: { accuracy: 'fine' } }, 'granted'],
+  [{ ios: { accuracy: 'reduced' } }, 'denied'],
+  [{ android: { accuracy: 'coarse' } }, 'denied'],
+])('location that is allowed as %j counts as %s', async (details, state) => {
+  const answer = { status: 'granted', granted: true, canAskAgain: true, ...details };
+  Location.getForegroundPermissionsAsync.mockResolvedValue(answer);
+  expect(await device.permissions.check('location')).toBe(state);
+});
+
+test('a lapsed "Only this time" is asked for again, and a refusal just made is not', async () => {
+  const answer = { status: 'denied', granted: false, canAskAgain: true };
+  Location.getForegroundPermissionsAsync.mockResolvedValue(answer);
+  Location.requestForegroundPermissionsAsync.mockResolvedValue(answer);
+  expect(await device.permissions.check('location')).toBe('undetermined');
+  await device.permissions.request('location');
+  expect(await device.permissions.check('location')).toBe('denied');
 });

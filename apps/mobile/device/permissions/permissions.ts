@@ -7,13 +7,14 @@ import { Linking } from 'react-native';
 import { bestEffort } from '../bestEffort';
 import type { PermissionName, Permissions } from '../types';
 import { notePromptAnswered } from './answered';
+import { ifPrecise } from './ifPrecise';
 
 type Ask = () => Promise<PermissionResponse>;
 
 const SYSTEM: Record<PermissionName, { check: Ask; request: Ask }> = {
   location: {
-    check: Location.getForegroundPermissionsAsync,
-    request: Location.requestForegroundPermissionsAsync,
+    check: () => Location.getForegroundPermissionsAsync().then(ifPrecise),
+    request: () => Location.requestForegroundPermissionsAsync().then(ifPrecise),
   },
   backgroundLocation: {
     check: Location.getBackgroundPermissionsAsync,
@@ -37,16 +38,20 @@ const SYSTEM: Record<PermissionName, { check: Ask; request: Ask }> = {
 const isMissing = (name: PermissionName) =>
   name === 'microphone' && !Recognition.isRecognitionAvailable();
 
+/** Since the app started. */
+const refused = new Set<PermissionName>();
+
 export const permissions: Permissions = {
   async check(name) {
     if (isMissing(name)) return 'unavailable';
     const { status, granted, canAskAgain } = await SYSTEM[name].check();
-    // Android 13 and later call notifications denied before anyone has asked.
-    return name === 'notifications' && !granted && canAskAgain ? 'undetermined' : status;
+    // Android also says denied once an "Only this time" has lapsed, and of notifications at first.
+    return !granted && canAskAgain && !refused.has(name) ? 'undetermined' : status;
   },
   async request(name) {
     if (isMissing(name)) return 'unavailable';
-    const { status } = await SYSTEM[name].request();
+    const { status, granted } = await SYSTEM[name].request();
+    if (!granted) refused.add(name);
     notePromptAnswered();
     return status;
   },

@@ -47,7 +47,7 @@ export function PostalCodeSheet({ onClose }: { onClose: () => void }) {
       }
     >
       <Text color="muted">
-        Alerts, reports and guidance need your location
+        Alerts, reports and guidance need your precise location
         {turnOn ? '' : ", which you can allow in the browser's settings for this site"}. You can
         still look around from a postal code.
       </Text>
