@@ -7,7 +7,7 @@ import {
   type ViewStateChangeEvent,
 } from '@maplibre/maplibre-react-native';
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { fromLngLat, toEdges, toLngLat } from './coordinates';
 import type { CameraMove, MapViewProps, PointCamera, Viewport } from './types';
 
@@ -26,6 +26,17 @@ const toStop = (move: CameraMove): CameraStop => ({
   duration: move.durationMs,
   easing: move.easing,
 });
+
+/**
+ * iOS works out a stop's zoom, and fits its box, for the pitch and bearing that the map has before
+ * it. A route's ends would be cut off, so there the map takes the new ones first.
+ */
+function toStops(move: CameraMove, shownPitchDeg: number): CameraStop[] {
+  const stop = toStop(move);
+  const { pitch = 0, bearing, padding } = stop;
+  const turnsFirst = 'bounds' in move || Math.abs(pitch - shownPitchDeg) > 1;
+  return Platform.OS === 'ios' && turnsFirst ? [{ pitch, bearing, padding }, stop] : [stop];
+}
 
 function toViewport({ center, zoom, bearing, pitch, bounds }: ViewStateChangeEvent): Viewport {
   const [west, south, east, north] = bounds;
@@ -49,16 +60,23 @@ export function MapView(props: MapViewProps) {
   const { move, isStill, styleLayers = {}, onGesture, onViewport, onPress, onLongPress } = props;
   const [initialViewState] = useState(() => toViewState(props.start));
   const camera = useRef<CameraRef>(null);
+  const shownPitchDeg = useRef(initialViewState.pitch);
   const [isLoaded, setIsLoaded] = useState(false);
 
   // The native camera drops a move that comes before its map is there.
   useEffect(() => {
-    if (isLoaded && move) void camera.current?.setStop(toStop(move));
+    if (!isLoaded || !move) return;
+    for (const stop of toStops(move, shownPitchDeg.current)) void camera.current?.setStop(stop);
   }, [isLoaded, move]);
+
+  function report(view: ViewStateChangeEvent) {
+    shownPitchDeg.current = view.pitch;
+    onViewport?.(toViewport(view));
+  }
 
   return (
     <Map
-      aria-label={props.label}
+      accessibilityLabel={props.label}
       style={StyleSheet.absoluteFill}
       mapStyle={props.styleUrl}
       // A surface cannot be clipped to round corners, and lags behind a scrolling page.
@@ -76,9 +94,9 @@ export function MapView(props: MapViewProps) {
       onRegionWillChange={({ nativeEvent }) => {
         if (isGesture(nativeEvent)) onGesture?.();
         // While the camera follows a car each move cuts off the last, and iOS tells of no end.
-        onViewport?.(toViewport(nativeEvent));
+        report(nativeEvent);
       }}
-      onRegionDidChange={({ nativeEvent }) => onViewport?.(toViewport(nativeEvent))}
+      onRegionDidChange={({ nativeEvent }) => report(nativeEvent)}
       onPress={() => onPress?.()}
       onLongPress={({ nativeEvent }) => onLongPress?.(fromLngLat(nativeEvent.lngLat))}
     >
