@@ -102,6 +102,9 @@ test('Route options, Navigation and the alert banner render', async () => {
   await screen.findByRole('button', { name: /^End/ });
   phone.moveTo({ ...start, headingDeg: 0, speedMps: 14 });
   await screen.findByText('Still there?');
+  // VoiceOver passes over a labelled view that is not marked as one element.
+  const pictures = screen.root.findAll(({ props }) => props.role === 'img');
+  expect(new Set(pictures.map(({ props }) => props.accessible))).toEqual(new Set([true]));
   await press(/^End/);
 });
 
@@ -112,6 +115,15 @@ test.each(SCREENS)('%s renders', async (path) => {
   await waitFor(() => expect(queries.isFetching()).toBe(0));
   await press('Back');
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Back' })).toBeNull());
+});
+
+test("a tap on an alert's notification returns to the map, and mounts no second one", async () => {
+  router.navigate('/settings');
+  await screen.findByRole('button', { name: 'Back' });
+  phone.store.setState({ notifications: [{ id: 'alert', path: '/' }] });
+  phone.tapNotification('alert');
+  await screen.findByRole('button', { name: 'Report' });
+  expect(router.canGoBack()).toBe(false);
 });
 
 test('/listen opens the assistant over the map', async () => {

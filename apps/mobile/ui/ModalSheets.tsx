@@ -3,7 +3,7 @@
  * drops a modal that is presented while another is up.
  */
 import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
@@ -23,6 +23,8 @@ let nextKey = 0;
 export function presentSheet<Answer = never>(
   render: (close: (answer?: Answer) => void) => ReactNode,
 ): Promise<Answer | undefined> {
+  // A sheet makes way only for a keyboard that opens after it.
+  Keyboard.dismiss();
   return new Promise((resolve) => {
     const key = nextKey++;
     const close = (answer?: Answer) => {

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@driver-alert/core';
 import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 import { createStore, useStore } from 'zustand';
@@ -94,9 +94,22 @@ export function useToastClearance({ bottom, left } = DEFAULT_CLEARANCE): void {
   }, [bottom, left]);
 }
 
+function useKeyboardHeight(): number {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', (event) => setHeight(event.endCoordinates.height)),
+      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return height;
+}
+
 /** Mounted once, inside the gesture and safe-area roots. */
 export function Toasts() {
-  const offset = useSafeAreaInsets().bottom + useStore(clearance).bottom;
+  const clearDp = Math.max(useStore(clearance).bottom, useKeyboardHeight() + space.sm);
+  const offset = useSafeAreaInsets().bottom + clearDp;
   return (
     <Toaster
       position="bottom-center"
@@ -104,6 +117,8 @@ export function Toasts() {
       visibleToasts={2}
       gap={space.sm}
       swipeToDismissDirection="left"
+      // iOS's overlay is modal: VoiceOver would reach nothing else while a toast is up.
+      fullWindowOverlay={false}
     />
   );
 }

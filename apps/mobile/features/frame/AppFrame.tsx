@@ -8,6 +8,9 @@ import { ModalSheets, PALETTES, ThemeContext, Toasts } from '../../ui';
 import { SignedIn } from '../account';
 import { useAutoTheme } from './useAutoTheme';
 
+/** Navigating to the map from another screen would mount a second one. */
+const open = (path: string) => (path === '/' ? router.dismissTo(path) : router.navigate(path));
+
 /** What surrounds every screen: the account, the theme, the stack, modal sheets and toasts. */
 export function AppFrame() {
   const { session, device } = useRuntime();
@@ -15,7 +18,7 @@ export function AppFrame() {
   const theme = useAutoTheme(account);
   const ground = { flex: 1, backgroundColor: PALETTES[theme].ground };
 
-  useEffect(() => device.notifications.onTap((path) => router.navigate(path)), [device]);
+  useEffect(() => device.notifications.onTap(open), [device]);
 
   return (
     <AccountContext value={account}>

@@ -15,6 +15,7 @@ export function LimitSign({ limit, isOver }: { limit: number; isOver: boolean })
   const ink = { color: isOver ? PAINT.white : PAINT.black };
   return (
     <View
+      accessible
       role="img"
       aria-label={`Speed limit ${limit}${isOver ? ', exceeded' : ''}`}
       style={[

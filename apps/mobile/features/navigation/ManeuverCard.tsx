@@ -41,7 +41,7 @@ function Maneuver({ step, destinationName }: { step: RouteStep; destinationName:
   const isArrival = step.maneuver.startsWith('arrive');
   return (
     <Row gap="lg" style={styles.main}>
-      <View role="img" aria-label={isArrival ? 'Arrive' : step.instruction}>
+      <View accessible role="img" aria-label={isArrival ? 'Arrive' : step.instruction}>
         <ManeuverArrow step={step} size={68} />
       </View>
       <Column grow>
@@ -95,7 +95,7 @@ function Lanes({ lanes }: { lanes: Lane[] }) {
   const usable = lanes.flatMap(({ follow }, index) => (follow ? index + 1 : []));
   const label = `Use lane ${usable.join(' or ')} of ${lanes.length}, from the left`;
   return (
-    <Row role="img" aria-label={label} style={[styles.strip, styles.lanes]}>
+    <Row accessible role="img" aria-label={label} style={[styles.strip, styles.lanes]}>
       {lanes.map((lane, index) => (
         <View key={index} style={styles.lane}>
           <LaneArrows {...lane} />
@@ -126,7 +126,13 @@ function Footnote() {
   if (lanes) return <Lanes lanes={lanes} />;
   if (!thenStep) return null;
   return (
-    <Row gap="sm" role="img" aria-label={`Then: ${thenStep.instruction}`} style={styles.strip}>
+    <Row
+      gap="sm"
+      accessible
+      role="img"
+      aria-label={`Then: ${thenStep.instruction}`}
+      style={styles.strip}
+    >
       <Text variant="headline" color="onInverse">
         Then
       </Text>

@@ -24,6 +24,7 @@ export function Speedometer() {
   return (
     <Row style={styles.cluster}>
       <Column
+        accessible
         role="img"
         aria-label={speed === null ? 'Speed unknown' : `Speed ${speed} ${SPEED_UNIT[units]}`}
         style={styles.speed}

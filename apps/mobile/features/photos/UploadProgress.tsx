@@ -7,7 +7,13 @@ export function UploadProgress({ progress }: { progress: number | null }) {
   if (progress === null) return null;
   const percent = Math.round(progress * 100);
   return (
-    <Column gap="xs" role="progressbar" aria-label="Uploading photos" aria-valuenow={percent}>
+    <Column
+      gap="xs"
+      accessible
+      role="progressbar"
+      aria-label="Uploading photos"
+      aria-valuenow={percent}
+    >
       <Text variant="caption" color="muted" tabular>
         Uploading photos · {percent}%
       </Text>
