@@ -38,11 +38,12 @@ beforeAll(async () => {
   ana = await town.signIn('Ana');
 
   const browser = await chromium.launch(CHROMIUM);
-  page = await browser.newPage({
+  const context = await browser.newContext({
     baseURL: url,
     viewport: { width: 390, height: 800 },
     permissions: ['geolocation'],
   });
+  page = await context.newPage();
   await moveTo(at('A'));
   await page.addInitScript(renderFrugally);
   await page.addInitScript(() => {
@@ -109,4 +110,23 @@ test("a draft's photo is shrunk, outlives a reload, and is uploaded", async () =
   await expect
     .poll(async () => (await ana.call('listMyItems', {})).items, PATIENTLY)
     .toMatchObject([{ title: 'Oak desk', photoUrls: [expect.any(String)] }]);
+});
+
+test('a second tab takes over from the first, and sends the report that waited there', async () => {
+  await page.goto('/');
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await tap('Report');
+  await page.context().setOffline(true);
+  await tap('Police');
+  await page.getByText('1 report waiting').waitFor();
+
+  const second = await page.context().newPage();
+  await second.addInitScript(renderFrugally);
+  await second.goto('/');
+  await page.getByText('open in another tab').waitFor();
+  await second.getByText('1 report waiting').waitFor();
+  await page.context().setOffline(false);
+  await expect
+    .poll(async () => (await ana.call('listMyReports', {})).reports[0].hazard.type, PATIENTLY)
+    .toBe('police');
 });

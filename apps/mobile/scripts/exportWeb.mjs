@@ -4,7 +4,7 @@
  */
 import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join, relative, resolve, sep } from 'node:path';
 import { build } from 'esbuild';
@@ -12,10 +12,11 @@ import { build } from 'esbuild';
 const [projectDir, outDir] = process.argv.slice(2, 4).map((path) => resolve(path));
 const options = ['--platform', 'web', '--output-dir', outDir, ...process.argv.slice(4)];
 const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
+const webDir = join(import.meta.dirname, '../web');
 
 const bundle = (name, define) =>
   build({
-    entryPoints: [join(import.meta.dirname, '../web', name)],
+    entryPoints: [join(webDir, name)],
     outdir: outDir,
     bundle: true,
     minify: true,
@@ -29,9 +30,10 @@ execFileSync(process.execPath, [expoCli, 'export', ...options], {
 });
 
 // Only a build has the service worker: under Metro's own server it would hide each edit.
-await bundle('registerServiceWorker.ts');
+await bundle('page.ts');
+copyFileSync(join(webDir, 'elsewhere.html'), join(outDir, 'elsewhere.html'));
 const page = join(outDir, 'index.html');
-const script = '<script src="/registerServiceWorker.js" defer></script>';
+const script = '<script src="/page.js" defer></script>';
 writeFileSync(page, readFileSync(page, 'utf8').replace('</body>', `${script}</body>`));
 
 const files = readdirSync(outDir, { recursive: true, withFileTypes: true })

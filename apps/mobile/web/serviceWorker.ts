@@ -14,7 +14,8 @@ precache(APP_FILES);
 
 // Pages come from the server while it answers, so that a new release shows at the next load.
 const appPage = new PrecacheFallbackPlugin({ fallbackURL: '/index.html' });
-registerRoute(new NavigationRoute(new NetworkOnly({ networkTimeoutSeconds, plugins: [appPage] })));
+const pages = new NetworkOnly({ networkTimeoutSeconds, plugins: [appPage] });
+registerRoute(new NavigationRoute(pages, { denylist: [/^\/elsewhere\.html/] }));
 addRoute();
 
 // The app decides which tiles are kept.
