@@ -10,7 +10,7 @@ import {
 } from '@driver-alert/core';
 import { describeRoutes } from '../guidance/describe';
 import type { Locality } from '../region/part';
-import { withAlternatives } from './alternatives';
+import { AlternativeFinder } from './alternatives';
 import { Search } from './cch/search';
 import { placeCrashes } from './crashes';
 import { createConnector } from './ends';
@@ -34,7 +34,8 @@ export function openRouter(dir: string, locality: Locality): Router {
   const metrics = new Metrics(roads);
   const timetable = createTimetable(roads, locality);
   const snap = createSnap(roads.network, roads.segmentIndex);
-  const [search, probe] = [new Search(roads.hierarchy), new Search(roads.hierarchy)];
+  const search = new Search(roads.hierarchy);
+  const alternatives = new AlternativeFinder(roads, search);
   const connect = createConnector(roads, locality.bounds, snap, search);
 
   /**
@@ -52,7 +53,7 @@ export function openRouter(dir: string, locality: Locality): Router {
       metrics.setClock((condition) => (unsure.has(condition) ? null : atDeparture(condition)));
       const found = connect(from, to, metrics.for(options), options.isReroute);
       if ('refusal' in found) return found;
-      const paths = withAlternatives(found.trip, found.best, options.alternatives, search, probe);
+      const paths = alternatives.find(found.trip, found.best, options.alternatives);
       const changing = paths.flatMap((path) => timetable.changingAlong(path, options.departAtMs));
       if (changing.every((condition) => unsure.has(condition))) return paths;
       for (const condition of changing) unsure.add(condition);

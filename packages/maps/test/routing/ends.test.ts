@@ -21,7 +21,9 @@ describe('on a single street', async () => {
   test.each([0, 100, 400])(
     'a trip to its own start, %d m along, is a route of no length',
     (eastM) => {
-      const route = routeSchema.parse(map.best(map.near('A', eastM), map.near('A', eastM)));
+      const { routes } = map.ask(map.near('A', eastM), map.near('A', eastM), { alternatives: 3 });
+      expect(routes).toHaveLength(1);
+      const route = routeSchema.parse(routes[0]);
       expect(route).toMatchObject({ distanceM: 0, durationS: 0 });
       expect(route.steps.map((step) => step.maneuver)).toEqual(['depart', 'arrive']);
       expect(decodePolyline(route.polyline)).toHaveLength(2);

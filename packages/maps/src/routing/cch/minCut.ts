@@ -2,7 +2,7 @@
  * The smallest set of segments that parts the two ends of a cell, as a maximum flow. Each round is
  * one breadth-first search that augments along every path of its tree that still has room.
  */
-import type { RoadNetwork } from '../../graph/network';
+import type { Skeleton } from './skeleton';
 
 /** How much of a cell, at either end, is bound to its side. */
 const TERMINAL_SHARE = 0.25;
@@ -17,14 +17,11 @@ export class MinCut {
   private readonly flow: Int8Array;
   private readonly flowing: number[] = [];
 
-  /** `capacity` is by segment. Those that leave a cell must have none. */
-  constructor(
-    private readonly network: RoadNetwork,
-    private readonly capacity: Uint8Array,
-  ) {
-    this.cameBy = new Int32Array(network.firstArm.length - 1);
-    this.queue = new Int32Array(network.firstArm.length - 1);
-    this.flow = new Int8Array(2 * capacity.length);
+  /** The segments that leave a cell must have been cut, and so have no capacity. */
+  constructor(private readonly skeleton: Skeleton) {
+    this.cameBy = new Int32Array(skeleton.firstArm.length - 1);
+    this.queue = new Int32Array(skeleton.firstArm.length - 1);
+    this.flow = new Int8Array(skeleton.arms.length);
   }
 
   /**
@@ -33,8 +30,8 @@ export class MinCut {
    * cannot be under `toBeat`.
    */
   cut(line: Int32Array, from: number, to: number, toBeat: number): number {
-    const { cameBy, queue, flow, flowing, capacity } = this;
-    const { firstArm, arms, startJunction } = this.network;
+    const { cameBy, queue, flow, flowing } = this;
+    const { firstArm, arms, startJunction, capacity } = this.skeleton;
     const size = to - from;
     const terminals = Math.max(1, Math.floor(size * TERMINAL_SHARE));
     for (let i = 0; i < size; i++) {
@@ -73,7 +70,7 @@ export class MinCut {
 
   /** Whether a source has a neighbour that is none. No round needs to look at the others. */
   private facesOutward(junction: number): boolean {
-    const { firstArm, arms, startJunction } = this.network;
+    const { firstArm, arms, startJunction } = this.skeleton;
     for (let arm = firstArm[junction]!; arm < firstArm[junction + 1]!; arm++) {
       if (this.cameBy[startJunction[arms[arm]! ^ 1]!] !== SOURCE) return true;
     }
@@ -81,8 +78,8 @@ export class MinCut {
   }
 
   private augment(lastEdge: number): number {
-    const { cameBy, flow, capacity } = this;
-    const { startJunction } = this.network;
+    const { cameBy, flow } = this;
+    const { startJunction, capacity } = this.skeleton;
     let room = capacity[lastEdge >> 1]! - flow[lastEdge]!;
     for (let edge = lastEdge; edge >= 0 && room > 0; edge = cameBy[startJunction[edge]!]!) {
       room = Math.min(room, capacity[edge >> 1]! - flow[edge]!);

@@ -6,9 +6,10 @@
  * both halves, and the much larger turn graph never has to be cut itself.
  */
 import { METRES_PER_LAT_UNIT, metresPerLngUnit } from '../../graph/geometry';
-import { endJunctionOf, isDrivable, startPointOf, type RoadNetwork } from '../../graph/network';
+import { isDrivable, startPointOf, type RoadNetwork } from '../../graph/network';
 import { groupByKey } from '../../graph/sorted';
 import { MinCut } from './minCut';
+import { findSkeleton, type Skeleton } from './skeleton';
 
 const DIRECTIONS = [
   { east: 1, north: 0 },
@@ -31,32 +32,13 @@ function lineUp(network: RoadNetwork, junctions: Int32Array): Int32Array[] {
   });
 }
 
-/** Takes out the trees of dead ends, leaves first: no route passes through them. */
-function peelDeadEnds(network: RoadNetwork, capacity: Uint8Array) {
-  const { firstArm, arms } = network;
-  const degree = firstArm.subarray(1).map((end, junction) => end - firstArm[junction]!);
-  const peeled: number[] = [];
-  for (let start = 0; start < degree.length; start++) {
-    for (let leaf = start; degree[leaf] === 1; degree[leaf]!--) {
-      let arm = firstArm[leaf]!;
-      while (capacity[arms[arm]! >> 1] === 0) arm++;
-      const edge = arms[arm]!;
-      peeled.push(edge, edge ^ 1);
-      capacity[edge >> 1] = degree[leaf] = 0;
-      leaf = endJunctionOf(network, edge);
-    }
-  }
-  const core = degree.map((_, junction) => junction).filter((junction) => degree[junction]! > 0);
-  return { peeled, core };
-}
-
-/** The edges between the junctions of `core`, from the highest rank down. */
-function dissect(network: RoadNetwork, capacity: Uint8Array, core: Int32Array): number[] {
-  const { firstArm, arms } = network;
-  const lines = lineUp(network, core);
-  const minCut = new MinCut(network, capacity);
+/** The edges of the skeleton, from the highest rank down. A cell is the same range of each line. */
+function dissect(skeleton: Skeleton, lines: Int32Array[]): number[] {
+  const { firstArm, arms, startJunction, capacity } = skeleton;
+  const size = lines[0]!.length;
+  const minCut = new MinCut(skeleton);
   const isNear = new Uint8Array(firstArm.length - 1);
-  const farSide = new Int32Array(core.length);
+  const farSide = new Int32Array(size);
   const ranked: number[] = [];
 
   /** Ranks the segments that lead from these junctions to any that is not near. */
@@ -66,7 +48,7 @@ function dissect(network: RoadNetwork, capacity: Uint8Array, core: Int32Array): 
       const junction = lines[0]![i]!;
       for (let arm = firstArm[junction]!; arm < firstArm[junction + 1]!; arm++) {
         const edge = arms[arm]!;
-        if (capacity[edge >> 1] === 0 || isNear[endJunctionOf(network, edge)]) continue;
+        if (capacity[edge >> 1] === 0 || isNear[startJunction[edge ^ 1]!]) continue;
         capacity[edge >> 1] = 0;
         ranked.push(edge);
       }
@@ -107,18 +89,13 @@ function dissect(network: RoadNetwork, capacity: Uint8Array, core: Int32Array): 
     halve(middle, to);
   }
 
-  if (core.length > 0) halve(0, core.length);
+  if (size > 0) halve(0, size);
   return ranked;
 }
 
 /** Every drivable edge, from the least important to the most. */
 export function orderEdges(network: RoadNetwork): Int32Array {
-  // To cut a segment costs as many vertices as it has directions.
-  const capacity = new Uint8Array(network.roadIndex.length).map(
-    (_, segment) =>
-      Number(isDrivable(network, 2 * segment)) + Number(isDrivable(network, 2 * segment + 1)),
-  );
-  const { peeled, core } = peelDeadEnds(network, capacity);
-  const edges = new Int32Array(peeled.concat(dissect(network, capacity, core).reverse()));
-  return edges.filter((edge) => isDrivable(network, edge));
+  const { skeleton, junctions, takenOut } = findSkeleton(network);
+  const edges = takenOut.concat(dissect(skeleton, lineUp(network, junctions)).reverse());
+  return new Int32Array(edges.filter((edge) => isDrivable(network, edge)));
 }

@@ -3,6 +3,7 @@
  * a vertex can climb to are its ancestors. So each side relaxes the arcs of its ancestors in order,
  * with no priority queue, and the best path runs through the vertex where the two sum least.
  */
+import { lowerBound } from '../../graph/sorted';
 import { UNREACHABLE } from './customize';
 import { withAncestors, type Hierarchy } from './hierarchy';
 
@@ -148,6 +149,9 @@ export class Search {
     const farFirst = firstBelow[farAt]!;
     let i = firstBelow[nearAt + 1]! - 1;
     let j = firstBelow[farAt + 1]! - 1;
+    if (i < nearFirst || j < farFirst) return null;
+    if (near.vertex > far.vertex) i = lowerBound(belowVertex, belowVertex[j]!, nearFirst, i);
+    else j = lowerBound(belowVertex, belowVertex[i]!, farFirst, j);
     while (i >= nearFirst && j >= farFirst) {
       const vertex = belowVertex[i]!;
       if (vertex > belowVertex[j]!) i--;
