@@ -31,7 +31,9 @@ test('one driver reports a crash, and the driver navigating behind is warned', a
   const reportedAtMs = Date.now();
   await expect.poll(() => bruno.mapFeatures('hazards'), { intervals: [50] }).toHaveLength(1);
   const [{ id }] = await bruno.mapFeatures('hazards');
-  console.log(`The crash was on the second map ${Date.now() - reportedAtMs} ms after the tap.`);
+  test
+    .info()
+    .annotations.push({ type: 'ms from tap to map', description: `${Date.now() - reportedAtMs}` });
   await bruno.page.unrouteAll();
 
   await expect(alertBanner(bruno)).toContainText('Crash');

@@ -12,7 +12,7 @@ import type { DriveState } from './state';
 const SNAP_M = 20;
 
 /** `joining`: not yet on the first road. `offRoute`: a request for a new route has failed. */
-export type GuidanceStatus = 'onRoute' | 'joining' | 'gpsLost' | 'rerouting' | 'offRoute';
+type GuidanceStatus = 'onRoute' | 'joining' | 'gpsLost' | 'rerouting' | 'offRoute';
 
 export interface Guidance {
   status: GuidanceStatus;

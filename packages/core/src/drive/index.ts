@@ -6,7 +6,7 @@ export { DANGER_KINDS, hazardsOnPath, isRoadWarning, type DriveHazard } from './
 export type { DriveItem } from './driveBy';
 export type { DriveEffect, DriveInput } from './events';
 export type * from './fix';
-export { guidanceOf, shownCarOf, type Guidance, type GuidanceStatus } from './guidance';
+export { guidanceOf, shownCarOf, type Guidance } from './guidance';
 export { measurePath, pointAlong, type Path } from './path';
 export { snapshotOf, type TripSnapshot } from './snapshot';
 export { isQueued, speakingTimeMs, VOICE_MODES, type VoiceMode } from './speech';

@@ -45,6 +45,8 @@ export const isOffRoute = (progress: Progress): boolean => progress.offFixes >= 
 export const hasArrived = (path: Path, { match, alongM }: Progress): boolean =>
   match !== null && path.lengthM - alongM <= ARRIVAL_M;
 
+const isVague = ({ accuracyM }: Car) => (accuracyM ?? 0) > USABLE_ACCURACY_M;
+
 const turnedDeg = (car: Car, pass: Pick<Pass, 'headingDeg'>) =>
   car.headingDeg === null ? 0 : angleBetweenDeg(car.headingDeg, pass.headingDeg);
 
@@ -61,17 +63,16 @@ function matchAt(progress: Progress, car: Car, alongM: number, offsetM: number):
 
 /** Whether the way between two fixes is as long as the way through the route's end would be. */
 function passedEnd(path: Path, progress: Progress, car: Car, drivenM: number): boolean {
-  if (!progress.match || progress.strayFixes > 0) return false;
+  if (!progress.match || progress.strayFixes > 0 || isVague(car)) return false;
   const beyondM = distanceBetweenM(pointAlong(path, path.lengthM), car);
   return path.lengthM - progress.alongM + beyondM <= drivenM + ARRIVAL_M;
 }
 
 /** Null for a fix that is too vague to say anything. */
 export function matchFix(path: Path, progress: Progress, before: Car, car: Car): Progress | null {
-  const accuracyM = car.accuracyM ?? 0;
-  const toleranceM = Math.max(OFF_ROUTE_M, accuracyM);
+  const toleranceM = Math.max(OFF_ROUTE_M, car.accuracyM ?? 0);
   const passes = passesNear(path, car, toleranceM);
-  if (accuracyM > USABLE_ACCURACY_M && passes.length > 0) return null;
+  if (isVague(car) && passes.length > 0) return null;
 
   const sinceMatchM = distanceBetweenM(progress.match ?? pointAlong(path, 0), car);
   const bySpeedM = Math.min(before.speedMps, car.speedMps) * secondsBetween(before, car);

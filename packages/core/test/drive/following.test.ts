@@ -143,7 +143,7 @@ describe('with no fixes for two minutes in a tunnel', () => {
 
   test('there is no arrival without a fix, and a fix from masts is none', () => {
     const drive = underWay(planThrough([at(0, 0), at(0, 1000)])).withoutFixes(120);
-    drive.fix({ ...at(0, 1000), accuracyM: 900 });
+    drive.fix({ ...at(0, 1000), accuracyM: 900 }).fix({ ...at(0, 2500), accuracyM: 900 });
     expect(drive.effects('arrived')).toEqual([]);
     expect(drive.fix(northward(0, 990)).effects('arrived')).toHaveLength(1);
   });
