@@ -1,3 +1,4 @@
+import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import type { Bus, BusMessage } from './bus';
 
@@ -6,45 +7,59 @@ interface CacheOptions<Key, Value> {
   sizeOf: (value: Value) => number;
   /** Reads from the database. A key that it leaves out has no value, and that is not kept. */
   load: (keys: Key[]) => Promise<Iterable<[Key, Value]>>;
+  /** Rows are read on the thread that sends the alerts, so many keys are loaded a few at a time. */
+  keysPerLoad?: number;
   /** The keys whose values a committed write has changed. */
   staleKeys: (message: BusMessage) => Key[];
 }
 
 /**
  * Keeps what was read until a write on any server changes it. The returned function gives the
- * values of some keys, in no particular order.
+ * values of some keys, in no particular order. Those who want a key at the same moment, as all do
+ * after a restart, share one read.
  */
 export function createCache<Key extends string | number, Value extends object>(
   bus: Bus,
-  { maxSize, sizeOf, load, staleKeys }: CacheOptions<Key, Value>,
+  { maxSize, sizeOf, load, keysPerLoad = Infinity, staleKeys }: CacheOptions<Key, Value>,
 ): (keys: Key[]) => Value[] | Promise<Value[]> {
   const kept = new LRUCache<Key, Value>({ maxSize, sizeCalculation: sizeOf });
-  /** For each read under way, the keys that no write has overtaken. */
-  const reads = new Set<Set<Key>>();
+  /** The reads under way that no write has overtaken. */
+  const reads = new Map<Key, Promise<Map<Key, Value>>>();
 
   bus.on('invalidate', (message) => {
     for (const key of staleKeys(message)) {
       kept.delete(key);
-      for (const fresh of reads) fresh.delete(key);
+      reads.delete(key);
     }
   });
   bus.on('gap', () => {
     kept.clear();
-    for (const fresh of reads) fresh.clear();
+    reads.clear();
   });
 
-  async function loadInto(values: Value[], keys: Key[]) {
-    const fresh = new Set(bus.isLive ? keys : []);
-    reads.add(fresh);
-    try {
-      for (const [key, value] of await load(keys)) {
-        if (fresh.has(key)) kept.set(key, value);
-        values.push(value);
+  function startRead(keys: Key[]): void {
+    const read = load(keys).then((entries) => new Map(entries));
+    const finish = (loaded?: Map<Key, Value>) => {
+      for (const key of keys.filter((each) => reads.get(each) === read)) {
+        reads.delete(key);
+        const value = loaded?.get(key);
+        if (value && bus.isLive) kept.set(key, value);
       }
-      return values;
-    } finally {
-      reads.delete(fresh);
+    };
+    for (const key of keys) reads.set(key, read);
+    read.then(finish, () => finish());
+  }
+
+  async function loadInto(values: Value[], keys: Key[]): Promise<Value[]> {
+    for (let first = 0; first < keys.length; first += keysPerLoad) {
+      if (first > 0) await yieldToOthers();
+      const some = keys.slice(first, first + keysPerLoad);
+      const unasked = some.filter((key) => !kept.has(key) && !reads.has(key));
+      if (unasked.length > 0) startRead(unasked);
+      const found = some.map(async (key) => kept.get(key) ?? (await reads.get(key))?.get(key));
+      for (const value of await Promise.all(found)) if (value) values.push(value);
     }
+    return values;
   }
 
   return (keys) => {

@@ -3,7 +3,6 @@
  * map cell is kept as finished JSON, so a reply is cut and joined from bytes, with no query and no
  * serializing. The app asks for whole cells, so neighbours ask alike, and their reply is kept too.
  */
-import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import type { ServerEvent } from '@driver-alert/contract';
 import {
   bboxContains,
@@ -28,7 +27,6 @@ interface Layer {
   /** The reply's field. */
   name: string;
   maxPerReply: number;
-  /** SQLite reads on the thread that sends the alerts, so a wide view is read a little at a time. */
   cellsPerQuery: number;
   changedBy: ServerEvent['type'][];
   /** All that these cells show, newest first. */
@@ -104,21 +102,19 @@ export function createMapLayer({ bus, clock }: Context, layer: Layer) {
   let readings = 0;
 
   async function load(cells: number[]) {
-    const loaded = new Map<number, Cell & { reading: number }>();
-    for (let first = 0; first < cells.length; first += cellsPerQuery) {
-      if (first > 0) await yieldToOthers();
-      const some = cells.slice(first, first + cellsPerQuery);
-      const byCell = new Map<number, Thing[]>(some.map((cell) => [cell, []]));
-      for (const thing of await read(some)) byCell.get(cellOf(thing))?.push(thing);
-      for (const [cell, things] of byCell) {
-        loaded.set(cell, { ...serializeCell(things), reading: readings++ });
-      }
-    }
-    return loaded;
+    const byCell = new Map<number, Thing[]>(cells.map((cell) => [cell, []]));
+    for (const thing of await read(cells)) byCell.get(cellOf(thing))?.push(thing);
+    return new Map(
+      [...byCell].map(([cell, things]) => [
+        cell,
+        { ...serializeCell(things), reading: readings++ },
+      ]),
+    );
   }
 
   const keptCells = createCache(bus, {
     load,
+    keysPerLoad: cellsPerQuery,
     maxSize: KEPT_BYTES.cells,
     sizeOf: ({ json, starts }) =>
       OVERHEAD_BYTES.cell + json.length + starts.length * OVERHEAD_BYTES.thing,

@@ -1,6 +1,6 @@
 /** Every setting, by its name in the environment. `.env.example` says what each is for. */
 import { emailSchema } from '@driver-alert/contract';
-import { HAZARD_TYPES } from '@driver-alert/core';
+import { HAZARD_TYPES, ROAD_WARNING_TYPES } from '@driver-alert/core';
 import { z } from 'zod';
 
 type Environment = Record<string, string | undefined>;
@@ -51,7 +51,7 @@ const settingsSchema = z.object({
     .refine((url) => url.pathname === '/', PUBLIC_URL_RULE)
     .transform((url) => url.origin),
   MODERATOR_EMAILS: listOf(emailSchema),
-  DISABLED_HAZARD_TYPES: listOf(oneOf(HAZARD_TYPES)),
+  DISABLED_HAZARD_TYPES: listOf(oneOf([...HAZARD_TYPES, ...ROAD_WARNING_TYPES])),
   RATE_LIMIT_FACTOR: z.coerce.number('Expected a number above 0').positive().default(1),
   TRUSTED_PROXIES: listOf(
     z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Expected IP addresses or CIDR ranges'),

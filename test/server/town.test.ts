@@ -1,4 +1,4 @@
-import { HAZARD_TYPES, HOUR_MS, MINUTE_MS } from '@driver-alert/core';
+import { HAZARD_TYPES, HOUR_MS, MINUTE_MS, ROAD_WARNING_TYPES } from '@driver-alert/core';
 import { createJobs } from '@driver-alert/server/jobs';
 import { expect, test, vi } from 'vitest';
 import { hazardsNear, north, report, vote } from './support/hazards';
@@ -20,6 +20,15 @@ test('a type that the host turns off is not offered, taken or shown', async () =
   await report(call, { type: 'crash' });
   await town.db.updateTable('hazards').set({ type: 'police' }).execute();
   expect(await hazardsNear(call)).toEqual([]);
+});
+
+test("a host can turn off the map's fixed cameras too", async () => {
+  const warnings = ROAD_WARNING_TYPES.map((type) => ({ id: type, type, ...CENTRE }));
+  const region = { ...fixedRegion, places: { warningsIn: async () => warnings } };
+  const settings = { DISABLED_HAZARD_TYPES: 'speed_camera' };
+  const { call } = await (await startTown({ settings, parts: { region } })).signIn();
+  const reply = await call('listRoadWarnings', { query: { bbox: fixedRegion.town.bounds } });
+  expect(reply.warnings).toMatchObject([{ type: 'level_crossing' }]);
 });
 
 test('a trip that leaves the region is refused with its name', async () => {

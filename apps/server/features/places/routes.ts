@@ -2,7 +2,7 @@ import type { Setup } from '../../context';
 import { searchPlaces } from './service';
 
 export function placeRoutes(setup: Setup): void {
-  const { route, region, clock } = setup;
+  const { route, region, clock, settings } = setup;
 
   route('searchPlaces', async ({ query: { q, ...near } }) => ({
     places: await searchPlaces(setup, q, near),
@@ -11,7 +11,8 @@ export function placeRoutes(setup: Setup): void {
     place: await region.places.at(query, clock.now()),
   }));
   route('listPostalCodes', async () => ({ postalCodes: await region.places.postalCodes() }));
-  route('listRoadWarnings', async ({ query }) => ({
-    warnings: await region.places.warningsIn(query.bbox),
-  }));
+  route('listRoadWarnings', async ({ query }) => {
+    const all = await region.places.warningsIn(query.bbox);
+    return { warnings: all.filter(({ type }) => !settings.DISABLED_HAZARD_TYPES.includes(type)) };
+  });
 }
