@@ -89,9 +89,10 @@ describe('a thread', () => {
     expect(await outcomeOf(say(buyer, thread))).toBe('conversation_closed');
   });
 
-  test('goes on after the sale, though no new one starts', async () => {
-    const { seller, buyer, item, thread } = await meet();
+  test('shows the sale and goes on after it, though no new one starts', async () => {
+    const { seller, buyer, item, thread, seenBy } = await meet();
     await seller.call('updateItem', on(item, { state: 'sold' }));
+    expect([thread.sold, (await seenBy(buyer)).sold]).toEqual([false, true]);
     expect(await outcomeOf(say(buyer, await askAbout(buyer, item)))).toBe('ok');
     expect(await outcomeOf(say(seller, thread))).toBe('ok');
     expect(await outcomeOf(askAbout(await town.signIn(), item))).toBe('not_found');

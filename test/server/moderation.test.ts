@@ -12,6 +12,7 @@ import {
   on,
   say,
   sell,
+  upload,
   via,
 } from './support/market';
 import { outcomeOf, race, sharedTown } from './support/town';
@@ -95,6 +96,22 @@ test("an owner's edit does not bring back what was hidden, and what was removed 
   }
   expect(await after('hide')).toBe('ok ok ok not_found not_found');
   expect(await after('remove')).toBe('forbidden forbidden conversation_closed not_found not_found');
+});
+
+test('the photos of what is taken down leave their addresses, and only owner and moderators learn the new ones', async () => {
+  const owner = await town.signIn();
+  const item = await sell(owner);
+  const truck = await listBusiness(owner, { photoUrl: await upload(owner) });
+  const thread = await askAbout(witness, item);
+  const moved = [
+    (await moderate(moderator, 'hide', 'item', item)).item.photoUrls[0],
+    (await moderate(moderator, 'remove', 'business', truck)).business.photoUrl,
+  ];
+  const statusOf = async (url) => (await fetch(town.url + url)).status;
+  const urls = [item.photoUrls[0], truck.photoUrl, ...moved];
+  expect(await Promise.all(urls.map(statusOf))).toEqual([404, 404, 200, 200]);
+  expect((await owner.call('getItem', on(item))).item.photoUrls).toEqual([moved[0]]);
+  expect((await witness.call('getConversation', on(thread))).conversation.photoUrl).toBeNull();
 });
 
 test('a removal costs trust once, however often and by however many it is sent', async () => {

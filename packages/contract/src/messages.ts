@@ -41,6 +41,8 @@ export const conversationSchema = z.object({
   /** The item's title or the business's name. */
   subject: z.string(),
   photoUrl: photoUrlSchema.nullable(),
+  /** Its item is sold. The two can still write, to arrange the pickup. */
+  sold: z.boolean(),
   counterpartName: z.string(),
   lastMessage: messageSchema.nullable(),
   lastMessageAt: timeSchema.nullable(),

@@ -2,6 +2,7 @@
 import type { Standing } from '@driver-alert/contract';
 import type { Db } from '../../db/database';
 import type { Tx } from '../../db/writes';
+import { moveListingPhotos } from '../photos/service';
 import {
   announceBusinessGone,
   findBusinessOf,
@@ -20,7 +21,14 @@ export async function findBusiness(db: Db, id: string, nowMs: number) {
 
 export async function setBusinessStanding(tx: Tx, id: string, standing: Standing): Promise<void> {
   const row = await findBusinessRow(tx.db, id);
-  if (row) await saveBusiness(tx, { ...row, standing });
+  if (!row) return;
+  if (standing !== 'visible' && row.photoUrl !== null) {
+    const [moved = null] = await moveListingPhotos(tx, row.ownerId, `business:${id}`, [
+      row.photoUrl,
+    ]);
+    row.photoUrl = moved;
+  }
+  await saveBusiness(tx, { ...row, standing });
 }
 
 /** After the owner's standing has changed. */

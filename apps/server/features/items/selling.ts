@@ -5,7 +5,7 @@ import type { Tx } from '../../db/writes';
 import { PER_USER } from '../../limits';
 import { Refusal } from '../../refusal';
 import { refuseSuspended, standingOfListing } from '../accounts/service';
-import { closeThreadsAbout } from '../messages/service';
+import { closeThreadsAbout, refreshThreads } from '../messages/service';
 import { setListingPhotos } from '../photos/service';
 import { pinFor } from './pins';
 import { announceItemGone, findItemRow, saveItem, type ItemRow } from './rows';
@@ -75,6 +75,7 @@ export async function updateItem(
   }
   if (fields.photoUrls) await setListingPhotos(tx, sellerId, `item:${id}`, fields.photoUrls);
   await saveItem(tx, row);
+  await refreshThreads(tx, { itemId: id });
   return row;
 }
 

@@ -2,6 +2,7 @@
 import type { Standing } from '@driver-alert/contract';
 import type { Db } from '../../db/database';
 import type { Tx } from '../../db/writes';
+import { moveListingPhotos } from '../photos/service';
 import { announceItemGone, findItemRow, saveItem, selectItems, toItem } from './rows';
 
 const itemsOf = (db: Db, sellerId: string) =>
@@ -15,7 +16,11 @@ export async function findItem(db: Db, id: string) {
 
 export async function setItemStanding(tx: Tx, id: string, standing: Standing): Promise<void> {
   const row = await findItemRow(tx.db, id);
-  if (row) await saveItem(tx, { ...row, standing });
+  if (!row) return;
+  if (standing !== 'visible') {
+    row.photoUrls = await moveListingPhotos(tx, row.sellerId, `item:${id}`, row.photoUrls);
+  }
+  await saveItem(tx, { ...row, standing });
 }
 
 /** One event for each cell renews the map's kept replies, and phones get the rest from those. */

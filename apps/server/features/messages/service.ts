@@ -25,7 +25,7 @@ export async function closeThreadsAbout(tx: Tx, subject: Subject, formerSubject:
   await announceThreadsById(tx, closed);
 }
 
-/** After a moderator has changed the standing of a subject, or of a user. */
+/** After a change to what threads show of their subject, or of their other side. */
 export async function refreshThreads(tx: Tx, about: Subject | { 'me.counterpartId': string }) {
   await announceThreads(
     tx,

@@ -30,7 +30,7 @@ export const selectSides = (db: Db) =>
     .select(['me.userId', 'me.counterpartId', 'me.deliveredSeq', 'me.readSeq', 'me.mailDueAtMs'])
     .select(['other.deliveredSeq as otherDeliveredSeq', 'other.readSeq as otherReadSeq'])
     .select(['counterpart.displayName', 'counterpart.standing as counterpartStanding'])
-    .select(['items.title', 'items.photoUrls', 'items.standing as itemStanding'])
+    .select(['items.title', 'items.photoUrls', 'items.sold', 'items.standing as itemStanding'])
     .select(['businesses.name', 'businesses.photoUrl', 'businesses.standing as businessStanding'])
     .select((eb) => {
       const messages = eb
@@ -65,6 +65,12 @@ export function hasEnded(side: Side): boolean {
   return subjectStanding === 'removed' || side.counterpartStanding !== 'visible';
 }
 
+/** What a moderator has taken down shows to its owner alone. */
+function photoOf(side: Side): string | null {
+  const isShown = (side.itemStanding ?? side.businessStanding) === 'visible';
+  return isShown || side.userId === side.ownerId ? (side.photoUrls?.[0] ?? side.photoUrl) : null;
+}
+
 const toConversation = (side: Side, lastMessage: Message | null): Conversation => ({
   id: side.id,
   itemId: side.itemId,
@@ -73,7 +79,8 @@ const toConversation = (side: Side, lastMessage: Message | null): Conversation =
   ownerId: side.ownerId,
   externalThreadId: side.externalThreadId,
   subject: side.title ?? side.name ?? side.formerSubject ?? 'Deleted listing',
-  photoUrl: side.photoUrls?.[0] ?? side.photoUrl,
+  photoUrl: photoOf(side),
+  sold: side.sold ?? false,
   counterpartName: side.counterpartId === null ? 'Deleted user' : publicName(side.displayName),
   lastMessage,
   lastMessageAt: side.lastMessageAtMs === null ? null : toIsoTime(side.lastMessageAtMs),
