@@ -58,6 +58,16 @@ test('a message is delivered to a locked phone, and read only once its thread is
 
   app.phone.setForeground(true);
   await eventually(carlasView).toMatchObject({ counterpartReadSeq: 2 });
+  await eventually(() => app.phone.store.getState().notifications).toEqual([]);
+});
+
+test('a message that came in a tunnel is notified once the signal is back', async () => {
+  const { app, write } = await openThread();
+  app.phone.setLink('offline');
+  app.pass(5000);
+  await write(1);
+  app.phone.setLink('online');
+  await eventually(() => app.phone.store.getState().notifications).toMatchObject([{ body: '1' }]);
 });
 
 test('a thread and its unsent messages outlast a restart offline, and go out in order', async () => {

@@ -125,6 +125,7 @@ export interface SystemNotification {
 export interface Notifications {
   /** Does nothing without the permission. */
   show: (notification: SystemNotification) => void;
+  dismiss: (id: string) => void;
   dismissAll: () => void;
   /** Also tells, once, of the tap that started the app. */
   onTap: (listener: (path: string) => void) => Unsubscribe;

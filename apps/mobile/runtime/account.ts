@@ -1,10 +1,12 @@
 import { createAssistant } from './assistant/assistant';
+import { createBlocks } from './blocks';
 import { createBusinessDraft } from './businessDraft';
 import { createChats } from './chats/chats';
 import { createDrive } from './drive/drive';
 import { createEvents } from './events';
 import { createInbox } from './inbox';
 import { createItemDrafts } from './itemDrafts';
+import { followItemNews } from './itemNews';
 import { createArea } from './nearby/area';
 import { createNearbyThings } from './nearby/kinds';
 import { createOutbox } from './outbox/outbox';
@@ -20,12 +22,14 @@ function connect(scope: Scope) {
   const events = createEvents(scope);
   const outbox = createOutbox(scope, events);
   const area = createArea(scope, events);
-  const nearby = createNearbyThings({ ...scope, events, area }, outbox);
+  const blocks = createBlocks(scope, events, outbox);
+  const nearby = createNearbyThings({ ...scope, events, area }, outbox, blocks);
   return {
     ...scope,
     events,
     outbox,
     area,
+    blocks,
     nearby,
     whereabouts: createWhereabouts(scope),
     postalCodes: createPostalCodes(scope, events),
@@ -42,6 +46,7 @@ export function openAccount(scope: Scope) {
   const connected = connect(scope);
   const driving = { ...connected, drive: createDrive(connected) };
   const chats = createChats(connected);
+  followItemNews(connected);
   return {
     ...driving,
     assistant: createAssistant(driving),

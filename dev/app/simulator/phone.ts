@@ -87,6 +87,7 @@ export function createSimulatedPhone(parts: PhoneParts) {
         if (store.getState().permissions.notifications !== 'granted') return;
         store.setState({ notifications: [...notificationsBut(notification.id), notification] });
       },
+      dismiss: (id) => store.setState({ notifications: notificationsBut(id) }),
       dismissAll: () => store.setState({ notifications: [] }),
       onTap(listener) {
         tapListeners.add(listener);

@@ -36,6 +36,7 @@ export const notifications: Notifications = {
       }),
     );
   },
+  dismiss: (id) => void bestEffort(System.dismissNotificationAsync(id)),
   dismissAll: () => void bestEffort(System.dismissAllNotificationsAsync()),
   onTap(listener) {
     const handle = (response: System.NotificationResponse | null) => {

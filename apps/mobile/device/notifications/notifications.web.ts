@@ -17,6 +17,7 @@ export const notifications: Notifications = {
       // Phones' browsers let no page notify. The notice is in the app's inbox all the same.
     }
   },
+  dismiss: (id) => shown.get(id)?.close(),
   dismissAll() {
     for (const notification of shown.values()) notification.close();
     shown.clear();

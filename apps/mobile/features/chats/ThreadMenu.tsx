@@ -17,7 +17,7 @@ export function ThreadMenu({ conversation }: { conversation: Conversation }) {
   const askAndBlock = async () => {
     const question = {
       title: `Block ${counterpartName}?`,
-      message: 'Neither of you will be able to message the other.',
+      message: "Neither of you can message the other, and you won't see their listings.",
       confirmLabel: 'Block',
       danger: true,
     };

@@ -1,9 +1,10 @@
 import type { ApiRequest, Item } from '@driver-alert/contract';
 import { distanceBetweenM, type LatLng } from '@driver-alert/core';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { useAccount, useFormatDistance } from '../../runtime';
+import { useStore } from 'zustand';
+import { useAccount, useFormatDistance, useHere } from '../../runtime';
 import { Button, Loaded, Loading, radius, space, Text, Touchable } from '../../ui';
 import { Photo } from '../photos';
 import { openItem, useFormatPrice } from './item';
@@ -26,13 +27,18 @@ function ItemTile({ item, from }: { item: Item; from: LatLng }) {
 }
 
 interface ItemGridProps {
-  query: ApiRequest<'browseItems'>['query'];
+  search: Omit<ApiRequest<'browseItems'>['query'], keyof LatLng>;
   empty: ReactElement;
 }
 
 /** The items that match, nearest first. It loads more as its end comes into view. */
-export function ItemGrid({ query, empty }: ItemGridProps) {
-  const { api } = useAccount();
+export function ItemGrid({ search, empty }: ItemGridProps) {
+  const { api, blocks } = useAccount();
+  const blockedIds = useStore(blocks, ({ userIds }) => userIds);
+  // A list that is scrolled keeps its order, or a passenger would lose their place every 100 m.
+  const here = useHere();
+  const [heldAt, holdAt] = useState<LatLng | null>(null);
+  const query = { ...search, ...(heldAt ?? here) };
   const result = useInfiniteQuery({
     queryKey: ['browseItems', query],
     queryFn: ({ pageParam, signal }) =>
@@ -40,12 +46,14 @@ export function ItemGrid({ query, empty }: ItemGridProps) {
     initialPageParam: query.cursor,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     placeholderData: keepPreviousData,
+    select: ({ pages }) =>
+      pages.map(({ items }) => items.filter(({ sellerId }) => !blockedIds.includes(sellerId))),
   });
   const { fetchNextPage, hasNextPage, isFetchNextPageError, isPlaceholderData } = result;
   const canLoadMore = hasNextPage && !result.isFetching && !isFetchNextPageError;
 
-  // The server bounds its work for a page, so a rare keyword can give an empty one with more to come.
-  const isLastPageEmpty = result.data?.pages.at(-1)?.items.length === 0;
+  // A blocked seller's items can fill a whole page, and then the list's end does not move.
+  const isLastPageEmpty = result.data?.at(-1)?.length === 0;
   useEffect(() => {
     if (isLastPageEmpty && canLoadMore) void fetchNextPage();
   }, [isLastPageEmpty, canLoadMore, fetchNextPage]);
@@ -57,14 +65,17 @@ export function ItemGrid({ query, empty }: ItemGridProps) {
   );
   return (
     <Loaded query={isPlaceholderData && result.isPaused ? { ...result, data: undefined } : result}>
-      {({ pages }) => (
+      {(pages) => (
         <FlatList
-          data={pages.flatMap(({ items }) => items)}
+          data={pages.flat()}
           numColumns={2}
           renderItem={({ item }) => <ItemTile item={item} from={query} />}
           ListEmptyComponent={hasNextPage ? null : empty}
           ListFooterComponent={hasNextPage ? footer : null}
           onEndReached={() => canLoadMore && void fetchNextPage()}
+          onScroll={({ nativeEvent }) =>
+            holdAt(nativeEvent.contentOffset.y > 0 ? (heldAt ?? here) : null)
+          }
           refreshing={false}
           onRefresh={() => void result.refetch()}
           keyboardDismissMode="on-drag"

@@ -5,6 +5,7 @@ import {
   ITEM_CATEGORY_LABELS,
   PIN_MAX_OFFSET_M,
   PIN_REUSE_M,
+  SECOND_MS,
 } from '@driver-alert/core';
 import IconTagOff from '@tabler/icons-react-native/IconTagOff';
 import IconUser from '@tabler/icons-react-native/IconUser';
@@ -33,6 +34,9 @@ import { MapPreview } from '../map';
 import { Gallery } from './Gallery';
 import { ItemStateTag, useFormatPrice } from './item';
 import { BuyerButtons, DeleteItemRow, FlagItemRow, SellerButtons } from './ItemActions';
+
+/** For an item that lies beyond the map's cells, of which nothing is pushed. */
+const REFETCH_INTERVAL_MS = 30 * SECOND_MS;
 
 function ItemDetails({ item, isOwn }: { item: Item; isOwn: boolean }) {
   const formatPrice = useFormatPrice();
@@ -93,6 +97,7 @@ export function ItemScreen() {
     'getItem',
     { params: { id } },
     {
+      refetchInterval: REFETCH_INTERVAL_MS,
       // The map's copy shows at once, and with no connection.
       initialData() {
         const item = nearby.items.getState().things.find((each) => each.id === id);

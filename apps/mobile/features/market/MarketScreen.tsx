@@ -6,7 +6,7 @@ import IconSearch from '@tabler/icons-react-native/IconSearch';
 import IconTag from '@tabler/icons-react-native/IconTag';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useFormatDistance, useHere, useUser } from '../../runtime';
+import { useFormatDistance, useUser } from '../../runtime';
 import {
   Button,
   Chip,
@@ -24,7 +24,6 @@ import { ItemGrid } from './ItemGrid';
 import { SellButton } from './SellButton';
 
 export function MarketScreen() {
-  const here = useHere();
   const formatDistance = useFormatDistance();
   const unfiltered = defaultFilters(useUser().units);
   const [keyword, setKeyword] = useState('');
@@ -101,7 +100,7 @@ export function MarketScreen() {
           />
         ))}
       </ChipStrip>
-      <ItemGrid query={{ ...here, ...filters, q, category }} empty={empty} />
+      <ItemGrid search={{ ...filters, q, category }} empty={empty} />
     </Screen>
   );
 }

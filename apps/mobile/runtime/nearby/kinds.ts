@@ -1,9 +1,13 @@
 import type { Business, Hazard, Item } from '@driver-alert/contract';
 import type { RoadWarning } from '@driver-alert/core';
+import type { Blocks } from '../blocks';
 import type { Outbox } from '../outbox/outbox';
 import { createNearby, type NearbyContext } from './nearby';
 
 const whileActive = ({ state }: { state: string }) => (state === 'active' ? Infinity : 0);
+
+const whileListed = (listing: Item | Business, ownerId: string, blocks: Blocks) =>
+  blocks.getState().userIds.includes(ownerId) ? 0 : whileActive(listing);
 
 function createHazards(context: NearbyContext, outbox: Outbox) {
   const { store, put } = createNearby<Hazard>(context, {
@@ -36,16 +40,17 @@ function createWarnings(context: NearbyContext) {
   }).store;
 }
 
-function createItems(context: NearbyContext, outbox: Outbox) {
-  const { store, put, remove } = createNearby<Item>(context, {
+function createItems(context: NearbyContext, outbox: Outbox, blocks: Blocks) {
+  const { store, put, remove, review } = createNearby<Item>(context, {
     interests: ['car', 'view'],
     async load(bbox) {
       const { items, truncated } = await context.api('listItems', { query: { bbox } });
       return { things: items, truncated };
     },
     revisionOf: (item) => Date.parse(item.updatedAt),
-    endsAtMs: whileActive,
+    endsAtMs: (item) => whileListed(item, item.sellerId, blocks),
   });
+  blocks.subscribe(review);
   const take = ({ item }: { item: Item }) => put(item);
   context.events.on('itemChanged', take);
   context.events.on('itemGone', ({ id }) => remove(id));
@@ -55,15 +60,16 @@ function createItems(context: NearbyContext, outbox: Outbox) {
   return store;
 }
 
-function createBusinesses(context: NearbyContext, outbox: Outbox) {
-  const { store, put, remove } = createNearby<Business>(context, {
+function createBusinesses(context: NearbyContext, outbox: Outbox, blocks: Blocks) {
+  const { store, put, remove, review } = createNearby<Business>(context, {
     interests: ['view'],
     async load(bbox) {
       const { businesses, truncated } = await context.api('listBusinesses', { query: { bbox } });
       return { things: businesses, truncated };
     },
-    endsAtMs: whileActive,
+    endsAtMs: (business) => whileListed(business, business.ownerId, blocks),
   });
+  blocks.subscribe(review);
   const take = ({ business }: { business: Business }) => put(business);
   context.events.on('businessChanged', take);
   context.events.on('businessGone', ({ id }) => remove(id));
@@ -74,9 +80,9 @@ function createBusinesses(context: NearbyContext, outbox: Outbox) {
 }
 
 /** A store of `{ things, isStale, isLoaded }` for each kind of thing on the map. */
-export const createNearbyThings = (context: NearbyContext, outbox: Outbox) => ({
+export const createNearbyThings = (context: NearbyContext, outbox: Outbox, blocks: Blocks) => ({
   hazards: createHazards(context, outbox),
   warnings: createWarnings(context),
-  items: createItems(context, outbox),
-  businesses: createBusinesses(context, outbox),
+  items: createItems(context, outbox, blocks),
+  businesses: createBusinesses(context, outbox, blocks),
 });

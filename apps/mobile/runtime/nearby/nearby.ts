@@ -129,6 +129,8 @@ export function createNearby<Thing extends Placed>(
 
   return {
     store,
+    /** After a change to what `endsAtMs` goes by. */
+    review: () => publish(),
     put: (thing: Thing) => {
       holdings.put(thing);
       publish();

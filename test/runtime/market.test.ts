@@ -1,0 +1,43 @@
+import { QueryObserver } from '@tanstack/react-query';
+import { expect, onTestFinished, test } from 'vitest';
+import { endpointQuery } from '../../apps/mobile/runtime/queries';
+import { on, sell } from '../server/support/market';
+import { startTown } from '../server/support/town';
+import { eventually, signedInApp } from './support/app';
+
+async function meet() {
+  const town = await startTown();
+  const carla = await town.signIn('Carla');
+  const item = await sell(carla);
+  return { carla, item, app: await signedInApp(town) };
+}
+
+test("a blocked user's items leave the map and its drive-by alerts until the block is lifted", async () => {
+  const { carla, app } = await meet();
+  const items = () => app.account.nearby.items.getState().things;
+  await eventually(items).toHaveLength(1);
+  await app.account.outbox.submit('blockUser', on(carla));
+  await eventually(items).toEqual([]);
+
+  await Promise.all([app.next('itemChanged'), sell(carla)]);
+  expect(items()).toEqual([]);
+  await app.account.outbox.submit('unblockUser', on(carla));
+  await eventually(items).toHaveLength(2);
+});
+
+test('an item that a buyer is looking at follows its sale and its deletion', async () => {
+  const { carla, item, app } = await meet();
+  const { api, queries } = app.account;
+  const screen = new QueryObserver(
+    queries,
+    endpointQuery(api, 'getItem', { params: { id: item.id } }),
+  );
+  onTestFinished(screen.subscribe(() => undefined));
+  const state = () => screen.getCurrentResult().data?.item.state;
+  await eventually(state).toBe('active');
+  await carla.call('updateItem', on(item, { state: 'sold' }));
+  await eventually(state).toBe('sold');
+  await carla.call('updateItem', on(item, { state: 'active' }));
+  await carla.call('deleteItem', on(item));
+  await eventually(() => screen.getCurrentResult().error?.code).toBe('not_found');
+});
