@@ -135,7 +135,7 @@ test('with location refused a postal code centres the map, with no network, and 
   await expect(ana.text("You're outside the map of Testville")).toBeVisible();
   await ana.screenshot('location-off');
   await ana.tap('Report');
-  await expect(ana.text('Alerts, reports and guidance need your location')).toBeVisible();
+  await expect(ana.text('Alerts, reports and guidance need your precise location')).toBeVisible();
   await ana.tap('Close');
 
   await ana.setPermission('location', 'granted');

@@ -9,7 +9,7 @@ import { routeFiles } from '@driver-alert/mobile/routeFiles';
 import { startRuntime } from '@driver-alert/mobile/runtime/runtime';
 import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native/pure';
 import { router } from 'expo-router';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { createSimulatedPhone } from '../../dev/app/simulator/phone';
 
 const { url, start, ids, mailed } = JSON.parse(process.env.PHONE_TEST_TOWN)[Platform.OS];
@@ -64,6 +64,15 @@ afterAll(async () => {
   await session.signOut();
 });
 
+test("a form's error reaches the screen reader as it appears", async () => {
+  await press('Send me a code');
+  const { props } = await screen.findByRole('alert');
+  const announced = () =>
+    AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([text]) => text);
+  expect(props['aria-live']).toBe('polite');
+  await waitFor(() => expect(announced()).toEqual(Platform.OS === 'ios' ? [props.children] : []));
+});
+
 test('/sign-in renders, and leads to the map', async () => {
   await screen.findByLabelText(/e-mail/i);
   await session.signIn(mailed);
@@ -85,7 +94,7 @@ test('the report sheet renders, and files a report', async () => {
 
 test.each([
   ['hazards', /Crash|Pothole|Police/],
-  ['businesses', /Taco Wheels/],
+  ['trucks', /Taco Wheels/],
 ])('a pin among the %s opens its sheet', async (id, name) => {
   const source = () => screen.UNSAFE_getAllByType(mapKit.Source).find((one) => one.props.id === id);
   await waitFor(() => expect(source().props.data.features).not.toEqual([]));

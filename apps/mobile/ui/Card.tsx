@@ -4,6 +4,7 @@ import { Icon, type IconShape } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { floating, radius, space, TONES, touch, type Tone } from './theme';
+import { useAnnounced } from './useAnnounced';
 import { themedStyles, useColors } from './useTheme';
 
 export function Card({ overMap, style, ...rest }: ViewProps & { overMap?: boolean }) {
@@ -25,6 +26,7 @@ export function Banner({ text, icon, tone = 'neutral', overMap, children }: Bann
   const styles = useStyles();
   const { ink, ground } = TONES[tone];
   const backgroundColor = useColors()[ground];
+  useAnnounced(tone === 'danger' ? text : undefined);
   return (
     <Row
       gap="sm"

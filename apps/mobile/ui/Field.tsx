@@ -13,6 +13,7 @@ import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { MAX_TEXT_SCALE, Text, typeStyle } from './Text';
 import { radius, space, touch } from './theme';
+import { useAnnounced } from './useAnnounced';
 import { themedStyles, useColors } from './useTheme';
 
 interface FieldProps {
@@ -23,6 +24,7 @@ interface FieldProps {
 
 /** A label above any control, and its error or hint below. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+  useAnnounced(error);
   return (
     <Column gap="sm">
       <Text variant="label">{label}</Text>
