@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { isSameTurn } from '../../apps/mobile/runtime/chats/thread';
 import { askAbout, say, sell } from '../server/support/market';
 import { startTown } from '../server/support/town';
 import { eventually, signedInApp } from './support/app';
@@ -89,4 +90,20 @@ test("a deleted account's messages go from the other side's phone too", async ()
   );
   await load();
   expect(texts()).toEqual(['0']);
+});
+
+test('messages share a caption only while its sender, time and delivery state hold for each', () => {
+  const at = (seq, minute, senderId = 'ana') => ({
+    seq,
+    senderId,
+    createdAt: `2030-01-01T12:0${minute}Z`,
+  });
+  const thread = { counterpartDeliveredSeq: 9, counterpartReadSeq: 2 };
+  const nexts = [at(2, 4), at(2, 5), at(2, 0, 'carla'), at(3, 0)];
+  expect(nexts.map((next) => isSameTurn(at(1, 0), next, thread))).toEqual([
+    true,
+    false,
+    false,
+    false,
+  ]);
 });

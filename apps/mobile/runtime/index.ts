@@ -4,7 +4,7 @@ export type { SavedPlaceName } from './drive/places';
 export { ROUTE_FAILURES, type RouteFailure } from './drive/routing';
 export type { AssistantPhase } from './assistant/assistant';
 export { threadPath } from './chats/chats';
-export { counterpartOf, deliveryOf } from './chats/thread';
+export { counterpartOf, deliveryOf, isSameTurn } from './chats/thread';
 export * from './hooks';
 export { noticePath } from './inbox';
 export { discardLocalPhotos, NEW_ITEM, type DraftPhoto, type ItemDraft } from './itemDrafts';

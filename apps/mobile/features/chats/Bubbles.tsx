@@ -1,7 +1,8 @@
 import type { Conversation, Message } from '@driver-alert/contract';
+import { SECOND_MS } from '@driver-alert/core';
 import IconNavigation from '@tabler/icons-react-native/IconNavigation';
-import type { ReactNode } from 'react';
-import { deliveryOf, useAccount, useDevice, useUser, type Write } from '../../runtime';
+import { useEffect, useState, type ReactNode } from 'react';
+import { deliveryOf, useAccount, useDevice, useIsOnline, useUser, type Write } from '../../runtime';
 import { Button, Column, radius, Row, space, Text, themedStyles } from '../../ui';
 import { useShowRoutes } from '../routes';
 
@@ -28,24 +29,33 @@ function Bubble({ text, isOwn, children }: BubbleProps) {
 
 const DELIVERY_WORDS = { sent: 'Sent', delivered: 'Delivered', read: 'Read' };
 
-/** The time alone for today, and with its date for any other day. */
-function formatSentAt(sentAt: Date, nowMs: number, locale: string) {
-  const isToday = sentAt.toDateString() === new Date(nowMs).toDateString();
-  return sentAt.toLocaleString(locale, {
-    ...(!isToday && { month: 'short', day: 'numeric' }),
-    hour: 'numeric',
-    minute: '2-digit',
-  });
+export const dayOf = (time: string | number): string => new Date(time).toDateString();
+
+export function DayHeading({ time, nowMs }: { time: string; nowMs: number }) {
+  const { locale } = useDevice();
+  const styles = useStyles();
+  return (
+    <Text variant="caption" color="muted" centred style={styles.day}>
+      {dayOf(time) === dayOf(nowMs)
+        ? 'Today'
+        : new Date(time).toLocaleDateString(locale, {
+            weekday: 'long',
+            month: 'short',
+            day: 'numeric',
+          })}
+    </Text>
+  );
 }
 
 interface SentBubbleProps {
   message: Message;
   conversation: Conversation;
-  nowMs: number;
+  endsTurn: boolean;
 }
 
-export function SentBubble({ message, conversation, nowMs }: SentBubbleProps) {
+export function SentBubble({ message, conversation, endsTurn }: SentBubbleProps) {
   const { locale } = useDevice();
+  const styles = useStyles();
   const showRoutes = useShowRoutes();
   const isOwn = message.senderId === useUser().id;
   const { pickup } = message;
@@ -59,11 +69,35 @@ export function SentBubble({ message, conversation, nowMs }: SentBubbleProps) {
           onPress={() => showRoutes({ ...pickup, name: `Pickup: ${conversation.subject}` })}
         />
       )}
-      <Text variant="caption" color="muted">
-        {formatSentAt(new Date(message.createdAt), nowMs, locale)}
-        {isOwn && ` · ${DELIVERY_WORDS[deliveryOf(message, conversation)]}`}
-      </Text>
+      {endsTurn && (
+        <Text variant="caption" color="muted" style={styles.status}>
+          {new Date(message.createdAt).toLocaleTimeString(locale, {
+            hour: 'numeric',
+            minute: '2-digit',
+          })}
+          {isOwn && ` · ${DELIVERY_WORDS[deliveryOf(message, conversation)]}`}
+        </Text>
+      )}
     </Bubble>
+  );
+}
+
+const USUAL_SENDING_MS = 3 * SECOND_MS;
+
+/** Every message passes through the outbox, so only one that stays there is called unsent. */
+function Waiting() {
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const [isLate, setIsLate] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsLate(true), USUAL_SENDING_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  const isSending = isOnline && !isLate;
+  return (
+    <Text variant="caption" color={isSending ? 'muted' : 'warning'} style={styles.status}>
+      {isSending ? 'Sending…' : 'Unsent'}
+    </Text>
   );
 }
 
@@ -77,9 +111,7 @@ export function UnsentBubble({
   return (
     <Bubble text={request.body.text} isOwn>
       {reason === undefined ? (
-        <Text variant="caption" color="warning">
-          Unsent
-        </Text>
+        <Waiting />
       ) : (
         <>
           <Text variant="caption" color="danger">
@@ -104,8 +136,10 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: '85%',
     alignSelf: 'flex-start',
     alignItems: 'flex-start',
-    paddingVertical: space.xs,
+    paddingBottom: 3,
   },
+  status: { paddingHorizontal: space.xs, paddingBottom: space.xs },
+  day: { paddingVertical: space.sm },
   ownMessage: { alignSelf: 'flex-end', alignItems: 'flex-end' },
   bubble: {
     maxWidth: '100%',

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { useAccount, useUser } from '../../runtime';
 import { Banner, Column, confirm, IconButton, Input, Row } from '../../ui';
 import { usePermission } from '../permissions';
+import { describeClosing } from './words';
 
 export function Composer({ conversation }: { conversation: Conversation }) {
   const { id, itemId, ownerId, counterpartName } = conversation;
@@ -15,17 +16,7 @@ export function Composer({ conversation }: { conversation: Conversation }) {
   const typed = useStore(chats.drafts, (drafts) => drafts[id] ?? '');
   const text = messageTextSchema.safeParse(typed);
 
-  if (conversation.closed) {
-    return (
-      <Banner
-        text={
-          conversation.blockedByMe
-            ? `You blocked ${counterpartName}.`
-            : 'This conversation is closed.'
-        }
-      />
-    );
-  }
+  if (conversation.closed) return <Banner text={describeClosing(conversation)} />;
 
   function send() {
     if (!text.success) return;

@@ -7,15 +7,18 @@ import { useStore } from 'zustand';
 import { threadPath, useAccount, useNowMs, useUser, writesTo } from '../../runtime';
 import {
   Column,
+  ControlRow,
   CountBadge,
   EmptyState,
-  ListRow,
   NotLoaded,
+  Row,
   RowList,
   Screen,
   Text,
+  Touchable,
 } from '../../ui';
 import { Thumbnail } from '../photos';
+import { describeSubject } from './words';
 
 interface Summary extends Conversation {
   preview: string;
@@ -23,22 +26,39 @@ interface Summary extends Conversation {
 }
 
 function ConversationRow({ summary, nowMs }: { summary: Summary; nowMs: number }) {
+  const isUnread = summary.unreadCount > 0;
   return (
-    <ListRow
-      title={`${summary.counterpartName} · ${summary.subject}`}
-      detail={summary.preview}
-      lines={1}
-      leading={<Thumbnail url={summary.photoUrl} />}
-      trailing={
-        <Column gap="xs" style={{ alignItems: 'flex-end' }}>
-          <Text variant="caption" color="muted">
-            {formatAge(nowMs - summary.timeMs)}
-          </Text>
-          <CountBadge count={summary.unreadCount} />
-        </Column>
-      }
-      onPress={() => router.push(threadPath(summary.id))}
-    />
+    <Touchable onPress={() => router.push(threadPath(summary.id))}>
+      <ControlRow>
+        <Row gap="md">
+          <Thumbnail url={summary.photoUrl} size={60} />
+          <Column grow>
+            <Row gap="sm">
+              <Text variant="headline" numberOfLines={1} style={{ flex: 1 }}>
+                {summary.counterpartName}
+              </Text>
+              <Text variant="caption" color={isUnread ? 'accent' : 'muted'}>
+                {formatAge(nowMs - summary.timeMs)}
+              </Text>
+            </Row>
+            <Text variant="detail" numberOfLines={1}>
+              {describeSubject(summary)}
+            </Text>
+            <Row gap="sm">
+              <Text
+                variant={isUnread ? 'label' : 'detail'}
+                color={isUnread ? 'text' : 'muted'}
+                numberOfLines={1}
+                style={{ flex: 1 }}
+              >
+                {summary.preview}
+              </Text>
+              <CountBadge count={summary.unreadCount} />
+            </Row>
+          </Column>
+        </Row>
+      </ControlRow>
+    </Touchable>
   );
 }
 

@@ -1,11 +1,11 @@
 import type { Conversation } from '@driver-alert/contract';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { useAccount, useNowMs, writesTo } from '../../runtime';
-import { Button, showFailure, space } from '../../ui';
-import { SentBubble, UnsentBubble } from './Bubbles';
+import { isSameTurn, useAccount, useNowMs, writesTo } from '../../runtime';
+import { Button, Column, showFailure, space, useColors } from '../../ui';
+import { DayHeading, dayOf, SentBubble, UnsentBubble } from './Bubbles';
 
 interface MessageListProps {
   conversation: Conversation;
@@ -16,6 +16,7 @@ interface MessageListProps {
 export function MessageList({ conversation, empty }: MessageListProps) {
   const { id } = conversation;
   const { chats, outbox } = useAccount();
+  const { hairline } = useColors();
   const nowMs = useNowMs();
   const { messages = [], hasEarlier } = useStore(chats.threads, (threads) => threads[id]) ?? {};
   const { pending, failed } = useStore(outbox.store);
@@ -30,22 +31,39 @@ export function MessageList({ conversation, empty }: MessageListProps) {
       write.request.params.id === id && !messages.some((message) => message.id === write.id),
   );
   const newestFirst = [...messages, ...unsent].reverse();
+
+  // What the user sends comes into view, however far back they have scrolled.
+  const list = useRef<FlatList<(typeof newestFirst)[number]>>(null);
+  const sendingId = unsent.at(-1)?.id;
+  useEffect(() => {
+    if (sendingId) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [sendingId]);
   if (newestFirst.length === 0) return empty;
 
   return (
     <FlatList
+      ref={list}
       inverted
       role="log"
       aria-label="Messages"
       tabIndex={0}
       data={newestFirst}
-      renderItem={({ item }) =>
-        'request' in item ? (
-          <UnsentBubble write={item} />
-        ) : (
-          <SentBubble message={item} conversation={conversation} nowMs={nowMs} />
-        )
-      }
+      renderItem={({ item, index }) => {
+        if ('request' in item) return <UnsentBubble write={item} />;
+        const place = newestFirst.length - 1 - index;
+        const [previous, next] = [messages[place - 1], messages[place + 1]];
+        const startsDay = !previous || dayOf(previous.createdAt) !== dayOf(item.createdAt);
+        const endsTurn = !next || !isSameTurn(item, next, conversation);
+        return (
+          <Column>
+            {startsDay && <DayHeading time={item.createdAt} nowMs={nowMs} />}
+            <SentBubble message={item} conversation={conversation} endsTurn={endsTurn} />
+          </Column>
+        );
+      }}
+      // After a failure, only the button tries again.
+      onEndReached={() => hasEarlier && !earlier.isPending && !earlier.isError && earlier.mutate()}
+      onEndReachedThreshold={1}
       ListFooterComponent={
         hasEarlier ? (
           <Button
@@ -57,6 +75,8 @@ export function MessageList({ conversation, empty }: MessageListProps) {
         ) : null
       }
       keyboardShouldPersistTaps="handled"
+      // Inverted, so this line is under the heading.
+      style={{ borderBottomWidth: StyleSheet.hairlineWidth, borderColor: hairline }}
       contentContainerStyle={{ paddingHorizontal: space.lg, paddingVertical: space.sm }}
     />
   );

@@ -1,30 +1,34 @@
 import type { Conversation } from '@driver-alert/contract';
 import IconMessageCircle from '@tabler/icons-react-native/IconMessageCircle';
 import { useQuery } from '@tanstack/react-query';
-import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '../../runtime';
-import { Chip, Column, EmptyState, NotLoaded, Row, Screen, Text } from '../../ui';
+import { Chip, Column, EmptyState, NotLoaded, Row, Screen, space, Text, Touchable } from '../../ui';
 import { Thumbnail } from '../photos';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { ThreadMenu } from './ThreadMenu';
+import { describeSubject } from './words';
 
 function Heading({ conversation }: { conversation: Conversation }) {
-  return (
-    <Row gap="sm">
-      <Thumbnail url={conversation.photoUrl} size={40} />
+  const { itemId, photoUrl, counterpartName } = conversation;
+  const heading = (
+    <Row gap="sm" style={{ paddingVertical: space.xs }}>
+      <Thumbnail url={photoUrl} size={40} />
       <Column grow>
         <Text variant="headline" role="heading" numberOfLines={1}>
-          {conversation.counterpartName}
+          {counterpartName}
         </Text>
         <Text variant="caption" color="muted" numberOfLines={1}>
-          {conversation.subject}
+          {describeSubject(conversation)}
         </Text>
       </Column>
     </Row>
   );
+  if (itemId === null) return heading;
+  return <Touchable onPress={() => router.push(`/market/${itemId}`)}>{heading}</Touchable>;
 }
 
 function NoMessages({ conversation: { id, itemId, closed } }: { conversation: Conversation }) {

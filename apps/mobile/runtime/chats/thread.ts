@@ -1,5 +1,9 @@
 /** What the phone holds of one thread: a run of its latest messages, in order and with no gap. */
 import type { Conversation, Message } from '@driver-alert/contract';
+import { MINUTE_MS } from '@driver-alert/core';
+
+/** Messages that follow each other this closely read as one turn. */
+const TURN_GAP_MS = 5 * MINUTE_MS;
 
 export interface Thread {
   messages: Message[];
@@ -26,3 +30,9 @@ export function deliveryOf({ seq }: Message, conversation: Conversation) {
   if (seq <= conversation.counterpartReadSeq) return 'read';
   return seq <= conversation.counterpartDeliveredSeq ? 'delivered' : 'sent';
 }
+
+/** Whether the time and the delivery state under `next` speak for `message` too. */
+export const isSameTurn = (message: Message, next: Message, conversation: Conversation): boolean =>
+  message.senderId === next.senderId &&
+  Date.parse(next.createdAt) - Date.parse(message.createdAt) < TURN_GAP_MS &&
+  deliveryOf(message, conversation) === deliveryOf(next, conversation);
