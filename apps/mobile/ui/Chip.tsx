@@ -97,7 +97,7 @@ export function ChipStrip({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center' },
+  target: { justifyContent: 'center', paddingVertical: space.xs },
   chip: {
     gap: 6,
     paddingHorizontal: space.md,

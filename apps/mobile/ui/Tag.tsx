@@ -18,7 +18,7 @@ export function Tag({ label, tone = 'neutral', icon }: TagProps) {
   return (
     <Row gap="xs" style={[styles.tag, { backgroundColor }]}>
       {icon && <Icon icon={icon} size={14} color={ink} />}
-      <Text variant="caption" color={ink}>
+      <Text variant="caption" color={ink} style={{ flexShrink: 1 }}>
         {label}
       </Text>
     </Row>
@@ -41,6 +41,11 @@ export function CountBadge({ count }: { count: number }) {
 }
 
 const styles = StyleSheet.create({
-  tag: { paddingHorizontal: space.sm, paddingVertical: 3, borderRadius: radius.sm },
+  tag: {
+    maxWidth: '100%',
+    paddingHorizontal: space.sm,
+    paddingVertical: 3,
+    borderRadius: radius.sm,
+  },
   count: { minWidth: 21, paddingHorizontal: 6, paddingVertical: 2, borderRadius: radius.pill },
 });

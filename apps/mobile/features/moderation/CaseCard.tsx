@@ -41,7 +41,13 @@ export function CaseCard({ subject, nowMs }: { subject: ModerationCase; nowMs: n
   const { owner, standing, flags, actions } = subject;
   const ageOf = (time: string) => formatAge(nowMs - Date.parse(time));
   const isOpen = flags.some(({ resolved }) => !resolved);
-  const choices = [...(isOpen ? (['dismiss'] as const) : []), ...NEXT_ACTIONS[standing]];
+  const isDeleted = !(subject.targetType === 'user'
+    ? owner
+    : (subject.hazard ?? subject.item ?? subject.business));
+  const choices = [
+    ...(isOpen ? (['dismiss'] as const) : []),
+    ...(isDeleted ? [] : NEXT_ACTIONS[standing]),
+  ];
   const decide = (action: ModerationAction) =>
     void presentSheet((close) => (
       <DecisionSheet target={subject} action={action} onClose={() => close()} />
@@ -53,7 +59,7 @@ export function CaseCard({ subject, nowMs }: { subject: ModerationCase; nowMs: n
       <Row gap="sm" wrap>
         <Tag label={owner ? `${owner.displayName} · trust ${owner.trustScore}` : 'Deleted user'} />
         {standing === 'hidden' && <Tag label="Hidden" tone="warning" />}
-        {standing === 'removed' && <Tag label="Removed" tone="danger" />}
+        {standing === 'removed' && !isDeleted && <Tag label="Removed" tone="danger" />}
       </Row>
       {flags.map(({ id, reason, createdAt }) => (
         <LogLine key={id} icon={IconFlag} text={reason} age={ageOf(createdAt)} />

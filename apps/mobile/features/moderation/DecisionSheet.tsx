@@ -1,9 +1,17 @@
 import { LIMITS, type FlagTarget, type ModerationAction } from '@driver-alert/contract';
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { useDevice, useWrite } from '../../runtime';
 import { Banner, Button, Sheet, showOutcome, TextField } from '../../ui';
 
-export const DECISIONS = {
+interface Decision {
+  label: string;
+  done: string;
+  kind: ComponentProps<typeof Button>['kind'];
+  effect: string;
+  effectOnUser?: string;
+}
+
+export const DECISIONS: Record<ModerationAction, Decision> = {
   dismiss: {
     label: 'Dismiss',
     done: 'Dismissed',
@@ -14,21 +22,25 @@ export const DECISIONS = {
     label: 'Hide',
     done: 'Hidden',
     kind: 'secondary',
-    effect: 'Others stop seeing it, and its owner is told. A hidden user cannot post.',
+    effect: 'Others stop seeing it, and its owner is told.',
+    effectOnUser: "Their listings leave the map, and they can't report, list or write.",
   },
   remove: {
     label: 'Remove',
     done: 'Removed',
     kind: 'danger',
-    effect: "As with hiding, but it counts against its owner's trust.",
+    effect: 'Others stop seeing it. Its owner is told, and loses trust.',
+    effectOnUser:
+      "Their listings leave the map, they can't report, list or write, and they lose trust.",
   },
   restore: {
     label: 'Restore',
     done: 'Restored',
     kind: 'success',
     effect: 'Everyone sees it again, and its owner is told.',
+    effectOnUser: 'Their listings come back, and they can take part again.',
   },
-} as const satisfies Record<ModerationAction, object>;
+};
 
 interface DecisionSheetProps {
   target: FlagTarget;
@@ -44,7 +56,7 @@ export function DecisionSheet({
   const { newId } = useDevice();
   const moderate = useWrite('moderate');
   const [note, setNote] = useState('');
-  const { label, done, effect } = DECISIONS[action];
+  const { label, done, effect, effectOnUser = effect } = DECISIONS[action];
 
   const decide = () =>
     moderate.mutate(
@@ -60,7 +72,7 @@ export function DecisionSheet({
   return (
     <Sheet
       title={action === 'dismiss' ? 'Dismiss the flags?' : `${label} this ${targetType}?`}
-      subtitle={effect}
+      subtitle={targetType === 'user' ? effectOnUser : effect}
       onClose={onClose}
       footer={<Button label="Confirm" busy={moderate.isPending} onPress={decide} />}
     >

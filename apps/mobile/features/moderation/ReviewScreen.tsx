@@ -1,8 +1,12 @@
+import { SECOND_MS } from '@driver-alert/core';
 import IconShieldCheck from '@tabler/icons-react-native/IconShieldCheck';
 import { useState } from 'react';
 import { useEndpoint, useNowMs } from '../../runtime';
 import { EmptyState, Loaded, Screen, Segmented } from '../../ui';
 import { CaseCard } from './CaseCard';
+
+/** New flags come in, and other moderators take cases off. */
+const REFETCH_INTERVAL_MS = 30 * SECOND_MS;
 
 const STATUSES = [
   { value: 'open', label: 'Waiting' },
@@ -12,7 +16,11 @@ const STATUSES = [
 /** The moderators' queue: one card for each flagged thing. */
 export function ReviewScreen() {
   const [status, setStatus] = useState<'open' | 'decided'>('open');
-  const query = useEndpoint('listCases', { query: { status } });
+  const query = useEndpoint(
+    'listCases',
+    { query: { status } },
+    { refetchInterval: REFETCH_INTERVAL_MS },
+  );
   const nowMs = useNowMs();
   return (
     <Screen title="Moderation">
