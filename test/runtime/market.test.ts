@@ -41,3 +41,16 @@ test('an item that a buyer is looking at follows its sale and its deletion', asy
   await carla.call('deleteItem', on(item));
   await eventually(() => screen.getCurrentResult().error?.code).toBe('not_found');
 });
+
+test("a seller's next edit starts from the last one, also if the signal goes right after it", async () => {
+  const { app } = await meet();
+  const { api, outbox, queries } = app.account;
+  const { id } = await sell({ call: api });
+  const query = endpointQuery(api, 'getItem', { params: { id } });
+  await queries.query(query);
+  await outbox.submit('updateItem', on({ id }, { priceCents: 0 }));
+  expect(queries.getQueryData(query.queryKey)).toMatchObject({
+    item: { priceCents: 0 },
+    pickup: {},
+  });
+});

@@ -4,9 +4,11 @@ import type { Connected } from './account';
 import { endpointQuery } from './queries';
 
 /** Outdates whatever shows an item, as the map hears that it has changed or gone. */
-export function followItemNews({ api, events, queries }: Connected): void {
+export function followItemNews({ api, events, outbox, queries }: Connected): void {
+  const itemQuery = (id: string) => endpointQuery(api, 'getItem', { params: { id } });
+
   function outdate({ id }: { id: string }) {
-    void queries.invalidateQueries(endpointQuery(api, 'getItem', { params: { id } }));
+    void queries.invalidateQueries(itemQuery(id));
     const lists = queries.getQueriesData<InfiniteData<ApiReply<'browseItems'>>>({
       queryKey: ['browseItems'],
     });
@@ -17,4 +19,8 @@ export function followItemNews({ api, events, queries }: Connected): void {
   }
   events.on('itemChanged', ({ item }) => outdate(item));
   events.on('itemGone', outdate);
+  // An editor that opened on the copy from before a save would undo that save.
+  outbox.onSent('updateItem', (reply) =>
+    queries.setQueryData(itemQuery(reply.item.id).queryKey, reply),
+  );
 }

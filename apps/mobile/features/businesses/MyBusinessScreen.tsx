@@ -88,7 +88,9 @@ function Overview({ business }: { business: Business }) {
         <Row gap="md">
           <SymbolDisc symbol={kind} size={48} />
           <Column grow>
-            <Text variant="title">{name}</Text>
+            <Text variant="title" numberOfLines={3}>
+              {name}
+            </Text>
             <Text variant="detail" color="muted">
               {kind.label} · {isMobile ? 'Mobile' : 'Fixed'}
             </Text>

@@ -7,6 +7,7 @@ import { Button, ButtonRow, confirm, goBack, ListRow, showFailure, showOutcome }
 import { useOpenConversation } from '../chats';
 import { showFlagSheet } from '../moderation';
 import { useShowRoutes } from '../routes';
+import { useItemState } from './item';
 
 export function BuyerButtons({ item }: { item: Item }) {
   const showRoutes = useShowRoutes();
@@ -23,7 +24,9 @@ export function BuyerButtons({ item }: { item: Item }) {
   );
 }
 
-export function SellerButtons({ item: { id, state } }: { item: Item }) {
+export function SellerButtons({ item }: { item: Item }) {
+  const { id } = item;
+  const state = useItemState(item);
   const update = useWrite('updateItem');
   const setState = (next: 'active' | 'sold', done: string) =>
     update.mutate(

@@ -1,5 +1,4 @@
 import { priceToText } from '@driver-alert/core';
-import IconCloudUpload from '@tabler/icons-react-native/IconCloudUpload';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useStore } from 'zustand';
@@ -11,7 +10,8 @@ import {
   useTown,
   type ItemDraft,
 } from '../../runtime';
-import { EmptyState, NotLoaded, Screen } from '../../ui';
+import { NotLoaded, Screen } from '../../ui';
+import { StillSavingScreen, useIsStillSaving } from '../photos';
 import { ItemEditor } from './ItemEditor';
 
 function NewItem({ title }: { title: string }) {
@@ -57,29 +57,11 @@ function ListedItem({ title, id }: { title: string; id: string }) {
   return <ItemEditor title={title} draftKey={id} untouched={untouched} currency={item.currency} />;
 }
 
-/** Whether the draft was already in the outbox as the screen opened, and still is. */
-function useIsWaiting(draftKey: string): boolean {
-  const { outbox, itemDrafts } = useAccount();
-  const draftId = useStore(itemDrafts.store, (drafts) => drafts[draftKey]?.id);
-  const write = useStore(outbox.store, ({ pending }) => pending.find(({ id }) => id === draftId));
-  const [writeAtStart] = useState(write);
-  return write !== undefined && write === writeAtStart;
-}
-
 /** `/sell` lists a new item, and `/sell?id=…` edits one. */
 export function ItemEditorScreen() {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const title = id === undefined ? 'Sell an item' : 'Edit item';
-  if (useIsWaiting(id ?? NEW_ITEM)) {
-    return (
-      <Screen title={title}>
-        <EmptyState
-          icon={IconCloudUpload}
-          title="Waiting for a connection"
-          message="What you last saved goes out first."
-        />
-      </Screen>
-    );
-  }
+  const draftId = useStore(useAccount().itemDrafts.store, (drafts) => drafts[id ?? NEW_ITEM]?.id);
+  if (useIsStillSaving(draftId)) return <StillSavingScreen title={title} />;
   return id === undefined ? <NewItem title={title} /> : <ListedItem title={title} id={id} />;
 }

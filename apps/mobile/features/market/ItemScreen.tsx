@@ -32,7 +32,7 @@ import {
 } from '../../ui';
 import { MapPreview } from '../map';
 import { Gallery } from './Gallery';
-import { ItemStateTag, useFormatPrice } from './item';
+import { ItemStateTag, useFormatPrice, useItemState } from './item';
 import { BuyerButtons, DeleteItemRow, FlagItemRow, SellerButtons } from './ItemActions';
 
 /** For an item that lies beyond the map's cells, of which nothing is pushed. */
@@ -40,22 +40,20 @@ const REFETCH_INTERVAL_MS = 30 * SECOND_MS;
 
 function ItemDetails({ item, isOwn }: { item: Item; isOwn: boolean }) {
   const formatPrice = useFormatPrice();
+  const state = useItemState(item);
   const distance = useFormatDistance()(distanceBetweenM(useHere(), item));
   const age = formatAge(useNowMs() - Date.parse(item.createdAt));
   return (
     <>
-      {(item.state === 'hidden' || item.state === 'removed') && (
-        <Banner
-          tone="warning"
-          text={`A moderator has ${item.state} this item. Buyers can't see it.`}
-        />
+      {(state === 'hidden' || state === 'removed') && (
+        <Banner tone="warning" text={`A moderator has ${state} this item. Buyers can't see it.`} />
       )}
       <Column gap="lg">
         <Gallery urls={item.photoUrls} title={item.title} />
         <Column gap="xs">
           <Row gap="md" wrap>
             <Text variant="display">{formatPrice(item)}</Text>
-            {item.state !== 'active' && <ItemStateTag item={item} />}
+            {state !== 'active' && <ItemStateTag item={item} />}
           </Row>
           <Text variant="title" role="heading" aria-level={2}>
             {item.title}

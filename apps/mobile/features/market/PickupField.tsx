@@ -1,8 +1,10 @@
 import type { LatLng } from '@driver-alert/core';
 import IconMapPin from '@tabler/icons-react-native/IconMapPin';
+import IconSearch from '@tabler/icons-react-native/IconSearch';
 import { useEndpoint, useHere } from '../../runtime';
 import { Field, ListRow, Section } from '../../ui';
 import { pickPoint } from '../map';
+import { pickAddress } from '../search';
 
 const LABEL = 'Pickup location';
 
@@ -23,6 +25,11 @@ export function PickupField({ point, error, onChange }: PickupFieldProps) {
     if (chosen) onChange(chosen);
   }
 
+  async function search() {
+    const found = await pickAddress();
+    if (found) onChange({ lat: found.lat, lng: found.lng });
+  }
+
   return (
     <Field
       label={LABEL}
@@ -37,6 +44,7 @@ export function PickupField({ point, error, onChange }: PickupFieldProps) {
           chevron
           onPress={() => void choose()}
         />
+        <ListRow title="Find address" icon={IconSearch} chevron onPress={() => void search()} />
       </Section>
     </Field>
   );

@@ -2,7 +2,8 @@ import type { Item } from '@driver-alert/contract';
 import { formatPrice } from '@driver-alert/core';
 import { router } from 'expo-router';
 import { useCallback } from 'react';
-import { useDevice } from '../../runtime';
+import { useStore } from 'zustand';
+import { useAccount, useDevice, writesTo } from '../../runtime';
 import { Tag, type Tone } from '../../ui';
 
 export const openItem = (id: string): void => router.push(`/market/${id}`);
@@ -23,4 +24,16 @@ const STATES: Record<Item['state'], { label: string; tone: Tone }> = {
   removed: { label: 'Removed', tone: 'danger' },
 };
 
-export const ItemStateTag = ({ item }: { item: Item }) => <Tag {...STATES[item.state]} />;
+/** Sold or not as the seller last set it, also while that waits in the outbox. */
+export function useItemState({ id, state }: Item): Item['state'] {
+  const lastSet = useStore(
+    useAccount().outbox.store,
+    ({ pending }) =>
+      writesTo('updateItem', pending).findLast(
+        ({ request }) => request.params.id === id && request.body.state,
+      )?.request.body.state,
+  );
+  return state === 'active' || state === 'sold' ? (lastSet ?? state) : state;
+}
+
+export const ItemStateTag = ({ item }: { item: Item }) => <Tag {...STATES[useItemState(item)]} />;

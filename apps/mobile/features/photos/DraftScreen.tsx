@@ -1,5 +1,9 @@
+import IconCloudUpload from '@tabler/icons-react-native/IconCloudUpload';
+import { useIsMutating } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { Banner, Button, confirm, goBack, Screen } from '../../ui';
+import { Keyboard } from 'react-native';
+import { Banner, Button, Column, confirm, EmptyState, goBack, Screen } from '../../ui';
+import { ADDING_PHOTOS } from './PhotoField';
 import { UploadProgress } from './UploadProgress';
 
 const DISCARD_QUESTION = {
@@ -12,8 +16,7 @@ const DISCARD_QUESTION = {
 interface DraftScreenProps {
   title: string;
   saveLabel: string;
-  save: { isPending: boolean; error: Error | null };
-  progress: number | null;
+  save: { isPending: boolean; error: Error | null; progress: number | null };
   fieldErrors: object;
   onSave: () => void;
   /** Left out while nothing has been entered. */
@@ -23,7 +26,8 @@ interface DraftScreenProps {
 
 /** The frame of an editor that keeps a draft, and uploads its photos on saving. */
 export function DraftScreen(props: DraftScreenProps) {
-  const { title, saveLabel, save, progress, fieldErrors, onSave, onDiscard, children } = props;
+  const { title, saveLabel, save, fieldErrors, onSave, onDiscard, children } = props;
+  const isAddingPhotos = useIsMutating(ADDING_PHOTOS) > 0;
 
   async function askAndDiscard() {
     if (!(await confirm(DISCARD_QUESTION))) return;
@@ -52,12 +56,33 @@ export function DraftScreen(props: DraftScreenProps) {
       footer={
         <>
           {!!trouble && <Banner tone="danger" text={trouble} />}
-          <UploadProgress progress={progress} />
-          <Button label={saveLabel} busy={save.isPending} onPress={onSave} />
+          <UploadProgress progress={save.progress} />
+          <Button
+            label={saveLabel}
+            busy={save.isPending}
+            disabled={isAddingPhotos}
+            onPress={() => {
+              Keyboard.dismiss();
+              onSave();
+            }}
+          />
         </>
       }
     >
-      {children}
+      {/* A change during the save would be lost with the draft. */}
+      <Column gap="xl" style={save.isPending && { pointerEvents: 'none', opacity: 0.5 }}>
+        {children}
+      </Column>
     </Screen>
   );
 }
+
+export const StillSavingScreen = ({ title }: { title: string }) => (
+  <Screen title={title}>
+    <EmptyState
+      icon={IconCloudUpload}
+      title="Still saving"
+      message="What you last saved goes out first. That needs a connection."
+    />
+  </Screen>
+);

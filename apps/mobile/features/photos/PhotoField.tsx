@@ -1,4 +1,5 @@
 import IconCamera from '@tabler/icons-react-native/IconCamera';
+import IconDots from '@tabler/icons-react-native/IconDots';
 import IconPhoto from '@tabler/icons-react-native/IconPhoto';
 import IconStar from '@tabler/icons-react-native/IconStar';
 import IconTrash from '@tabler/icons-react-native/IconTrash';
@@ -8,6 +9,7 @@ import { discardLocalPhotos, useDevice, type DraftPhoto } from '../../runtime';
 import {
   Button,
   Field,
+  IconDisc,
   presentSheet,
   radius,
   Row,
@@ -28,6 +30,8 @@ interface PhotoFieldProps {
   onChange: (photos: DraftPhoto[]) => void;
 }
 
+export const ADDING_PHOTOS = { mutationKey: ['addPhotos'] };
+
 const keyOf = (photo: DraftPhoto) => ('url' in photo ? photo.url : photo.localId);
 
 export function PhotoField({ photos, limit, error, onChange }: PhotoFieldProps) {
@@ -36,6 +40,7 @@ export function PhotoField({ photos, limit, error, onChange }: PhotoFieldProps) 
   const hasCamera = camera.state === 'granted' || camera.state === 'undetermined';
 
   const add = useMutation({
+    ...ADDING_PHOTOS,
     mutationFn: (getIds: () => Promise<string[]>) => getIds(),
     onSuccess: (ids) => onChange([...photos, ...ids.map((localId) => ({ localId }))]),
     onError: (cause) => showFailure("The photo couldn't be added", cause),
@@ -46,6 +51,8 @@ export function PhotoField({ photos, limit, error, onChange }: PhotoFieldProps) 
     const id = await presentSheet<string>((close) => <CameraSheet onClose={close} />);
     return id === undefined ? [] : [id];
   }
+
+  const isCover = (photo: DraftPhoto) => photo === photos[0] && photos.length > 1;
 
   function showActions(photo: DraftPhoto) {
     const others = photos.filter((each) => each !== photo);
@@ -75,11 +82,12 @@ export function PhotoField({ photos, limit, error, onChange }: PhotoFieldProps) 
       error={error}
     >
       {photos.length > 0 && (
-        <Row gap="sm" wrap>
+        <Row wrap style={styles.grid}>
           {photos.map((photo, index) => (
             <Touchable
               key={keyOf(photo)}
-              aria-label={`Photo ${index + 1}`}
+              aria-label={isCover(photo) ? 'Cover photo' : `Photo ${index + 1}`}
+              style={styles.cell}
               onPress={() => showActions(photo)}
             >
               {'url' in photo ? (
@@ -87,7 +95,10 @@ export function PhotoField({ photos, limit, error, onChange }: PhotoFieldProps) 
               ) : (
                 <LocalPhoto id={photo.localId} style={styles.tile} />
               )}
-              {index === 0 && photos.length > 1 && (
+              <View style={styles.more}>
+                <IconDisc icon={IconDots} size={28} />
+              </View>
+              {isCover(photo) && (
                 <View style={styles.cover}>
                   <Tag label="Cover" />
                 </View>
@@ -112,7 +123,7 @@ export function PhotoField({ photos, limit, error, onChange }: PhotoFieldProps) 
             label="Library"
             icon={IconPhoto}
             kind="secondary"
-            disabled={add.isPending}
+            busy={add.isPending}
             style={styles.source}
             onPress={() => add.mutate(() => device.photos.pick(limit - photos.length))}
           />
@@ -123,7 +134,10 @@ export function PhotoField({ photos, limit, error, onChange }: PhotoFieldProps) 
 }
 
 const styles = StyleSheet.create({
-  tile: { width: 100, height: 100, borderRadius: radius.md },
-  cover: { position: 'absolute', left: space.xs, bottom: space.xs },
+  grid: { margin: -space.xs },
+  cell: { width: '33.3%', padding: space.xs },
+  tile: { aspectRatio: 1, borderRadius: radius.md },
+  more: { position: 'absolute', right: space.sm, top: space.sm },
+  cover: { position: 'absolute', left: space.sm, bottom: space.sm },
   source: { flexGrow: 1 },
 });

@@ -1,4 +1,4 @@
-export { DraftScreen } from './DraftScreen';
+export { DraftScreen, StillSavingScreen } from './DraftScreen';
 export { Photo, Thumbnail } from './Photo';
 export { PhotoField } from './PhotoField';
-export { usePhotoUpload } from './usePhotoUpload';
+export { useDraftSave, useIsStillSaving } from './useDraftSave';

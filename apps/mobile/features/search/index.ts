@@ -1,2 +1,2 @@
-export { PlaceResults } from './PlaceResults';
+export { pickAddress } from './AddressSheet';
 export { SearchScreen } from './SearchScreen';

@@ -51,7 +51,7 @@ export function BusinessFields({ form, isTracked }: { form: BusinessForm; isTrac
       </Field>
       {!(isMobile && isTracked) && (
         <PlaceField
-          label={isMobile ? 'Where it stands until then' : 'Location'}
+          label={isMobile ? 'Usual spot' : 'Location'}
           point={point.field.value}
           error={point.fieldState.error?.message}
           onChange={point.field.onChange}

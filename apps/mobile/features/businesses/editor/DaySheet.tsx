@@ -92,7 +92,8 @@ export function DaySheet({ day, title, openings, onClose }: DaySheetProps) {
   const [showsErrors, setShowsErrors] = useState(false);
 
   function finish() {
-    const parsed = typed.map((each) => parseOpening(each, locale).opening);
+    const filled = typed.filter(({ open, close }, index) => index === 0 || (open + close).trim());
+    const parsed = filled.map((each) => parseOpening(each, locale).opening);
     const times: typeof parsed = {
       closed: [],
       hours: parsed,

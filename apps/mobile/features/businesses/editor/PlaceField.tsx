@@ -1,33 +1,11 @@
-import { LIMITS, type Place } from '@driver-alert/contract';
+import type { Place } from '@driver-alert/contract';
 import type { LatLng } from '@driver-alert/core';
 import IconMapPin from '@tabler/icons-react-native/IconMapPin';
 import IconSearch from '@tabler/icons-react-native/IconSearch';
-import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useAccount, useHere } from '../../../runtime';
-import { Button, ButtonRow, Field, presentSheet, SearchField, Sheet, SheetRows } from '../../../ui';
+import { Button, ButtonRow, Field } from '../../../ui';
 import { MapPreview, pickPoint } from '../../map';
-import { PlaceResults } from '../../search';
-
-function AddressSheet({ onClose }: { onClose: (place?: Place) => void }) {
-  // As tall as there is room for, so that the field stays put while results come and go.
-  const { height } = useWindowDimensions();
-  const [text, setText] = useState('');
-  return (
-    <Sheet title="Find the address" style={{ height }} onClose={() => onClose()}>
-      <SearchField
-        label="Street and number"
-        autoFocus
-        maxLength={LIMITS.queryLength}
-        value={text}
-        onChangeText={setText}
-      />
-      <SheetRows>
-        {text.trim() !== '' && <PlaceResults text={text.trim()} onPick={onClose} />}
-      </SheetRows>
-    </Sheet>
-  );
-}
+import { pickAddress } from '../../search';
 
 interface PlaceFieldProps {
   label: string;
@@ -46,7 +24,7 @@ export function PlaceField({ label, point, error, onChange, onAddress }: PlaceFi
   const here = useHere();
 
   async function search() {
-    const place = await presentSheet<Place>((close) => <AddressSheet onClose={close} />);
+    const place = await pickAddress();
     if (!place) return;
     onChange({ lat: place.lat, lng: place.lng });
     onAddress(addressOf(place));
