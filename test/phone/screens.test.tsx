@@ -1,15 +1,22 @@
 /** Renders each screen with the platform's own components, against a real server. */
 import './support/nativeModules';
-import { bboxAround } from '@driver-alert/core';
+import { bboxAround, movePoint } from '@driver-alert/core';
 import { App } from '@driver-alert/mobile/App';
 import { mapKit } from '@driver-alert/mobile/device/map';
 import { transport } from '@driver-alert/mobile/device/network/transport';
 import { CameraView } from '@driver-alert/mobile/device/photos/CameraView';
 import { routeFiles } from '@driver-alert/mobile/routeFiles';
 import { startRuntime } from '@driver-alert/mobile/runtime/runtime';
-import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native/pure';
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native/pure';
 import { router } from 'expo-router';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Platform, Text, View } from 'react-native';
 import { createSimulatedPhone } from '../../dev/app/simulator/phone';
 
 const { url, start, ids, mailed } = JSON.parse(process.env.PHONE_TEST_TOWN)[Platform.OS];
@@ -114,6 +121,33 @@ test('Route options, Navigation and the alert banner render', async () => {
   // VoiceOver passes over a labelled view that is not marked as one element.
   const pictures = screen.root.findAll(({ props }) => props.role === 'img');
   expect(new Set(pictures.map(({ props }) => props.accessible))).toEqual(new Set([true]));
+});
+
+test('a fix renders again only the figures that it changes', async () => {
+  await press('Gone');
+  await screen.findByText('Thanks for your vote');
+  await waitFor(() => expect(queries.isFetching()).toBe(0));
+  const [texts, views] = [Text, View].map(({ prototype }) => jest.spyOn(prototype, 'render'));
+  /** `act` renders before it returns, so that nothing but the fix can come between. */
+  function renderedBy(northM, speedMps) {
+    act(() => undefined);
+    [texts, views].forEach((spy) => spy.mockClear());
+    act(() => phone.moveTo({ ...movePoint(start, northM, 0), headingDeg: 0, speedMps }));
+    return texts.mock.contexts.map(({ props }) => String(props.children));
+  }
+
+  // The next two drift back, so that the time of arrival cannot tip into another minute.
+  renderedBy(10, 14);
+  expect(renderedBy(9, 14)).toEqual([]);
+  // The one view is the map's, whose camera follows the car.
+  expect(views.mock.calls.length).toBeLessThanOrEqual(1);
+  expect(renderedBy(8, 12)).toEqual(['43', 'km/h', '50']);
+  expect(renderedBy(80, 12)).toEqual([
+    '1.9 km',
+    expect.stringMatching(/M$/),
+    expect.stringMatching(/1.9 km$/),
+  ]);
+  [texts, views].forEach((spy) => spy.mockRestore());
   await press(/^End/);
 });
 

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { decodePolyline, movePoint } from '@driver-alert/core';
 import { openRouter, readManifest } from '@driver-alert/maps';
 import { expect, test } from 'vitest';
+import { speakInstruction } from '../../packages/core/src/drive/words';
 import { readingsAlong, startDrive } from '../../packages/core/test/drive/support';
 import { realDataPath, realRegion } from '../support/realRegion';
 
@@ -23,7 +24,7 @@ function driveAlong(drive, { polyline, steps }) {
     }
     heardAfter.push(drive.said().length);
     const lately = drive.said().slice(heardAfter[Math.max(0, index - 1)]);
-    const isTold = lately.join().toLowerCase().includes(next.instruction.toLowerCase());
+    const isTold = lately.join().toLowerCase().includes(speakInstruction(next).toLowerCase());
     return !isTold && next !== steps.at(-1) && drive.state.navigation !== null;
   });
 }
