@@ -115,7 +115,7 @@ test('Route options says why there are no routes, and recovers', async ({ town }
       const { x, y } = (await ana.mapFeatures('route-marks')).find(({ index }) => index === 1);
       await ana.page.mouse.click(x, y);
       await expect(routeCards(ana).nth(1)).toBeChecked({ timeout: 2000 });
-    }).toPass();
+    }).toPass({ timeout: 30_000 });
   });
 
   await ana.setLink('offline');

@@ -10,7 +10,7 @@ import { timeLabels, toLineFeatures } from './routeFeatures';
 
 const LINE_COLORS = {
   day: { chosen: '#2479FF', chosenEdge: '#0A4BB5', other: '#AFC8F2', otherEdge: '#6F8FC4' },
-  night: { chosen: '#4C94FF', chosenEdge: '#0B2F6B', other: '#46608C', otherEdge: '#1B2A45' },
+  night: { chosen: '#4C94FF', chosenEdge: '#0B2F6B', other: '#7487A8', otherEdge: '#1B2A45' },
 };
 
 const line = (id: string, isChosen: boolean, color: string, extraDp: number): MapLayer => ({
@@ -43,7 +43,9 @@ const MARK_LAYERS: MapLayer[] = [
       'text-field': ['get', 'label'],
       'text-font': LABEL_FONT,
       'text-size': 14,
-      'symbol-sort-key': ['case', ['get', 'isChosen'], 0, 1],
+      'icon-allow-overlap': true,
+      'text-allow-overlap': true,
+      'symbol-sort-key': ['case', ['get', 'isChosen'], 1, 0],
     },
     paint: { 'text-color': ['case', ['get', 'isChosen'], PALETTES.day.accent, PALETTES.day.muted] },
   },

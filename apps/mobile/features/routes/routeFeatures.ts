@@ -24,17 +24,20 @@ export const toLineFeatures = (
 
 const keyOf = ({ lat, lng }: LatLng) => `${lat},${lng}`;
 
-/** Each route's time, in the middle of the stretch that it shares with no other. */
+/** Each route's time, in the middle of the stretch that it shares with the fewest others. */
 export function timeLabels(routes: readonly Route[], chosenIndex: number) {
-  const lines = routes.map((route) => ({ route, points: decodePolyline(route.polyline) }));
-  return lines.flatMap(({ route, points }, index) => {
-    const others = lines.filter((line) => line.route !== route);
-    const shared = new Set(others.flatMap((line) => line.points.map(keyOf)));
-    const own = points.filter((point) => !shared.has(keyOf(point)));
+  if (routes.length < 2) return [];
+  const lines = routes.map(({ polyline, durationS }) => {
+    const points = decodePolyline(polyline);
+    return { points, keys: new Set(points.map(keyOf)), label: formatDuration(durationS) };
+  });
+  return lines.flatMap(({ points, label }, index) => {
+    const sharers = points
+      .map(keyOf)
+      .map((key) => lines.filter(({ keys }) => keys.has(key)).length);
+    const fewest = Math.min(...new Set(sharers));
+    const own = points.filter((_, at) => sharers[at] === fewest);
     const middle = own[Math.floor(own.length / 2)];
-    const label = formatDuration(route.durationS);
-    return middle && others.length > 0
-      ? { ...middle, index, label, isChosen: index === chosenIndex }
-      : [];
+    return middle ? { ...middle, index, label, isChosen: index === chosenIndex } : [];
   });
 }
