@@ -48,7 +48,13 @@ export function Screen({
               <IconButton label="Back" icon={IconChevronLeft} onPress={goBack} />
               <Column grow>
                 {header ?? (
-                  <Text variant="title" role="heading" numberOfLines={1}>
+                  <Text
+                    variant="title"
+                    role="heading"
+                    numberOfLines={1}
+                    // Beside buttons it has no room to grow, and is large as it is.
+                    maxFontSizeMultiplier={actions ? 1 : undefined}
+                  >
                     {title}
                   </Text>
                 )}
