@@ -219,6 +219,15 @@ describe('the pickup point', () => {
     expect(await probe({ lat, lng })).toEqual([1, 1]);
   });
 
+  test('stays where it is when the item is sent back as it was read', async () => {
+    const [seller, home] = [await town.signIn(), freshSpot()];
+    const item = await sell(seller, home);
+    expect(await seller.call('updateItem', on(item, item))).toMatchObject({
+      item: { lat: item.lat, lng: item.lng },
+      pickup: home,
+    });
+  });
+
   test('cannot be averaged: items listed at once, edited, or deleted and listed anew share one pin', async () => {
     const [seller, home] = [await town.signIn(), freshSpot()];
     const drifted = (i) => movePoint(home, 20, i * 40);

@@ -70,7 +70,9 @@ export async function updateItem(
   let row = { ...before, ...fields, updatedAtMs: tx.nowMs };
   if (!priceSchema.safeParse(row).success) throw new Refusal('invalid_request', PRICE_TOO_HIGH);
   if (state) row.sold = state === 'sold';
-  if (lat !== undefined && lng !== undefined) {
+  // An item that is read and sent back carries its pin, which is no new pickup point.
+  const isOwnPin = lat === before.lat && lng === before.lng;
+  if (lat !== undefined && lng !== undefined && !isOwnPin) {
     row = { ...row, ...(await pinFor(tx, sellerId, { lat, lng })), pickup: { lat, lng } };
   }
   if (fields.photoUrls) await setListingPhotos(tx, sellerId, `item:${id}`, fields.photoUrls);
