@@ -63,6 +63,7 @@ test('a body or an area past its limit is refused', async () => {
   const { call, token } = await town.signIn();
   expect(await outcomeOf(report(call, { note: 'x'.repeat(MAX_BODY_BYTES) }))).toBe('too_large');
   const headers = { authorization: `Bearer ${token}` };
+  expect((await fetch(`${town.url}/hazards?bbox=-5,50,-2,53`, { headers })).status).toBe(200);
   const world = await fetch(`${town.url}/hazards?bbox=-180,-90,180,90`, { headers });
   expect((await world.json()).error.message).toBe('bbox: This area is too large: zoom in');
 });

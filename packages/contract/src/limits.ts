@@ -8,7 +8,7 @@ export const LIMITS = {
   reasonLength: 500,
   photoBytes: 15 * 1024 * 1024,
   photoPixels: 50_000_000,
-  /** Cells that one `bbox` may touch: some 220 km on each side. */
-  bboxCells: 4096,
+  /** Cells that one `bbox` may touch: enough for any box of 3° by 3°. */
+  bboxCells: 10_000,
   watchedCells: 128,
 } as const;
