@@ -46,6 +46,16 @@ test('a wrong request is refused with the name of its field', async () => {
   });
 });
 
+test.for(['text/plain;charset=UTF-8', 'application/x-www-form-urlencoded'])(
+  'JSON that goes as %s, the default of fetch or curl, is told which header to set',
+  async (type) => {
+    const { app } = await startApp();
+    const request = { headers: { 'content-type': type }, body: '{"email":"ana@example.org"}' };
+    const reply = await app.inject({ method: 'POST', url: '/auth/link', ...request });
+    expect(reply.json().error.message).toContain('Set content-type to application/json');
+  },
+);
+
 test('a request that needs no body may still call its empty one JSON', async () => {
   const { town, app } = await startApp();
   const { token } = await town.signIn();

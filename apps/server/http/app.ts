@@ -46,6 +46,7 @@ export async function createApp(parts: ServerParts): Promise<FastifyInstance> {
   app.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
+  app.removeContentTypeParser('text/plain');
   app.setErrorHandler(sendRefusal);
   closeConnectionsOnceAnswered(app);
 

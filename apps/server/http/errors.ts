@@ -10,6 +10,10 @@ function refusalOf(error: FastifyError | Refusal): Refusal {
     const field = issue.instancePath.slice(1).replaceAll('/', '.');
     return new Refusal('invalid_request', [field, issue.message].filter(Boolean).join(': '));
   }
+  if (error.code === 'FST_ERR_CTP_INVALID_MEDIA_TYPE') {
+    const rule = 'Set content-type to application/json, or for a photo to multipart/form-data.';
+    return new Refusal('invalid_request', rule);
+  }
   const { statusCode = REFUSAL_STATUS.internal } = error;
   if (statusCode === REFUSAL_STATUS.too_large) {
     return new Refusal('too_large', 'This is too large to send.');
