@@ -64,7 +64,8 @@ export function xmlExtract(path: string, label: string, sizeBytes: number): Extr
     const parser = createParser(label, visitor);
     const stream = createReadStream(path);
     for await (const text of decodeUtf8(stream, label)) {
-      parser.write(text);
+      // XML allows nothing before its declaration, where a pasted file often has a blank line.
+      parser.write(parser.position === 0 ? text.trimStart() : text);
       visitor.progress(stream.bytesRead / sizeBytes);
     }
     parser.close();

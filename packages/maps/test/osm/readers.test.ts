@@ -98,8 +98,8 @@ describe('.osm', () => {
     expect(await read(xml())).toEqual(TOWN);
   });
 
-  test('a byte-order mark and Windows line ends change nothing', async () => {
-    expect(await read(`\uFEFF${xml().replaceAll('\n', '\r\n')}`)).toEqual(TOWN);
+  test('a byte-order mark, a blank first line and Windows line ends change nothing', async () => {
+    expect(await read(`\uFEFF\r\n  ${xml().replaceAll('\n', '\r\n')}`)).toEqual(TOWN);
   });
 
   test('what an editor has deleted is left out', async () => {
