@@ -36,7 +36,10 @@ const item = itemSchema
 
 const routeStep = routeStepSchema
   .partial({ durationS: true, pointIndex: true, roadName: true })
-  .extend({ maneuver: maneuverSchema.catch('straight') });
+  .extend({
+    instruction: z.string().overwrite((text) => text.trim().replace(/\.$/, '')),
+    maneuver: maneuverSchema.optional().catch(undefined),
+  });
 
 const isOnEarth = (polyline: string) =>
   /^[?-~]{2,}$/.test(polyline) && z.array(pointSchema).safeParse(decodePolyline(polyline)).success;
@@ -46,6 +49,9 @@ const route = routeSchema.pick({ durationS: true, distanceM: true }).extend({
   polyline: z.string().refine(isOnEarth, 'Expected an encoded polyline of precision 6'),
   steps: z.array(routeStep).default([]),
 });
+
+/** A maneuver in a word of the writer's own is the arrival if it is this near to the route's end. */
+const AT_THE_END_M = 20;
 
 /** A step that names no point is placed by the lengths of those before it, on a point of its own. */
 function placeSteps({ polyline, steps, durationS }: z.infer<typeof route>) {
@@ -65,7 +71,9 @@ function placeSteps({ polyline, steps, durationS }: z.infer<typeof route>) {
       durationS: (durationS * step.distanceM) / (path.lengthM || 1),
       roadName: '',
       ...step,
+      maneuver: step.maneuver ?? (path.lengthM - atM < AT_THE_END_M ? 'arrive' : 'straight'),
       pointIndex: stopsM.indexOf(atM),
+      endIndex: stopsM.indexOf(path.pointsAlongM[step.endIndex ?? -1] ?? atM),
     })),
   };
 }

@@ -83,6 +83,20 @@ describe('a replay', () => {
     expect(kinds.filter((kind) => /arrived|reroute/.test(kind))).toEqual(['arrived']);
   });
 
+  test("speaks steps that have full stops and maneuver words of their writer's own", () => {
+    const steps = [
+      { instruction: 'Head north.', distanceM: 1000, maneuver: 'START' },
+      { instruction: 'Keep left.', distanceM: 1000, maneuver: 'KEEP_LEFT' },
+      { instruction: 'You have arrived.', distanceM: 0, maneuver: 'FINISH' },
+    ];
+    const log = replay(readGpx(trackAlong(ROAD)), { plan: routesFile.parse(routeWith({ steps })) });
+    expect(log.flatMap(({ effect }) => effect.text ?? []).slice(-3)).toEqual([
+      'Keep left.',
+      'In 300 meters, you will arrive.',
+      'You have arrived at your destination.',
+    ]);
+  });
+
   test('leaves a reroute unanswered, and arrives once the car is back on the route', () => {
     const astray = [at(0, 0), at(0, 500), at(90, 500), at(90, 1000), at(0, 1000), at(0, 2000)];
     expect(kindsOf(readGpx(trackAlong(astray))).join()).toMatch(/(reroute,){2,}arrived/);
