@@ -42,6 +42,11 @@ const oneOf = <const Word extends string>(words: Word[]) =>
 const optionalUrl = (example: string) =>
   z.url({ protocol: /^https?$/, error: `Expected an address such as ${example}` }).optional();
 
+const loginUrlRule = (example: string) =>
+  `Expected an address such as ${example}, with the user and password percent-encoded`;
+
+const MAILBOX = /^([^<>]*<[^\s<>]+@[^\s<>]+>|[^\s<>]+@[^\s<>]+)$/;
+
 const PUBLIC_URL_RULE = 'Expected an address with no path, such as https://alerts.example.org';
 
 const settingsSchema = z.object({
@@ -65,7 +70,7 @@ const storageSchema = z.object({
   DATA_DIR: z.string().default('data'),
   DATABASE_URL: z
     .string()
-    .regex(/^postgres(ql)?:\/\//, 'Expected an address such as postgres://user:password@host/name')
+    .regex(/^postgres(ql)?:\/\/[^#]*$/, loginUrlRule('postgres://user:password@host/name'))
     .optional(),
 });
 export type StorageSettings = z.infer<typeof storageSchema>;
@@ -81,9 +86,9 @@ const processSchema = z.object({
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
     hostname: /./,
-    error: 'Expected an address such as smtps://user:password@mail.example.org',
+    error: loginUrlRule('smtps://user:password@mail.example.org'),
   }),
-  MAIL_FROM: z.string().regex(/\S@\S/, 'Expected an e-mail address'),
+  MAIL_FROM: z.string().regex(MAILBOX, 'Expected alerts@example.org, or Name <alerts@example.org>'),
   WEATHER_URL: optionalUrl('https://api.met.no/weatherapi/locationforecast/2.0/compact'),
   CHAT_URL: optionalUrl('http://localhost:11434/v1'),
   CHAT_MODEL: z.string().default('default'),

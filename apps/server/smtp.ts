@@ -6,8 +6,20 @@ import type { Mailer } from './parts';
 const GREETING_MS = 6 * SECOND_MS;
 const SILENCE_MS = 20 * SECOND_MS;
 
+interface SmtpMailer extends Mailer {
+  /** Connects and logs in, sending nothing. Gives advice for the host, or null if all is well. */
+  diagnose(): Promise<string | null>;
+}
+
+/** A mail server's own words may quote the login, so the advice goes by the error's code. */
+function adviceOn({ code }: NodeJS.ErrnoException): string {
+  return code === 'EAUTH'
+    ? 'The mail server refuses the user or password.'
+    : `Check its host, port and certificate, and whether it takes smtps:// or smtp:// (${code}).`;
+}
+
 /** The address's query may add any of nodemailer's options. */
-export function createSmtpMailer(url: string, from: string): Mailer {
+export function createSmtpMailer(url: string, from: string): SmtpMailer {
   const { hostname, password } = new URL(url);
   const isLocal = /^(localhost|127(\.\d+){3}|\[::1\])$/i.test(hostname);
   const transport = createTransport(
@@ -28,5 +40,6 @@ export function createSmtpMailer(url: string, from: string): Mailer {
     async send(mail) {
       await transport.sendMail(mail);
     },
+    diagnose: () => transport.verify().then(() => null, adviceOn),
   };
 }

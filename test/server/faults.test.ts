@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { openDatabaseUrl } from '@driver-alert/server/db/open';
 import { openPostgres } from '@driver-alert/server/db/postgres';
 import { createSmtpMailer } from '@driver-alert/server/smtp';
 import { sql } from 'kysely';
@@ -36,6 +37,21 @@ test('a stopped mail server gives a clear error, uses up no mails, and heals', a
   const link = new URL(/https:\S+/.exec(smtp.mailbox.mails[0].text)[0]);
   const body = Object.fromEntries(new URLSearchParams(link.hash.slice(1)));
   expect((await town.client()('verifyCode', { body })).user.email).toBe(email);
+});
+
+test('a check of the mail server tells a wrong login from a wrong address, and sends nothing', async () => {
+  const smtp = await startSmtp();
+  const diagnose = (url) => createSmtpMailer(url, 'alerts@example.org').diagnose();
+  expect(await diagnose(smtp.url)).toBeNull();
+  expect(await diagnose(smtp.url.replace('word', 'ward'))).toContain('user or password');
+  expect(await diagnose(smtp.url.replace('smtp:', 'smtps:'))).toContain('smtps:// or smtp://');
+  expect(smtp.mailbox.mails).toEqual([]);
+});
+
+test.runIf(ON_POSTGRES)('a database that takes no tables is blamed on its setting', async () => {
+  const schema = await createSchema();
+  await schema.drop();
+  await expect(openDatabaseUrl(schema.url)).rejects.toThrow(/^DATABASE_URL can't be used\. .+$/);
 });
 
 /** Each database then fails a report with the error that it gives for a full disk. */

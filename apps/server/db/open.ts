@@ -1,9 +1,9 @@
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { sql } from 'kysely';
 import { blame, SetupError, type StorageSettings } from '../settings';
 import type { Database } from './database';
+import { migrate } from './migrate';
 import { openPostgres } from './postgres';
 import { openSqlite } from './sqlite';
 
@@ -50,7 +50,8 @@ export const openDataDir = (dir: string): Promise<Database> =>
 export const openDatabaseUrl = (url: string): Promise<Database> =>
   blame('DATABASE_URL', async () => {
     const database = openPostgres(url);
-    await sql`select 1`.execute(database.db);
+    // A role that may connect may still lack the right to make tables.
+    await migrate(database);
     return database;
   });
 
