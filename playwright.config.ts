@@ -7,7 +7,7 @@ process.env.NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} --import tsx`;
 
 export default defineConfig({
   testDir: 'test/browser',
-  globalSetup: './test/browser/support/webApp.ts',
+  globalSetup: './test/browser/support/prepare.ts',
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',

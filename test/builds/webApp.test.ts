@@ -96,7 +96,8 @@ test("a hazard ahead is spoken by the browser's voice", async () => {
 test("a draft's photo is shrunk, outlives a reload, and is uploaded", async () => {
   const create = { width: 4000, height: 3000, channels: 3, background: 'teal' } as const;
   const buffer = await sharp({ create }).png().toBuffer();
-  await page.goto('/sell');
+  await tap('Market');
+  await tap('+ Sell');
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(/library/i)]);
   await chooser.setFiles({ name: 'desk.png', mimeType: 'image/png', buffer });
   await page.getByLabel('Title').fill('Oak desk');

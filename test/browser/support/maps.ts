@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { importRegion, readManifest } from '@driver-alert/maps';
 import { openRegion } from '@driver-alert/server/region/openRegion';
-import { DEMO_REGION_DIR, DEMO_START, prepareDemoRegion } from '../../../dev/demo/region';
+import { DEMO_REGION_DIR, DEMO_START } from '../../../dev/demo/region';
 import { sketchToOsm, type Sketch } from '../../../packages/maps/test/support/sketch';
 
 export type TestMap = Sketch | 'montevideo';
@@ -44,7 +44,6 @@ export function createMapShelf() {
 
   async function load(map: TestMap) {
     if (map === 'montevideo') {
-      await prepareDemoRegion(DEMO_REGION_DIR);
       const at = () => ({ lat: DEMO_START.lat, lng: DEMO_START.lng });
       return { ...(await openFolder(DEMO_REGION_DIR)), at };
     }

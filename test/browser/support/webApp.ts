@@ -1,9 +1,10 @@
-/** Exports the app on its simulated phone before the browser tests, unless the last export is current. */
-import { execFileSync } from 'node:child_process';
+/** Exports the app on its simulated phone, unless the last export is current. */
+import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 import { DEV_APP_DIR, PHONE_APP_DIR } from '../../../dev/expo';
 
 export const WEB_APP_DIR = join(DEV_APP_DIR, 'dist');
@@ -20,7 +21,7 @@ const filesIn = (dir: string): string[] =>
       return entry.isDirectory() ? filesIn(path) : path;
     });
 
-export default async function exportWebApp() {
+export async function exportWebApp() {
   const hash = createHash('sha1').update(readFileSync(join(ROOT, 'package-lock.json')));
   for (const file of SOURCES.flatMap((dir) => filesIn(join(ROOT, dir)))) {
     hash.update(file).update(readFileSync(file));
@@ -30,6 +31,6 @@ export default async function exportWebApp() {
 
   const script = join(PHONE_APP_DIR, 'scripts/exportWeb.mjs');
   const options = ['--no-minify', `--max-workers=${availableParallelism()}`];
-  execFileSync(process.execPath, [script, DEV_APP_DIR, WEB_APP_DIR, ...options]);
+  await promisify(execFile)(process.execPath, [script, DEV_APP_DIR, WEB_APP_DIR, ...options]);
   writeFileSync(stampFile, stamp);
 }
