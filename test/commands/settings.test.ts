@@ -10,9 +10,15 @@ test('.env.example starts a server as it is, and shows a good value for every se
   expect(readProcessSettings(required)).toMatchObject({ HOST: '127.0.0.1', TRUSTED_PROXIES: [] });
 
   const all = parseEnv(example.replace(/^#(?=\w+=)/gm, ''));
-  const names = readFileSync('apps/server/settings.ts', 'utf8').match(/(?<=^ {2})[A-Z_]+(?=:)/gm);
+  const names = readFileSync('apps/server/settings.ts', 'utf8').match(/\b[A-Z_]+(?=: )/g);
   expect(Object.keys(all).sort()).toEqual(names.sort());
   expect(readProcessSettings(all).MODERATOR_EMAILS).toHaveLength(2);
+});
+
+test('what .env.example calls a default is one', () => {
+  const defaults = example.split(/^## /m).find((part) => part.startsWith('Defaults'));
+  const given = parseEnv(defaults.match(/(?<=^#)\w+=.*/gm).join('\n'));
+  expect(readProcessSettings({ ...required, ...given })).toEqual(readProcessSettings(required));
 });
 
 test('each missing or blank setting gets a line', () => {
