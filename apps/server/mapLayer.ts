@@ -4,16 +4,10 @@
  * serializing. The app asks for whole cells, so neighbours ask alike, and their reply is kept too.
  */
 import type { ServerEvent } from '@driver-alert/contract';
-import {
-  bboxContains,
-  cellOf,
-  cellsIn,
-  isWholeCells,
-  type BBox,
-  type LatLng,
-} from '@driver-alert/core';
+import { bboxContains, cellOf, isWholeCells, type BBox, type LatLng } from '@driver-alert/core';
 import { LRUCache } from 'lru-cache';
 import { createCache } from './cache';
+import { cellsToRead, type ShownCells } from './cellsToRead';
 import type { Context } from './context';
 import { Serialized } from './http/serialized';
 
@@ -29,6 +23,7 @@ interface Layer {
   maxPerReply: number;
   cellsPerQuery: number;
   changedBy: ServerEvent['type'][];
+  shownCells: ShownCells;
   /** All that these cells show, newest first. */
   read: (cells: number[]) => Promise<Thing[]>;
 }
@@ -95,7 +90,7 @@ function serializeReply(name: string, choices: Choice[], truncated: boolean): Se
   return new Serialized(Buffer.concat(pieces));
 }
 
-export function createMapLayer({ bus, clock }: Context, layer: Layer) {
+export function createMapLayer({ db, bus, clock }: Context, layer: Layer) {
   const { name, maxPerReply, cellsPerQuery, changedBy, read } = layer;
 
   /** Numbers each reading of a cell, so that a kept reply can name what it was made of. */
@@ -148,7 +143,7 @@ export function createMapLayer({ bus, clock }: Context, layer: Layer) {
 
   return async (box: BBox): Promise<Serialized> => {
     const nowMs = clock.now();
-    const cells = await keptCells(cellsIn(box));
+    const cells = await keptCells(await cellsToRead(db, layer.shownCells, box));
     if (!isWholeCells(box)) return cut(cells, box, nowMs).reply;
 
     const key = Object.values(box).join();

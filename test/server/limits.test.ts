@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { bboxAround, HOUR_MS } from '@driver-alert/core';
+import { bboxAround, cellOf, HOUR_MS } from '@driver-alert/core';
+import { cellsToRead } from '@driver-alert/server/cellsToRead';
 import { newHazard } from '@driver-alert/server/features/hazards/reports';
 import {
   MAX_BODY_BYTES,
@@ -66,6 +67,13 @@ test('a body or an area past its limit is refused', async () => {
   expect((await fetch(`${town.url}/hazards?bbox=-5,50,-2,53`, { headers })).status).toBe(200);
   const world = await fetch(`${town.url}/hazards?bbox=-180,-90,180,90`, { headers });
   expect((await world.json()).error.message).toBe('bbox: This area is too large: zoom in');
+});
+
+test('of a wide box, only the cells that hold something are read', async () => {
+  const town = await startTown();
+  await report((await town.signIn()).call);
+  const shown = town.db.selectFrom('hazards').select('cell');
+  expect(await cellsToRead(town.db, shown, bboxAround(CENTRE, 100_000))).toEqual([cellOf(CENTRE)]);
 });
 
 test('a view of more hazards than a reply holds thins the crowded place, oldest first', async () => {

@@ -29,6 +29,7 @@ export function businessRoutes(setup: Setup): void {
     maxPerReply: PER_REPLY.businessesOnMap,
     cellsPerQuery: 16,
     changedBy: ['businessChanged', 'businessGone'],
+    shownCells: db.selectFrom('businesses').select('cell'),
     read: async (cells) => (await newestFirst.where('cell', 'in', cells).execute()).map(present),
   });
   route('listBusinesses', ({ query }) => businessesIn(query.bbox));

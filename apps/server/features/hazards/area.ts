@@ -10,6 +10,7 @@ export function createAreaReader(context: Context) {
     maxPerReply: PER_REPLY.hazardsOnMap,
     cellsPerQuery: 32,
     changedBy: ['hazardChanged'],
+    shownCells: selectActive(db).select('cell'),
     read: async (cells) =>
       (await selectActive(db).selectAll().where('cell', 'in', cells).execute())
         .filter(({ type }) => !settings.DISABLED_HAZARD_TYPES.includes(type))

@@ -18,6 +18,7 @@ export function itemRoutes(setup: Setup): void {
     maxPerReply: PER_REPLY.itemsOnMap,
     cellsPerQuery: 4,
     changedBy: ['itemChanged', 'itemGone'],
+    shownCells: db.selectFrom('items').select('cell'),
     read: async (cells) => (await newestFirst.where('cell', 'in', cells).execute()).map(toItem),
   });
   route('listItems', ({ query }) => itemsIn(query.bbox));

@@ -1,0 +1,24 @@
+import { LIMITS } from '@driver-alert/contract';
+import { cellsIn, type BBox } from '@driver-alert/core';
+import type { AliasableExpression } from 'kysely';
+import type { Db } from './db/database';
+
+/** A query for the cell of each thing that a layer of the map shows. */
+export type ShownCells = AliasableExpression<{ cell: number | null }>;
+
+/**
+ * A box wider than a phone watches is mostly empty country. One scan of an index finds the cells
+ * that are not, where reading them all would take thousands of queries and crowd the cache.
+ */
+export async function cellsToRead(db: Db, shown: ShownCells, box: BBox): Promise<number[]> {
+  const cells = cellsIn(box);
+  if (cells.length <= LIMITS.watchedCells) return cells;
+  const rows = await db
+    .selectFrom(shown.as('shown'))
+    .select('cell')
+    .distinct()
+    .where((eb) => eb.between('cell', Math.min(...cells), Math.max(...cells)))
+    .execute();
+  const occupied = new Set(rows.map(({ cell }) => cell));
+  return cells.filter((cell) => occupied.has(cell));
+}
