@@ -11,7 +11,7 @@ import type { Landmark } from './roadNode';
 export const UNITS_PER_DEGREE = 10 ** POLYLINE_PRECISION;
 
 /** The bits of `traits`. Those that can be avoided come first, so that a set of them is 0 to 3. */
-export const Trait = { toll: 1, highway: 2, drivable: 4 } as const;
+export const Trait = { toll: 1, highway: 2, drivable: 4, ferry: 8, endsAtLandmark: 16 } as const;
 
 export interface RoadNetwork {
   roads: Road[];
@@ -65,7 +65,9 @@ export const endJunctionOf = (network: RoadNetwork, edge: number): number =>
   network.startJunction[edge ^ 1]!;
 
 export const landmarkAfter = (network: RoadNetwork, edge: number): Landmark | undefined =>
-  network.landmarks[endJunctionOf(network, edge)];
+  network.traits[edge]! & Trait.endsAtLandmark
+    ? network.landmarks[endJunctionOf(network, edge)]
+    : undefined;
 
 /** The arms of the junction that an edge leads to, but for the way back. */
 export function armsAfter(network: RoadNetwork, edge: number): number[] {

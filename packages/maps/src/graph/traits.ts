@@ -1,4 +1,11 @@
-import { armsAfter, carriagewayOf, roadOf, Trait, type RoadNetwork } from './network';
+import {
+  armsAfter,
+  carriagewayOf,
+  endJunctionOf,
+  roadOf,
+  Trait,
+  type RoadNetwork,
+} from './network';
 
 /** Whether a car on this link comes to a highway whichever way it goes on. */
 function leadsOnlyToHighway(network: RoadNetwork, ramp: number): boolean {
@@ -22,10 +29,13 @@ export function markTraits(network: RoadNetwork): void {
   for (let edge = 0; edge < network.traits.length; edge++) {
     const carriageway = carriagewayOf(network, edge);
     if (!carriageway) continue;
-    const isHighway = roadOf(network, edge).isLink
-      ? leadsOnlyToHighway(network, edge)
-      : carriageway.isHighway;
+    const { isLink, level } = roadOf(network, edge);
+    const isHighway = isLink ? leadsOnlyToHighway(network, edge) : carriageway.isHighway;
     network.traits[edge] =
-      Trait.drivable | (carriageway.isTolled ? Trait.toll : 0) | (isHighway ? Trait.highway : 0);
+      Trait.drivable |
+      (carriageway.isTolled ? Trait.toll : 0) |
+      (isHighway ? Trait.highway : 0) |
+      (level === 'ferry' ? Trait.ferry : 0) |
+      (network.landmarks[endJunctionOf(network, edge)] ? Trait.endsAtLandmark : 0);
   }
 }

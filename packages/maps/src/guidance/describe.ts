@@ -1,7 +1,7 @@
 /** Turns the paths that the router found into routes that a driver can follow. */
 import { randomUUID } from 'node:crypto';
 import type { LatLng, Route } from '@driver-alert/core';
-import { landmarkAfter, roadOf, Trait, type RoadNetwork } from '../graph/network';
+import { landmarkAfter, Trait, type RoadNetwork } from '../graph/network';
 import type { Clock } from '../graph/tags/conditional';
 import type { Hand } from './cue';
 import { rounded, spanM, spanS, type Leg } from './leg';
@@ -30,8 +30,9 @@ export function describeRoutes(
   return paths.map(({ legs, turnsRound }, index) => {
     const { polyline, pointIndices } = drawShape(network, legs);
     const traits = legs.reduce((all, { edge }) => all | network.traits[edge]!, 0);
-    const paysAfter = ({ edge }: Leg, leg: number) =>
-      leg < legs.length - 1 && landmarkAfter(network, edge)?.isTollPoint;
+    const passesBooth = legs.some(
+      ({ edge }, leg) => leg < legs.length - 1 && landmarkAfter(network, edge)?.isTollPoint,
+    );
     return {
       id: randomUUID(),
       name: names[index]!,
@@ -39,9 +40,9 @@ export function describeRoutes(
       durationS: rounded(spanS(legs, 0, legs.length)),
       delayS: legs.reduce((sum, leg) => sum + leg.delayS, 0),
       distanceM: rounded(spanM(legs, 0, legs.length)),
-      hasTolls: (traits & Trait.toll) !== 0 || legs.some(paysAfter),
+      hasTolls: (traits & Trait.toll) !== 0 || passesBooth,
       hasHighways: (traits & Trait.highway) !== 0,
-      hasFerry: legs.some(({ edge }) => roadOf(network, edge).level === 'ferry'),
+      hasFerry: (traits & Trait.ferry) !== 0,
       steps: buildSteps(network, waysOn, {
         legs,
         pointIndices,

@@ -21,10 +21,13 @@ export const MAX_ISLAND_M = 60;
 const isCircle = (network: RoadNetwork, edge: number) => roadOf(network, edge).isRoundabout;
 
 /** Whether an edge ends on a roundabout, be it only a painted one. */
-export const meetsRoundabout = (network: RoadNetwork, edge: number): boolean =>
-  isCircle(network, edge) ||
-  armsAfter(network, edge).some((arm) => isCircle(network, arm)) ||
-  landmarkAfter(network, edge)?.isMiniRoundabout === true;
+export function meetsRoundabout(network: RoadNetwork, edge: number): boolean {
+  const junction = endJunctionOf(network, edge);
+  for (let arm = network.firstArm[junction]!; arm < network.firstArm[junction + 1]!; arm++) {
+    if (isCircle(network, network.arms[arm]!)) return true;
+  }
+  return landmarkAfter(network, edge)?.isMiniRoundabout === true;
+}
 
 /** A driver counts the roads that could be taken, but no entry, driveway or private gate. */
 function countsAsExit(network: RoadNetwork, edge: number): boolean {

@@ -28,9 +28,10 @@ interface Candidate {
   /** At least this much of its cost is spent on the best path. */
   sharedCost: number;
   /**
-   * The cost to the farthest vertex that gives this same path. Such a *plateau* is the best way
-   * between its ends, and a long one marks a route that drivers would think of.
+   * The farthest vertex that gives this same path, and the cost to it. Such a *plateau* is the best
+   * way between its ends, and a long one marks a route that drivers would think of.
    */
+  plateauEnd: number;
   plateauCost: number;
 }
 
@@ -69,11 +70,15 @@ export class AlternativeFinder {
     const slackS = Math.max(MAX_SLOWER_S, best.durationS * MAX_SLOWER_SHARE);
     const loops = this.countLoops(best);
 
-    for (const { via, cost, sharedCost } of this.findCandidates(best, slackS)) {
+    for (const candidate of this.findCandidates(best, slackS)) {
+      const { via, cost, sharedCost, plateauEnd, plateauCost } = candidate;
       // Penalties are no part of a detour's size.
       const detourCost = Math.min(cost - sharedCost, (best.durationS + slackS) * COST_PER_S);
-      if (!this.isLocallyBest(trip, via, detourCost * LOCALLY_BEST_SHARE)) continue;
-      const path = trip.pathThrough(this.unpack(via, searched), cost);
+      const reachCost = detourCost * LOCALLY_BEST_SHARE;
+      // No stretch that is shorter than a plateau can reach beyond both of its ends.
+      const proven = plateauCost >= reachCost ? this.unpack(via, searched) : null;
+      if (!proven?.includes(plateauEnd) && !this.isLocallyBest(trip, via, reachCost)) continue;
+      const path = trip.pathThrough(proven ?? this.unpack(via, searched), cost);
       const isFit =
         path.durationS <= best.durationS + slackS &&
         path.turnsRound === best.turnsRound &&
@@ -97,11 +102,13 @@ export class AlternativeFinder {
       const known = byCost.get(cost);
       if (known) {
         const apart = search.costOf(Side.source, via) - search.costOf(Side.source, known.via);
-        known.plateauCost = Math.max(known.plateauCost, Math.abs(apart));
+        if (Math.abs(apart) <= known.plateauCost) continue;
+        known.plateauEnd = via;
+        known.plateauCost = Math.abs(apart);
       } else {
         const sharedCost =
           this.sharedCostOf(Side.source, via) + this.sharedCostOf(Side.target, via);
-        byCost.set(cost, { via, cost, sharedCost, plateauCost: 0 });
+        byCost.set(cost, { via, cost, sharedCost, plateauEnd: via, plateauCost: 0 });
       }
     }
     return [...byCost.values()]

@@ -32,8 +32,7 @@ export class Search {
 
   /** The highest vertex of the best path, with that path's cost; null if none is under `limit`. */
   run(weights: Int32Array, sources: Label[], targets: Label[], limit = UNREACHABLE): Label | null {
-    const { costs, previous } = this;
-    const { firstArc, upper } = this.hierarchy;
+    const { costs } = this;
     for (const vertex of this.visited) costs[2 * vertex] = costs[2 * vertex + 1] = UNREACHABLE;
     this.weights = weights;
     this.visited = withAncestors(this.hierarchy, [
@@ -44,16 +43,8 @@ export class Search {
     const best = { vertex: -1, cost: limit };
     for (const vertex of this.visited) {
       if (this.costVia(vertex) < best.cost) best.cost = this.costVia((best.vertex = vertex));
-      for (let row = 2 * vertex; row <= 2 * vertex + 1; row++) {
-        const cost = costs[row]!;
-        if (cost >= limit) continue;
-        for (let arc = firstArc[row]!, end = firstArc[row + 1]!; arc < end; arc++) {
-          const at = 2 * upper[arc]! + (row & 1);
-          if (cost + weights[arc]! >= costs[at]!) continue;
-          costs[at] = cost + weights[arc]!;
-          previous[at] = vertex;
-        }
-      }
+      if (costs[2 * vertex]! < limit) this.climb(2 * vertex);
+      if (costs[2 * vertex + 1]! < limit) this.climb(2 * vertex + 1);
     }
     return best.vertex < 0 ? null : best;
   }
@@ -63,21 +54,16 @@ export class Search {
    * only upper bounds, so this goes back down the same vertices and makes both their costs exact.
    */
   settleWithin(limit: number): number[] {
-    const { costs, previous, weights, visited } = this;
-    const { firstArc, upper } = this.hierarchy;
-    for (let i = visited.length - 1; i >= 0; i--) {
-      for (let at = 2 * visited[i]!; at <= 2 * visited[i]! + 1; at++) {
-        let least = costs[at]!;
-        for (let arc = firstArc[at ^ 1]!, end = firstArc[(at ^ 1) + 1]!; arc < end; arc++) {
-          const cost = costs[2 * upper[arc]! + (at & 1)]! + weights[arc]!;
-          if (cost >= least) continue;
-          least = cost;
-          previous[at] = upper[arc]!;
-        }
-        costs[at] = least;
-      }
+    const within = [];
+    // Every such path has a highest vertex, whose costs the climb has already made exact.
+    let i = this.visited.findLastIndex((vertex) => this.costVia(vertex) <= limit);
+    for (; i >= 0; i--) {
+      const vertex = this.visited[i]!;
+      const fromSource = this.descend(2 * vertex);
+      if (fromSource <= limit && fromSource + this.descend(2 * vertex + 1) <= limit)
+        within.push(vertex);
     }
-    return visited.filter((vertex) => this.costVia(vertex) <= limit);
+    return within.reverse();
   }
 
   costOf(side: Side, vertex: number): number {
@@ -122,6 +108,34 @@ export class Search {
     }
     // A label stands at the start of its vertex.
     return side === Side.source ? far : far && near;
+  }
+
+  /** Passes a vertex's cost up the arcs of one of its rows. */
+  private climb(row: number): void {
+    const { costs, previous, weights } = this;
+    const { firstArc, upper } = this.hierarchy;
+    const base = costs[row]!;
+    for (let arc = firstArc[row]!, end = firstArc[row + 1]!; arc < end; arc++) {
+      const at = (upper[arc]! << 1) | (row & 1);
+      const cost = (base + weights[arc]!) | 0;
+      if (cost >= costs[at]!) continue;
+      costs[at] = cost;
+      previous[at] = row >> 1;
+    }
+  }
+
+  /** Takes a vertex's cost from the vertices above it where that is less, and gives it. */
+  private descend(at: number): number {
+    const { costs, previous, weights } = this;
+    const { firstArc, upper } = this.hierarchy;
+    let least = costs[at]!;
+    for (let arc = firstArc[at ^ 1]!, end = firstArc[(at ^ 1) + 1]!; arc < end; arc++) {
+      const cost = (costs[(upper[arc]! << 1) | (at & 1)]! + weights[arc]!) | 0;
+      if (cost >= least) continue;
+      least = cost;
+      previous[at] = upper[arc]!;
+    }
+    return (costs[at] = least);
   }
 
   private labelOf(side: Side, vertex: number): Label | null {
