@@ -14,7 +14,6 @@ const KINDS = {
   neutral: { ink: 'text', ground: 'fill' },
   danger: TONES.danger,
   success: TONES.success,
-  report: { ink: 'onReport', ground: 'report' },
   /** Over the map. */
   floating: { ink: 'text', ground: 'surface' },
   plain: { ink: 'accent', ground: null },
@@ -31,10 +30,7 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
 function useGround(kind: keyof typeof KINDS) {
   const colors = useColors();
   const { ground } = KINDS[kind];
-  return [
-    ground && { backgroundColor: colors[ground] },
-    (kind === 'floating' || kind === 'report') && floating,
-  ];
+  return [ground && { backgroundColor: colors[ground] }, kind === 'floating' && floating];
 }
 
 export function Button({

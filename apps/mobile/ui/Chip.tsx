@@ -4,7 +4,7 @@ import { Field } from './Field';
 import { Icon, type IconShape } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
-import { floating, radius, space } from './theme';
+import { radius, space } from './theme';
 import { Touchable } from './Touchable';
 import { useColors } from './useTheme';
 
@@ -14,23 +14,15 @@ interface ChipProps {
   selected?: boolean;
   /** A toggle, one choice among several, or an action. */
   role?: 'checkbox' | 'radio' | 'button';
-  overMap?: boolean;
   onPress: () => void;
 }
 
-export function Chip({
-  label,
-  icon,
-  selected = false,
-  role = 'checkbox',
-  overMap,
-  onPress,
-}: ChipProps) {
+export function Chip({ label, icon, selected = false, role = 'checkbox', onPress }: ChipProps) {
   const colors = useColors();
   const ink = selected ? 'accent' : 'text';
   const look = selected
     ? { backgroundColor: colors.accentSoft, borderColor: colors.accent }
-    : { backgroundColor: colors.surface, borderColor: overMap ? colors.surface : colors.hairline };
+    : { backgroundColor: colors.surface, borderColor: colors.hairline };
   return (
     <Touchable
       role={role}
@@ -38,9 +30,9 @@ export function Chip({
       onPress={onPress}
       style={styles.target}
     >
-      <Row style={[styles.chip, look, overMap && styles.overMap]}>
+      <Row style={[styles.chip, look]}>
         {icon && <Icon icon={icon} size={18} color={ink} />}
-        <Text variant={overMap ? 'caption' : 'label'} color={ink}>
+        <Text variant="label" color={ink}>
           {label}
         </Text>
       </Row>
@@ -106,7 +98,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   choices: { columnGap: space.sm },
-  overMap: { ...floating, paddingHorizontal: 10 },
   strip: { flexGrow: 0, flexShrink: 0 },
   stripContent: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
 });

@@ -1,13 +1,14 @@
 import IconX from '@tabler/icons-react-native/IconX';
-import { useEffect, useState, type ReactNode } from 'react';
+import { use, useEffect, useState, type ReactNode } from 'react';
 import { Animated, Platform, ScrollView, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Column, Row } from './Stack';
-import { Text } from './Text';
+import { DrivingText, Text } from './Text';
 import { floating, MAX_COLUMN_WIDTH, radius, space } from './theme';
+import { useIsCramped } from './useIsCramped';
 import { themedStyles } from './useTheme';
 
 const RISE_DP = 120;
@@ -46,7 +47,7 @@ interface SheetProps extends Pick<ViewProps, 'onLayout' | 'style' | 'children'> 
   leading?: ReactNode;
   /** Stays in view while the rest scrolls. */
   footer?: ReactNode;
-  /** Makes the close button large enough for a driver. */
+  /** Sizes the close button and the text for a driver. */
   driving?: boolean;
   onClose?: () => void;
 }
@@ -66,6 +67,9 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { drop, drag } = useSheetMotion(onClose);
+  const isOverRoad = use(DrivingText);
+  const isDrivingText = driving ?? isOverRoad;
+  const headLines = useIsCramped() && isDrivingText ? 1 : undefined;
   const placement = {
     paddingBottom: Math.max(insets.bottom, space.lg),
     transform: [{ translateY: drop }],
@@ -77,42 +81,44 @@ export function Sheet({
       onLayout={onLayout}
       style={[styles.sheet, placement, style]}
     >
-      <GestureDetector gesture={drag}>
-        <View collapsable={false}>
-          <View style={[styles.handle, !onClose && styles.noHandle]} />
-          <Row gap="md" style={styles.head}>
-            {leading}
-            <Column grow>
-              <Text variant="title" role="heading" aria-level={2}>
-                {title}
-              </Text>
-              {!!subtitle && (
-                <Text variant="detail" color="muted">
-                  {subtitle}
+      <DrivingText value={isDrivingText}>
+        <GestureDetector gesture={drag}>
+          <View collapsable={false}>
+            <View style={[styles.handle, !onClose && styles.noHandle]} />
+            <Row gap="md" style={styles.head}>
+              {leading}
+              <Column grow>
+                <Text variant="title" role="heading" aria-level={2} numberOfLines={headLines}>
+                  {title}
                 </Text>
+                {!!subtitle && (
+                  <Text variant="detail" color="muted" numberOfLines={headLines}>
+                    {subtitle}
+                  </Text>
+                )}
+              </Column>
+              {onClose && (
+                <IconButton
+                  label="Close"
+                  icon={IconX}
+                  kind="neutral"
+                  driving={driving}
+                  onPress={onClose}
+                />
               )}
-            </Column>
-            {onClose && (
-              <IconButton
-                label="Close"
-                icon={IconX}
-                kind="neutral"
-                driving={driving}
-                onPress={onClose}
-              />
-            )}
-          </Row>
-        </View>
-      </GestureDetector>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        style={styles.body}
-        contentContainerStyle={styles.content}
-      >
-        {children}
-      </ScrollView>
-      {!!footer && <View style={styles.footer}>{footer}</View>}
+            </Row>
+          </View>
+        </GestureDetector>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          style={styles.body}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {!!footer && <View style={styles.footer}>{footer}</View>}
+      </DrivingText>
     </Animated.View>
   );
 }

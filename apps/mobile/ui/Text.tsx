@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -9,12 +10,18 @@ import { useColors } from './useTheme';
 
 /** Twice the size, as WCAG asks. Past that the map would be all labels. */
 export const MAX_TEXT_SCALE = 2;
-/** What is read while driving is large to begin with, and must leave the road in view. */
-export const DRIVING_TEXT_SCALE = 1.3;
+const DRIVING_GROWTH_DP = 3;
 
-export function typeStyle(variant: TextVariant): TextStyle {
+/** Text that is read while driving is large to begin with. It grows little, to leave the road in view. */
+export const DrivingText = createContext(false);
+
+export function typeStyle(variant: TextVariant, maxScale = MAX_TEXT_SCALE): TextStyle {
   const { size, line, weight } = TYPE_SCALE[variant];
-  return { fontSize: textSize(size), lineHeight: textSize(line), fontWeight: weight };
+  return {
+    fontSize: textSize(size, maxScale),
+    lineHeight: textSize(line, maxScale),
+    fontWeight: weight,
+  };
 }
 
 interface TextProps extends NativeTextProps {
@@ -30,16 +37,21 @@ export function Text({
   color = 'text',
   centred,
   tabular,
+  maxFontSizeMultiplier,
   style,
   ...rest
 }: TextProps) {
   const colors = useColors();
+  const usualMax = use(DrivingText)
+    ? 1 + DRIVING_GROWTH_DP / TYPE_SCALE[variant].size
+    : MAX_TEXT_SCALE;
+  const maxScale = maxFontSizeMultiplier ?? usualMax;
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={maxScale}
       {...rest}
       style={[
-        typeStyle(variant),
+        typeStyle(variant, maxScale),
         { color: colors[color] },
         centred && { textAlign: 'center' },
         tabular && { fontVariant: ['tabular-nums'] },

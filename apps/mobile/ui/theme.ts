@@ -64,8 +64,8 @@ export type ThemeName = keyof typeof PALETTES;
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { sm: 8, md: 12, lg: 16, xl: 24, pill: 999 } as const;
 
-/** The least size of a control, in dp. */
-export const touch = { rest: 44, driving: 64 } as const;
+/** The least size of a control, in dp. One that is `blind` can be hit without looking. */
+export const touch = { rest: 44, driving: 64, blind: 80 } as const;
 
 /** A column of content grows no wider than this, in landscape or in a desktop browser. */
 export const MAX_COLUMN_WIDTH = 600;

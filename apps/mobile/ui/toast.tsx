@@ -7,7 +7,7 @@ import { toast, Toaster } from 'sonner-native';
 import { createStore, useStore } from 'zustand';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
-import { Text } from './Text';
+import { DrivingText, Text } from './Text';
 import { floating, MAX_COLUMN_WIDTH, radius, space, touch } from './theme';
 import { Touchable } from './Touchable';
 import { themedStyles } from './useTheme';
@@ -19,35 +19,46 @@ interface ToastOptions {
   durationMs?: number;
 }
 
+/** In dp. */
+interface Clearance {
+  /** From the screen's top edge. With null, toasts stand at the bottom. */
+  top: number | null;
+  /** From the bottom of the safe area. */
+  bottom: number;
+  left: number;
+}
+
 /** Enough to clear a screen's footer. */
-const DEFAULT_CLEARANCE = { bottom: 84, left: 0 };
+const DEFAULT_CLEARANCE: Clearance = { top: null, bottom: 84, left: 0 };
 const clearance = createStore(() => DEFAULT_CLEARANCE);
 
 function ToastCard({ text, detail, leading, action }: ToastOptions & { text: string }) {
   const styles = useStyles();
-  const { left } = useStore(clearance);
+  const { top, left } = useStore(clearance);
   return (
     <View style={[styles.frame, left > 0 && { maxWidth: '100%', paddingLeft: left }]}>
-      <Row gap="md" role="status" style={styles.card}>
-        {leading}
-        <Column grow style={styles.words}>
-          <Text variant="headline" color="onInverse">
-            {text}
-          </Text>
-          {!!detail && (
-            <Text variant="detail" color="mutedOnInverse" numberOfLines={2}>
-              {detail}
+      <DrivingText value={top !== null}>
+        <Row gap="md" role="status" style={styles.card}>
+          {leading}
+          <Column grow style={styles.words}>
+            <Text variant="headline" color="onInverse">
+              {text}
             </Text>
+            {!!detail && (
+              <Text variant="detail" color="mutedOnInverse" numberOfLines={2}>
+                {detail}
+              </Text>
+            )}
+          </Column>
+          {action && (
+            <Touchable onPress={action.onPress} style={styles.action}>
+              <Text variant="headline" color="accentOnInverse">
+                {action.label}
+              </Text>
+            </Touchable>
           )}
-        </Column>
-        {action && (
-          <Touchable onPress={action.onPress} style={styles.action}>
-            <Text variant="headline" color="accentOnInverse">
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
-      </Row>
+        </Row>
+      </DrivingText>
     </View>
   );
 }
@@ -86,12 +97,11 @@ export function showFailure(what: string, error: unknown): void {
   });
 }
 
-/** Keeps toasts this far from the bottom of the safe area and from the left edge, in dp. */
-export function useToastClearance({ bottom, left } = DEFAULT_CLEARANCE): void {
+export function useToastClearance({ top, bottom, left } = DEFAULT_CLEARANCE): void {
   useEffect(() => {
-    clearance.setState({ bottom, left });
+    clearance.setState({ top, bottom, left });
     return () => clearance.setState(DEFAULT_CLEARANCE);
-  }, [bottom, left]);
+  }, [top, bottom, left]);
 }
 
 function useKeyboardHeight(): number {
@@ -108,12 +118,13 @@ function useKeyboardHeight(): number {
 
 /** Mounted once, inside the gesture and safe-area roots. */
 export function Toasts() {
-  const clearDp = Math.max(useStore(clearance).bottom, useKeyboardHeight() + space.sm);
+  const { top, bottom } = useStore(clearance);
+  const clearDp = Math.max(bottom, useKeyboardHeight() + space.sm);
   const offset = useSafeAreaInsets().bottom + clearDp;
   return (
     <Toaster
-      position="bottom-center"
-      offset={offset}
+      position={top === null ? 'bottom-center' : 'top-center'}
+      offset={top ?? offset}
       visibleToasts={2}
       gap={space.sm}
       swipeToDismissDirection="left"

@@ -5,7 +5,6 @@ import { useStore } from 'zustand';
 import { useAccount, useFormatDistance } from '../../runtime';
 import {
   Column,
-  DRIVING_TEXT_SCALE,
   floating,
   radius,
   Row,
@@ -23,9 +22,7 @@ import {
 const PRESSING_M = 300;
 const THANKS_MS = 1500;
 
-const Words = (props: ComponentProps<typeof Text>) => (
-  <Text color="onInverse" maxFontSizeMultiplier={DRIVING_TEXT_SCALE} {...props} />
-);
+const Words = (props: ComponentProps<typeof Text>) => <Text color="onInverse" {...props} />;
 
 function Votes({ alert }: { alert: Alert }) {
   const { reports, drive, device } = useAccount();

@@ -1,10 +1,8 @@
 import IconMicrophone from '@tabler/icons-react-native/IconMicrophone';
 import { StyleSheet } from 'react-native';
-import { floating, IconButton } from '../../ui';
+import { IconButton, touch } from '../../ui';
 import { useMapSheet } from '../map';
 import { useOpenAssistant } from './useOpenAssistant';
-
-const WAKE_BUTTON_DP = 80;
 
 /** The microphone button. While navigating it is the wake button, to be hit without looking. */
 export function AssistantButton({ isWake }: { isWake: boolean }) {
@@ -15,7 +13,7 @@ export function AssistantButton({ isWake }: { isWake: boolean }) {
     <IconButton
       label="Voice assistant"
       icon={IconMicrophone}
-      kind={isWake ? 'primary' : 'floating'}
+      kind="floating"
       driving
       style={isWake && styles.wake}
       onPress={open}
@@ -24,5 +22,5 @@ export function AssistantButton({ isWake }: { isWake: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  wake: { ...floating, width: WAKE_BUTTON_DP, height: WAKE_BUTTON_DP },
+  wake: { width: touch.blind, height: touch.blind },
 });

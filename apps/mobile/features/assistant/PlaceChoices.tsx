@@ -15,7 +15,7 @@ export function PlaceChoices({ places }: { places: OfferedPlace[] }) {
       {places.map((place, at) => (
         <Touchable key={place.id} onPress={() => assistant.choose(place)} style={styles.row}>
           <View style={styles.number}>
-            <Text variant="title" color="onAccent" maxFontSizeMultiplier={1.2}>
+            <Text variant="title" color="onAccent">
               {at + 1}
             </Text>
           </View>

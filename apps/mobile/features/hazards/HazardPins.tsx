@@ -9,13 +9,21 @@ import { showToast } from '../../ui';
 import { MapSource, openMapSheet, Pins, toPointFeatures, useMapSheet, type PinLook } from '../map';
 import { HazardSheet } from './HazardSheet';
 
-/** The pin whose sheet is open stands out. */
+/** Close up, hazards are the largest pins. The one whose sheet is open stands out among them. */
 const lookWith = (openId: string): PinLook => ({
   layout: {
     'icon-image': ['get', 'image'],
     'icon-anchor': 'bottom',
     'icon-allow-overlap': true,
-    'icon-size': ['case', ['==', ['get', 'id'], openId], 1.35, 1],
+    'icon-size': [
+      'interpolate',
+      ['linear'],
+      ['zoom'],
+      12,
+      0.7,
+      16,
+      ['case', ['==', ['get', 'id'], openId], 1.5, 1.2],
+    ],
   },
   paint: { 'icon-opacity': ['case', ['get', 'isQueued'], 0.6, 1] },
 });
@@ -78,6 +86,7 @@ export function HazardPins() {
         pins={pins}
         look={look}
         clusterColor={HAZARD_KINDS.road_hazard.color}
+        mattersOnRoutes
         onPress={open}
       />
     </>

@@ -1,12 +1,13 @@
 import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import { useAccount } from '../../runtime';
-import { Button, showToast } from '../../ui';
+import { floating, Icon, radius, showToast, Text, themedStyles, touch, Touchable } from '../../ui';
 import { openMapSheet, useMapSheet } from '../map';
 import { useAskForLocation } from '../permissions';
 import { ReportSheet } from './ReportSheet';
 
 /** The first of a report's two taps, which fixes where the hazard is. */
 export function ReportButton() {
+  const styles = useStyles();
   const { device, drive } = useAccount();
   const askForLocation = useAskForLocation();
   const isSheetOpen = useMapSheet()?.type === ReportSheet;
@@ -22,12 +23,23 @@ export function ReportButton() {
   // The sheet stands in for the button, and needs its room on a small screen.
   if (isSheetOpen) return null;
   return (
-    <Button
-      label="Report"
-      icon={IconAlertTriangle}
-      kind="report"
-      driving
-      onPress={() => void open()}
-    />
+    <Touchable onPress={() => void open()} style={styles.button}>
+      <Icon icon={IconAlertTriangle} size={32} color="onReport" />
+      <Text variant="label" color="onReport">
+        Report
+      </Text>
+    </Touchable>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  button: {
+    ...floating,
+    width: touch.blind,
+    height: touch.blind,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.xl,
+    backgroundColor: colors.report,
+  },
+}));

@@ -54,7 +54,7 @@ export function ReportSheet({ sighting }: { sighting: Sighting }) {
         {hazardTypes.map((type) => (
           <Touchable key={type} onPress={() => file(type)} style={styles.tile}>
             <SymbolDisc symbol={HAZARD_KINDS[type]} size={56} />
-            <Text variant="label" centred maxFontSizeMultiplier={1.3}>
+            <Text variant="label" centred>
               {HAZARD_KINDS[type].label}
             </Text>
           </Touchable>
@@ -71,6 +71,5 @@ const styles = StyleSheet.create({
     minHeight: touch.driving,
     alignItems: 'center',
     gap: space.xs,
-    paddingHorizontal: space.xs,
   },
 });

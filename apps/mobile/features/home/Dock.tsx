@@ -35,7 +35,7 @@ function Way({ label, icon, path, unreadCount = 0 }: WayProps) {
       style={styles.way}
     >
       <Icon icon={icon} />
-      <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" color="muted" numberOfLines={1}>
         {label}
       </Text>
       <View style={styles.badge}>

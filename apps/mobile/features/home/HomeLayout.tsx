@@ -12,15 +12,15 @@ import {
   type LayoutChangeEvent,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space, useToastClearance } from '../../ui';
+import { DrivingText, space, touch, useToastClearance } from '../../ui';
 import { MapCredit, setMapCovered } from '../map';
 
 /** In landscape, the cards' share of the width. The car and the controls have the rest. */
 const CARD_COLUMN_SHARE = 0.5;
 const MAX_CARD_WIDTH = 420;
 
-/** Kept free for the controls, and for the bar under them, however many banners there are. */
-const BOTTOM_ROW_DP = 90;
+/** Kept free for the corner, and for the bar under it, however many banners there are. */
+const BOTTOM_ROW_DP = touch.blind + space.md;
 const TOAST_DP = 72;
 
 interface HomeLayoutProps {
@@ -28,11 +28,11 @@ interface HomeLayoutProps {
   /** The search pill or the maneuver card. */
   top: ReactNode;
   banners: ReactNode;
-  /** These two stand on the controls, at either side, and make way for a sheet. */
-  left?: ReactNode;
+  /** Two columns with the road between them. They make way for a sheet. */
+  left: ReactNode;
   right: ReactNode;
-  /** The row under the thumb, packed to the right. */
-  controls: ReactNode;
+  /** Under the thumb, at the foot of the right column. It stays above a sheet. */
+  corner: ReactNode;
   /** Along the bottom edge. It keeps itself clear of the home bar, as a `Sheet` does. */
   bottom: ReactNode;
   /** Takes the place of `bottom`. */
@@ -48,17 +48,23 @@ export function HomeLayout(slots: HomeLayoutProps) {
     : 0;
   const hasSheet = !!slots.sheet;
 
-  // The gap is where the map shows between the cards and the controls.
+  // The gap is where the map shows between the cards and the bottom panel.
   const [gap, setGap] = useState({ y: 0, height: Infinity });
   const top = Math.round(gap.y);
   const bottom = Math.max(0, Math.round(height - gap.y - gap.height));
+  // With its own margin, this keeps a framed route clear of the columns.
+  const side = slots.corner ? touch.driving : 0;
   useEffect(
-    () => setMapCovered({ top, right: 0, bottom, left: cardsWidth }),
-    [top, bottom, cardsWidth],
+    () => setMapCovered({ top, right: side, bottom, left: cardsWidth + side }),
+    [top, side, bottom, cardsWidth],
   );
-  // With no room in the gap, a toast goes to the bottom edge rather than over a card.
-  const liftDp = gap.height < TOAST_DP ? 0 : bottom - insets.bottom;
-  const toastsAt = { bottom: liftDp + space.sm, left: cardsWidth };
+  // A toast joins the banners or, where it would reach the corner from there, takes the bottom edge.
+  const fitsToast = gap.height >= TOAST_DP + BOTTOM_ROW_DP;
+  const toastsAt = {
+    top: fitsToast ? Math.max(top, space.sm) : null,
+    bottom: space.sm,
+    left: cardsWidth,
+  };
   useToastClearance(useIsFocused() ? toastsAt : undefined);
 
   function onGapLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
@@ -82,34 +88,36 @@ export function HomeLayout(slots: HomeLayoutProps) {
   return (
     <View role="main" style={styles.screen}>
       {slots.map}
-      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
-        {isWide && (
-          <View style={[styles.cardColumn, { width: cardsWidth, paddingLeft: insets.left }]}>
-            {cards}
-            <View style={styles.panel}>{slots.bottom}</View>
+      <DrivingText value>
+        <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+          {isWide && (
+            <View style={[styles.cardColumn, { width: cardsWidth, paddingLeft: insets.left }]}>
+              {cards}
+              <View style={styles.panel}>{slots.bottom}</View>
+            </View>
+          )}
+          <View style={[styles.mainColumn, wideEdges]}>
+            {!isWide && cards}
+            <View style={styles.gap} onLayout={onGapLayout}>
+              <View style={[styles.left, hasSheet && styles.hidden]}>{slots.left}</View>
+              <View style={[styles.right, hasSheet && styles.hidden]}>{slots.right}</View>
+              <View style={styles.credit}>
+                <MapCredit />
+              </View>
+              <View style={styles.corner}>{slots.corner}</View>
+            </View>
+            {!isWide && <View style={hasSheet ? styles.hidden : styles.panel}>{slots.bottom}</View>}
+            <DrivingText value={false}>{slots.sheet}</DrivingText>
           </View>
-        )}
-        <View style={[styles.mainColumn, wideEdges]}>
-          {!isWide && cards}
-          <View style={styles.gap} onLayout={onGapLayout}>
-            <View style={[styles.left, hasSheet && styles.hidden]}>{slots.left}</View>
-            <View style={[styles.right, hasSheet && styles.hidden]}>{slots.right}</View>
-          </View>
-          <View style={styles.controls}>{slots.controls}</View>
-          <View style={styles.credit}>
-            <MapCredit />
-          </View>
-          {!isWide && <View style={hasSheet ? styles.hidden : styles.panel}>{slots.bottom}</View>}
-          {slots.sheet}
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </DrivingText>
     </View>
   );
 }
 
 /** Touches that miss the controls reach the map. */
 const open = { pointerEvents: 'box-none' } as const;
-const side = { ...open, position: 'absolute', bottom: space.md, gap: space.md } as const;
+const column = { ...open, position: 'absolute', gap: space.md } as const;
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
@@ -123,18 +131,17 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingBottom: space.sm,
   },
-  gap: { ...open, flex: 1, overflow: 'hidden' },
-  left: { ...side, left: space.md, alignItems: 'flex-start' },
-  right: { ...side, right: space.md, alignItems: 'flex-end' },
-  controls: {
-    ...open,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'flex-end',
-    gap: space.md,
-    paddingHorizontal: space.md,
+  gap: { ...open, flexGrow: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  left: { ...column, left: space.md, bottom: space.md, alignItems: 'flex-start' },
+  right: {
+    ...column,
+    right: space.md,
+    bottom: BOTTOM_ROW_DP + space.md,
+    width: touch.blind,
+    alignItems: 'center',
   },
-  credit: { ...open, paddingHorizontal: space.md, paddingVertical: 2 },
+  corner: { ...open, alignSelf: 'flex-end', margin: space.md, marginTop: space.sm },
+  credit: { position: 'absolute', bottom: 2, alignSelf: 'center' },
   panel: { ...open, flexShrink: 1 },
   hidden: { display: 'none' },
 });

@@ -37,6 +37,7 @@ export function HomeScreen() {
   const sheet = useMapSheet();
   const { mode, top, bottom, closeBottom } = useDrivePanels();
   const routeToPoint = useRouteToPoint();
+  const hasControls = mode !== 'choosing';
   useBackCloses(sheet ? closeMapSheet : closeBottom);
   return (
     <HomeLayout
@@ -53,7 +54,7 @@ export function HomeScreen() {
         mode === 'browsing' ? (
           <>
             <SearchPill />
-            <LayerChips />
+            {!sheet && <LayerChips />}
           </>
         ) : (
           top
@@ -62,30 +63,34 @@ export function HomeScreen() {
       banners={
         <>
           <AlertBanner />
-          <StatusBanners />
           <LocationBanner />
           <ForegroundOnlyNotice />
-          {mode === 'browsing' && <SharingBanner />}
-          {mode === 'browsing' && <NoHazardsNote />}
-          <DriveByCard />
+          {/* A sheet needs their room on a small screen. */}
+          {!sheet && (
+            <>
+              <StatusBanners />
+              {mode === 'browsing' && <SharingBanner />}
+              {mode === 'browsing' && <NoHazardsNote />}
+              <DriveByCard />
+            </>
+          )}
         </>
       }
-      left={mode !== 'choosing' && <Speedometer />}
-      right={
-        <>
-          <RecentreButton />
-          {mode === 'browsing' && <AlertsSwitch />}
-          {mode === 'navigating' && <VoiceModeButton />}
-        </>
-      }
-      controls={
-        mode !== 'choosing' && (
+      left={
+        hasControls && (
           <>
-            <AssistantButton isWake={mode === 'navigating'} />
-            <ReportButton />
+            <Speedometer />
+            {mode === 'navigating' ? <VoiceModeButton /> : <AlertsSwitch />}
           </>
         )
       }
+      right={
+        <>
+          <RecentreButton />
+          {hasControls && <AssistantButton isWake={mode === 'navigating'} />}
+        </>
+      }
+      corner={hasControls && <ReportButton />}
       bottom={bottom ?? <Dock />}
       sheet={sheet}
     />

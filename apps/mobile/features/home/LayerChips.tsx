@@ -1,7 +1,9 @@
-import { keysOf } from '@driver-alert/core';
+import { isMoving, keysOf, SECOND_MS } from '@driver-alert/core';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { useSetting, type MapLayerName } from '../../runtime';
-import { Chip, ChipStrip, space } from '../../ui';
+import { useStore } from 'zustand';
+import { useAccount, useSetting, type MapLayerName } from '../../runtime';
+import { floating, radius, Row, space, Text, themedStyles, Touchable } from '../../ui';
 
 const LABELS: Record<MapLayerName, string> = {
   hazards: 'Hazards',
@@ -10,25 +12,64 @@ const LABELS: Record<MapLayerName, string> = {
   market: 'Marketplace',
 };
 
+/** Long enough that the chips don't blink in stop-and-go traffic. */
+const AT_REST_MS = 20 * SECOND_MS;
+
+function useIsUnderWay(): boolean {
+  const { drive, device } = useAccount();
+  const moves = useStore(drive.car, (car) => car !== null && isMoving(car));
+  const [hasMoved, setHasMoved] = useState(moves);
+  if (moves && !hasMoved) setHasMoved(true);
+  useEffect(() => {
+    if (hasMoved && !moves) return device.clock.every(AT_REST_MS, () => setHasMoved(false));
+  }, [device, hasMoved, moves]);
+  return hasMoved;
+}
+
+/** They are too small to touch while driving, so they then leave their room to the road. */
 export function LayerChips() {
+  const styles = useStyles();
   const [layers, setLayers] = useSetting('layers');
+  if (useIsUnderWay()) return null;
   return (
-    <View
-      role="group"
-      aria-label="Map layers"
-      style={{ marginLeft: -space.lg, marginRight: -space.md, marginVertical: -space.xs }}
-    >
-      <ChipStrip>
-        {keysOf(LABELS).map((name) => (
-          <Chip
-            key={name}
-            label={LABELS[name]}
-            selected={layers[name]}
-            overMap
-            onPress={() => setLayers({ ...layers, [name]: !layers[name] })}
-          />
-        ))}
-      </ChipStrip>
-    </View>
+    <Row wrap role="group" aria-label="Map layers" style={styles.chips}>
+      {keysOf(LABELS).map((name) => (
+        <Touchable
+          key={name}
+          role="checkbox"
+          aria-checked={layers[name]}
+          onPress={() => setLayers({ ...layers, [name]: !layers[name] })}
+          style={styles.target}
+        >
+          <Row gap="xs" style={styles.chip}>
+            <View style={[styles.lamp, layers[name] && styles.lit]} />
+            <Text variant="caption" color={layers[name] ? 'text' : 'muted'}>
+              {LABELS[name]}
+            </Text>
+          </Row>
+        </Touchable>
+      ))}
+    </Row>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  chips: { columnGap: space.xs, marginVertical: -6, pointerEvents: 'box-none' },
+  target: { flexGrow: 1, maxWidth: '50%', justifyContent: 'center' },
+  chip: {
+    ...floating,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    paddingVertical: 7,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+  },
+  lamp: {
+    width: 8,
+    height: 8,
+    borderWidth: 1,
+    borderRadius: radius.pill,
+    borderColor: colors.outline,
+  },
+  lit: { borderColor: colors.accent, backgroundColor: colors.accent },
+}));

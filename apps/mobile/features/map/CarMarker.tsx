@@ -12,6 +12,8 @@ const LAYERS: MapLayer[] = [
     type: 'symbol',
     layout: {
       'icon-image': ['get', 'image'],
+      // Over a whole route, it would hide the first turns.
+      'icon-size': ['interpolate', ['linear'], ['zoom'], 12, 0.55, 15, 1],
       'icon-rotate': ['get', 'headingDeg'],
       'icon-rotation-alignment': 'map',
       'icon-pitch-alignment': 'map',

@@ -2,9 +2,10 @@ import { MAP_FONT } from '@driver-alert/contract';
 import type { LatLng } from '@driver-alert/core';
 import type { Feature, FeatureCollection } from 'geojson';
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
 import type { MapLayer, SymbolLayer } from '../../device';
 import { fromLngLat, toLngLat } from '../../device/map/coordinates';
-import { zoomInOn } from './mapView';
+import { mapView, zoomInOn } from './mapView';
 import { MapSource } from './TownMap';
 
 /** From the zoom at which the map follows a car, every pin stands by itself. */
@@ -32,6 +33,8 @@ interface PinsProps {
   look: PinLook;
   /** Dark enough for a white count. */
   clusterColor: string;
+  /** Keeps them in sight while whole routes are shown. Other pins would hide the routes then. */
+  mattersOnRoutes?: boolean;
   onPress: (id: string) => void;
 }
 
@@ -63,8 +66,16 @@ const layersOf = (id: string, look: PinLook, clusterColor: string): MapLayer[] =
 ];
 
 /** Pins that gather into counted clusters where they crowd. A press on a cluster zooms in. */
-export function Pins({ id, pins, look, clusterColor, onPress }: PinsProps) {
-  const data = useMemo(() => toPointFeatures(pins), [pins]);
+export function Pins({
+  id,
+  pins,
+  look,
+  clusterColor,
+  mattersOnRoutes = false,
+  onPress,
+}: PinsProps) {
+  const isShown = useStore(mapView, ({ frame }) => mattersOnRoutes || frame === null);
+  const data = useMemo(() => toPointFeatures(isShown ? pins : []), [pins, isShown]);
   const layers = useMemo(() => layersOf(id, look, clusterColor), [id, look, clusterColor]);
 
   function press({ geometry, properties }: Feature) {

@@ -11,9 +11,9 @@ import type { Pose } from './pose';
 const TRANSITION_MS = 600;
 const FRAME_MARGIN_DP = 40;
 
-/** `carAt` is how far down the car stands, between the screen's top and the controls. */
-const BROWSING = { zoom: 15.8, pitchDeg: 45, carAt: 0.62 };
-const DRIVING = { zoom: 16.8, pitchDeg: 55, carAt: 0.84 };
+/** `carAt` is how far down the car stands, between the screen's top and the bottom panel. */
+const BROWSING = { zoom: 15.8, pitchDeg: 45, carAt: 0.6 };
+const DRIVING = { zoom: 16.8, pitchDeg: 55, carAt: 0.83 };
 
 /** At this speed the camera has drawn back by `FAST_ZOOM_OUT`, to show as many seconds ahead. */
 const FAST_MPS = 33;
@@ -33,12 +33,16 @@ function behindCar(pose: Pose, isDriving: boolean): PointCamera {
   return { ...camera, zoom, pitchDeg: DRIVING.pitchDeg };
 }
 
-const withMargin = ({ top, right, bottom, left }: Padding): Padding => ({
-  top: top + FRAME_MARGIN_DP,
-  right: right + FRAME_MARGIN_DP,
-  bottom,
-  left: left + FRAME_MARGIN_DP,
-});
+/** Where cards and a sheet leave only a strip of the map, the margin shrinks with it. */
+function withMargin({ top, right, bottom, left }: Padding, height: number): Padding {
+  const margin = Math.max(0, Math.min(FRAME_MARGIN_DP, (height - top - bottom) / 4));
+  return {
+    top: top + margin,
+    right: right + margin,
+    bottom: bottom + margin / 2,
+    left: left + margin,
+  };
+}
 
 /** The move that the map should make now. It stays the same object until there is another. */
 export function useCameraMove(pose: Pose | null, here: LatLng): CameraMove | null {
@@ -60,8 +64,8 @@ export function useCameraMove(pose: Pose | null, here: LatLng): CameraMove | nul
 
   const framing = useMemo(
     (): CameraMove | null =>
-      frame && { bounds: frame, padding: withMargin(covered), durationMs, easing: 'ease' },
-    [frame, covered, durationMs],
+      frame && { bounds: frame, padding: withMargin(covered, height), durationMs, easing: 'ease' },
+    [frame, covered, height, durationMs],
   );
 
   const sent = useMemo(

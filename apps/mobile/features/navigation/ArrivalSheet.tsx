@@ -8,7 +8,7 @@ export function ArrivalSheet({ destination }: { destination: Destination }) {
   return (
     <Sheet
       title="You have arrived"
-      subtitle={[destination.name, destination.detail].filter(Boolean).join(' · ')}
+      subtitle={destination.name}
       leading={<IconDisc icon={IconFlagCheck} size={48} tone="success" />}
     >
       <Button label="Done" driving onPress={drive.dismissArrival} />

@@ -1,6 +1,8 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { useTown } from '../../runtime';
 
+export const SIGN_DP = 60;
+
 /** A road sign looks the same by night, and at any text size. */
 const PAINT = { white: '#FFFFFF', black: '#111111', red: '#D3151F', yellow: '#FFD21F' };
 
@@ -37,9 +39,9 @@ export function LimitSign({ limit, isOver }: { limit: number; isOver: boolean })
 }
 
 const styles = StyleSheet.create({
-  sign: { height: 60, alignItems: 'center', justifyContent: 'center' },
-  ring: { width: 60, borderRadius: 30, borderWidth: 6, borderColor: PAINT.red },
-  plate: { width: 54, borderRadius: 10, borderWidth: 2, borderColor: PAINT.black },
+  sign: { height: SIGN_DP, alignItems: 'center', justifyContent: 'center' },
+  ring: { width: SIGN_DP, borderRadius: SIGN_DP / 2, borderWidth: 6, borderColor: PAINT.red },
+  plate: { width: SIGN_DP, borderRadius: 14, borderWidth: 2, borderColor: PAINT.black },
   over: { backgroundColor: PAINT.red, borderColor: PAINT.red },
   words: { fontSize: 9, lineHeight: 10, fontWeight: '700', textAlign: 'center' },
   limit: { fontSize: 26, lineHeight: 30, fontWeight: '700' },

@@ -1,11 +1,10 @@
-import type { Guidance, Lane, RouteStep } from '@driver-alert/core';
+import type { Lane, RouteStep } from '@driver-alert/core';
 import IconRoute from '@tabler/icons-react-native/IconRoute';
 import IconSatelliteOff from '@tabler/icons-react-native/IconSatelliteOff';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useFormatDistance } from '../../runtime';
 import {
   Column,
-  DRIVING_TEXT_SCALE,
   floating,
   Icon,
   radius,
@@ -19,8 +18,10 @@ import {
 import { LaneArrows, ManeuverArrow } from './ManeuverArrow';
 import { useGuidance } from './useGuidance';
 
-const LANES_WITHIN_M = 800;
+const FOOTNOTE_WITHIN_M = 800;
 const NOW_WITHIN_M = 15;
+
+const isArrival = (step: RouteStep) => step.maneuver.startsWith('arrive');
 
 function Distance() {
   const formatDistance = useFormatDistance();
@@ -28,7 +29,7 @@ function Distance() {
     toStepM < NOW_WITHIN_M ? 'Now' : formatDistance(toStepM),
   );
   return (
-    <Text variant="display" color="onInverse" tabular maxFontSizeMultiplier={DRIVING_TEXT_SCALE}>
+    <Text variant="display" color="onInverse" tabular>
       {distance}
     </Text>
   );
@@ -38,10 +39,9 @@ function Maneuver({ step, destinationName }: { step: RouteStep; destinationName:
   const styles = useStyles();
   const isCramped = useIsCramped();
   const exit = step.exitNumber ?? step.roundabout?.exit;
-  const isArrival = step.maneuver.startsWith('arrive');
   return (
     <Row gap="lg" style={styles.main}>
-      <View accessible role="img" aria-label={isArrival ? 'Arrive' : step.instruction}>
+      <View accessible role="img" aria-label={isArrival(step) ? 'Arrive' : step.instruction}>
         <ManeuverArrow step={step} size={68} />
       </View>
       <Column grow>
@@ -57,9 +57,8 @@ function Maneuver({ step, destinationName }: { step: RouteStep; destinationName:
           variant={isCramped ? 'headline' : 'title'}
           color="accentOnInverse"
           numberOfLines={isCramped ? 1 : 2}
-          maxFontSizeMultiplier={DRIVING_TEXT_SCALE}
         >
-          {isArrival ? destinationName : step.roadName || step.instruction}
+          {isArrival(step) ? destinationName : step.roadName || step.instruction}
         </Text>
       </Column>
     </Row>
@@ -105,13 +104,12 @@ function Lanes({ lanes }: { lanes: Lane[] }) {
   );
 }
 
-const lanesOf = ({ step, toStepM }: Guidance) => (toStepM <= LANES_WITHIN_M ? step?.lanes : null);
-
 /** One line at most, so that the card stays a glance: the signal, the lanes, or what follows. */
-function Footnote() {
+function Footnote({ destinationName }: { destinationName: string }) {
   const styles = useStyles();
   const isGpsLost = useGuidance(({ status }) => status === 'gpsLost');
-  const lanes = useGuidance(lanesOf);
+  const lanes = useGuidance(({ step }) => step?.lanes);
+  const isNear = useGuidance(({ toStepM }) => toStepM <= FOOTNOTE_WITHIN_M);
   const thenStep = useGuidance((guidance) => guidance.thenStep);
   if (isGpsLost) {
     return (
@@ -123,6 +121,7 @@ function Footnote() {
       </Row>
     );
   }
+  if (!isNear) return null;
   if (lanes) return <Lanes lanes={lanes} />;
   if (!thenStep) return null;
   return (
@@ -138,7 +137,7 @@ function Footnote() {
       </Text>
       <ManeuverArrow step={thenStep} size={28} />
       <Text variant="headline" color="mutedOnInverse" numberOfLines={1} style={styles.thenRoad}>
-        {thenStep.roadName}
+        {isArrival(thenStep) ? destinationName : thenStep.roadName}
       </Text>
     </Row>
   );
@@ -155,7 +154,7 @@ export function ManeuverCard({ destinationName }: { destinationName: string }) {
       ) : (
         <>
           {step && <Maneuver step={step} destinationName={destinationName} />}
-          <Footnote />
+          <Footnote destinationName={destinationName} />
         </>
       )}
     </View>

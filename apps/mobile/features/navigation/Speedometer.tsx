@@ -1,11 +1,11 @@
 import { isSpeeding, KPH_PER_MPS, SPEED_UNIT, speedInUnits } from '@driver-alert/core';
 import { useStore } from 'zustand';
 import { useAccount, useUser } from '../../runtime';
-import { Column, floating, radius, Row, space, Text, themedStyles, touch } from '../../ui';
-import { LimitSign } from './LimitSign';
+import { Column, floating, radius, Text, themedStyles } from '../../ui';
+import { LimitSign, SIGN_DP } from './LimitSign';
 import { useGuidance } from './useGuidance';
 
-/** The speed, and beside it the limit where the route knows one. Shown during any trip. */
+/** The speed, and above it the limit where the route knows one. Shown during any trip. */
 export function Speedometer() {
   const styles = useStyles();
   const { drive } = useAccount();
@@ -22,7 +22,7 @@ export function Speedometer() {
   );
   if (!isOnTrip) return null;
   return (
-    <Row style={styles.cluster}>
+    <Column style={styles.cluster}>
       <Column
         accessible
         role="img"
@@ -37,21 +37,23 @@ export function Speedometer() {
         </Text>
       </Column>
       {limitKph !== null && <LimitSign limit={speedInUnits(limitKph, units)} isOver={isOver} />}
-    </Row>
+    </Column>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   cluster: {
     ...floating,
-    padding: space.xs,
+    flexDirection: 'column-reverse',
+    alignItems: 'center',
+    padding: 2,
     borderRadius: radius.lg,
     backgroundColor: colors.surface,
     pointerEvents: 'none',
   },
   speed: {
-    minWidth: touch.driving - 2 * space.xs,
-    minHeight: touch.driving - 2 * space.xs,
+    minWidth: SIGN_DP,
+    minHeight: SIGN_DP,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -28,10 +28,10 @@ function Eta() {
   );
   return (
     <Column grow role="group" aria-label="Arrival">
-      <Text variant="title" centred tabular>
+      <Text variant="title" centred tabular numberOfLines={1}>
         {arrival}
       </Text>
-      <Text variant="label" color="muted" centred tabular>
+      <Text variant="label" color="muted" centred tabular numberOfLines={1}>
         {left}
       </Text>
     </Column>
@@ -68,12 +68,13 @@ export function TripBar({ route }: { route: Route }) {
     <Row gap="sm" style={[styles.bar, { paddingBottom }]}>
       <OverviewButton route={route} />
       <Eta />
-      <Button label="End" kind="danger" driving onPress={drive.endTrip} />
+      <Button label="End" kind="danger" driving style={styles.end} onPress={drive.endTrip} />
     </Row>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
+  end: { paddingHorizontal: space.lg },
   bar: {
     ...floating,
     padding: space.md,

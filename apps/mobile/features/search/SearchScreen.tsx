@@ -39,6 +39,7 @@ export function SearchScreen() {
       header={
         <SearchField
           label="Search places and addresses"
+          placeholder="Place or address"
           autoFocus
           maxLength={LIMITS.queryLength}
           value={typed}

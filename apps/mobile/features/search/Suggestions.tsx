@@ -102,7 +102,9 @@ export function Suggestions(props: SuggestionsProps) {
         {SHORTCUTS.map(({ word, icon }) => (
           <Touchable key={word} onPress={() => props.onType(word)} style={styles.shortcut}>
             <IconDisc icon={icon} size={touch.rest} tone="accent" />
-            <Text variant="caption">{word}</Text>
+            <Text variant="caption" maxFontSizeMultiplier={1.2}>
+              {word}
+            </Text>
           </Touchable>
         ))}
       </Card>
