@@ -129,8 +129,8 @@ test('it goes home, mutes, and ends the trip, and is heard while muted', async (
   const { app, ask, spoken } = await setUp();
   const { drive, settings } = app.account;
   drive.places.setState({ home: { name: 'Elm Street', ...north(3000) } });
-  await ask('take me home');
-  await eventually(spoken).toContain('Navigating to Elm Street.');
+  expect(await ask('take me home')).toBe('Navigating to Elm Street.');
+  await eventually(spoken).toHaveLength(2);
   await ask('mute');
   expect(settings.getState().voice).toBe('off');
   expect(await ask('end navigation')).toBe('Navigation ended.');

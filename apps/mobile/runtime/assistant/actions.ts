@@ -3,7 +3,7 @@ import {
   isMoving,
   MAX_SPOKEN_PLACES,
   measurePath,
-  navigatingReply,
+  navigatingLine,
   noneNearbyReply,
   notFoundReply,
   onlyPlaceNamed,
@@ -50,17 +50,17 @@ export function createActions(account: Driving, forgetReport: () => void) {
 
   const go = ({ name, detail, lat, lng, businessId }: Destination) => {
     const destination = { name, detail, lat, lng, businessId };
-    return drive.navigateTo(destination).then(
-      () => navigatingReply(destination),
+    return drive.navigateTo(destination, navigatingLine(destination)).then(
+      () => null,
       (error: unknown) => ({ text: (error as Error).message }),
     );
   };
 
-  async function carryOut(
-    decision: Exclude<Decision, { kind: 'close' }>,
-    isWanted: () => boolean,
-  ): Promise<Reply> {
+  /** Resolves to null where nothing is left to say, and the overlay makes way for the road. */
+  async function carryOut(decision: Decision, isWanted: () => boolean): Promise<Reply | null> {
     switch (decision.kind) {
+      case 'close':
+        return null;
       case 'say':
         return decision.reply;
       case 'nearest': {

@@ -65,17 +65,17 @@ export function createAssistant(account: Driving) {
 
   /** Resolves to the reply once it is spoken, or to nothing if the exchange has ended meanwhile. */
   async function respond(decision: Decision, isCurrent: () => boolean): Promise<Reply | undefined> {
-    if (decision.kind === 'close') {
-      close();
-      return undefined;
-    }
     store.setState({ phase: 'thinking', reply: null });
     const reply = await carryOut(decision, isCurrent);
     if (!isCurrent()) return undefined;
+    if (!reply) {
+      close();
+      return undefined;
+    }
     situation.noteAnswer(reply);
-    store.setState(reply.isParting ? CLOSED : { phase: 'open', reply });
+    store.setState({ phase: 'open', reply });
     await drive.voice.say(reply.text);
-    return isCurrent() && !reply.isParting ? reply : undefined;
+    return isCurrent() ? reply : undefined;
   }
 
   function hear(signal: AbortSignal) {

@@ -42,10 +42,10 @@ export function createDrive(account: Connected) {
     if (effect.kind === 'hazardAlert') lastAlertId = effect.id;
   });
 
-  function setOff(plan: Plan) {
+  function setOff(plan: Plan, opening?: string) {
     if (account.isDisposed()) return;
     remember(plan.destination);
-    send({ kind: 'startTrip', plan });
+    send({ kind: 'startTrip', plan, opening });
   }
 
   const endTrip = () => send({ kind: 'endTrip' });

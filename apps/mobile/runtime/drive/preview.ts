@@ -29,7 +29,11 @@ const CLOSED: Preview = {
 };
 
 /** From a destination to a plan: by way of the route options, or straight to the fastest. */
-export function createPreview(account: Connected, engine: Engine, setOff: (plan: Plan) => void) {
+export function createPreview(
+  account: Connected,
+  engine: Engine,
+  setOff: (plan: Plan, opening?: string) => void,
+) {
   const { settings, whereabouts, device, area } = account;
   const preview = createStore(() => CLOSED);
   let lastRequest = 0;
@@ -97,12 +101,12 @@ export function createPreview(account: Connected, engine: Engine, setOff: (plan:
     },
 
     /** Starts on the fastest route. It throws an error whose message can be spoken. */
-    navigateTo: async (destination: Destination) => {
+    navigateTo: async (destination: Destination, opening?: string) => {
       const request = { from: origin(), to: destination, ...avoided(), alternatives: 1 };
       const { routes, failure } = await findRoutes(account, request);
       const [route] = routes;
       if (!route) throw new Error(ROUTE_FAILURES[failure ?? 'unavailable']);
-      setOff({ route, destination, ...avoided() });
+      setOff({ route, destination, ...avoided() }, opening);
       closeRoutes();
     },
   };

@@ -25,8 +25,6 @@ export interface Reply {
   question?: Question;
   /** Its source has to be credited wherever it is shown. */
   isWeather?: true;
-  /** It makes way for the road at once. */
-  isParting?: true;
 }
 
 export const REPLIES = {
@@ -107,10 +105,7 @@ export function chooseAgainReply(places: OfferedPlace[]): Reply {
   };
 }
 
-export const navigatingReply = ({ name }: Destination): Reply => ({
-  text: `Navigating to ${name}.`,
-  isParting: true,
-});
+export const navigatingLine = ({ name }: Destination): string => `Navigating to ${name}.`;
 
 export const shouldReportReply = (type: HazardType, sighting: Sighting): Reply => ({
   text: `${labelOf(type)}: should I report it?`,

@@ -1,6 +1,6 @@
 /** Items for sale beside the road: told by voice at once, and shown when it is safe to look. */
 import { distanceBetweenM, type LatLng } from '../geo';
-import { formatPrice } from '../market';
+import { speakPrice } from '../market';
 import { DAY_MS, KPH_PER_MPS } from '../units';
 import { indexBoxes, type BoxIndex } from './boxIndex';
 import type { Car } from './car';
@@ -54,7 +54,7 @@ export const NO_DRIVE_BY: DriveBy = {
 function describeItems(items: readonly DriveItem[]): string {
   if (items.length === 1) {
     const { title, priceCents, currency } = items[0]!;
-    return `For sale nearby: ${title}, ${formatPrice(priceCents, currency, 'en')}.`;
+    return `For sale nearby: ${title}, ${speakPrice(priceCents, currency)}.`;
   }
   const names = items.slice(0, MOST_TITLES_SPOKEN).map(({ title }) => title);
   if (items.length > names.length) names.push(`${items.length - names.length} more`);

@@ -20,7 +20,8 @@ export type DriveInput =
   | { kind: 'items'; items: readonly DriveItem[] }
   | { kind: 'ownReports'; filedAtMs: ReadonlyMap<string, number> }
   | { kind: 'noticedItems'; noticedAtMs: ReadonlyMap<string, number> }
-  | { kind: 'startTrip'; plan: Plan | null }
+  /** `opening` is the assistant's answer, which goes before the first prompt. */
+  | { kind: 'startTrip'; plan: Plan | null; opening?: string }
   | { kind: 'resumeTrip'; plan: Plan | null; snapshot: TripSnapshot }
   | { kind: 'endTrip' }
   /** The answer to `reroute` or `seekFasterRoute`: the fastest route, or null for a failure. */

@@ -10,11 +10,12 @@ export type VoiceMode = (typeof VOICE_MODES)[number];
  * off itself. The assistant is heard in every mode, since it speaks only when asked.
  */
 const CHANNELS = {
-  turn: { rank: 0, isUrgent: true, mutedIn: ['alerts', 'off'] },
-  hazard: { rank: 1, isUrgent: true, mutedIn: ['off'] },
-  offer: { rank: 2, isUrgent: false, mutedIn: ['off'] },
-  item: { rank: 3, isUrgent: false, mutedIn: ['off'] },
-  assistant: { rank: 4, isUrgent: false, mutedIn: [] },
+  opening: { rank: 0, isUrgent: true, mutedIn: [] },
+  turn: { rank: 1, isUrgent: true, mutedIn: ['alerts', 'off'] },
+  hazard: { rank: 2, isUrgent: true, mutedIn: ['off'] },
+  offer: { rank: 3, isUrgent: false, mutedIn: ['off'] },
+  item: { rank: 4, isUrgent: false, mutedIn: ['off'] },
+  assistant: { rank: 5, isUrgent: false, mutedIn: [] },
 } satisfies Record<string, { rank: number; isUrgent: boolean; mutedIn: VoiceMode[] }>;
 
 export type Channel = keyof typeof CHANNELS;

@@ -66,6 +66,7 @@ function apply(state: DriveState, event: DriveEvent, moment: Moment): DriveState
     case 'noticedItems':
       return { ...state, driveBy: { ...driveBy, noticedAtMs: event.noticedAtMs } };
     case 'startTrip':
+      if (event.opening) moment.say({ id: 'opening', channel: 'opening', text: event.opening });
       return startTrip(state, event.plan, moment);
     case 'resumeTrip':
       return resumeTrip(state, event.plan, event.snapshot, moment);

@@ -26,22 +26,34 @@ function inMajorUnits(priceCents: number, currency: string) {
 /** Making a format costs far more than using one, and a map shows hundreds of prices. */
 const formats = new Map<string, Intl.NumberFormat>();
 
-export function formatPrice(priceCents: number, currency: string, locale: string): string {
+function writePrice(
+  priceCents: number,
+  currency: string,
+  locale: string,
+  currencyDisplay: 'narrowSymbol' | 'name',
+): string {
   if (priceCents === 0) return 'Free';
   const { amount, decimals } = inMajorUnits(priceCents, currency);
-  const key = `${locale} ${currency} ${decimals}`;
+  const key = `${locale} ${currency} ${currencyDisplay} ${decimals}`;
   const format =
     formats.get(key) ??
     new Intl.NumberFormat(locale, {
       style: 'currency',
       currency,
-      currencyDisplay: 'narrowSymbol',
+      currencyDisplay,
       minimumFractionDigits: decimals,
       maximumFractionDigits: decimals,
     });
   formats.set(key, format);
   return format.format(amount);
 }
+
+export const formatPrice = (priceCents: number, currency: string, locale: string): string =>
+  writePrice(priceCents, currency, locale, 'narrowSymbol');
+
+/** A voice would read the sign of any peso as dollars. */
+export const speakPrice = (priceCents: number, currency: string): string =>
+  writePrice(priceCents, currency, 'en', 'name');
 
 export const decimalMarkOf = (locale: string): string =>
   (1.5).toLocaleString(locale).includes(',') ? ',' : '.';

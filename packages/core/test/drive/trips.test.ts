@@ -79,7 +79,7 @@ describe('a drive-by alert', () => {
     ];
     const drive = startDrive({ items }).along(north(0, 1000));
     expect(told(drive)).toEqual(['near']);
-    expect(drive.said()).toEqual(['For sale nearby: Oak table, $25.']);
+    expect(drive.said()).toEqual(['For sale nearby: Oak table, 25 US dollars.']);
   });
 
   test('comes once in 24 hours', () => {
