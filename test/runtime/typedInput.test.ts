@@ -15,6 +15,7 @@ test.each([
   ['http://192.168.1.20:8080', 'http://192.168.1.20:8080'],
   ['', undefined],
   ['my town', undefined],
+  ['drive,example,org', undefined],
   ['ftp://drive.example.org', undefined],
 ])('the server address "%s" reads as %s', (typed, url) => {
   expect(serverUrlSchema.safeParse(typed).data).toBe(url);

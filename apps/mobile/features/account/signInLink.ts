@@ -2,6 +2,8 @@ import { endpoints } from '@driver-alert/contract';
 import { z } from 'zod';
 
 const NOT_AN_ADDRESS = 'Enter an address such as drive.example.org';
+/** Chromium takes even a sentence for a host, with its spaces escaped. */
+const HOSTNAME = /^[\w.:[\]-]+$/;
 
 /** A server's address as people type or paste it, cut down to its origin. */
 export const serverUrlSchema = z
@@ -9,7 +11,7 @@ export const serverUrlSchema = z
   .trim()
   .toLowerCase()
   .transform((typed) => (typed.includes('://') ? typed : `https://${typed}`))
-  .pipe(z.url({ protocol: /^https?$/, error: NOT_AN_ADDRESS }))
+  .pipe(z.url({ protocol: /^https?$/, hostname: HOSTNAME, error: NOT_AN_ADDRESS }))
   .transform((url) => new URL(url).origin);
 
 export const hostOf = (serverUrl: string): string => new URL(serverUrl).host;
