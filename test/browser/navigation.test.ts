@@ -28,8 +28,18 @@ test('a trip goes on after a restart with no network, and warns of nothing twice
   await expect(ana.page.getByRole('img', { name: 'Speed limit 50, exceeded' })).toBeVisible();
   await ana.screenshot('navigation-two-alerts');
 
+  const upright = ana.page.viewportSize();
+  await test.step('on a small phone, a toast leaves the limit in view', async () => {
+    await ana.page.setViewportSize({ width: 360, height: 640 });
+    await ana.tap('Report');
+    await ana.tap('Road hazard');
+    const toast = await ana.button('Undo').boundingBox();
+    const sign = await ana.page.getByRole('img', { name: 'Speed limit' }).boundingBox();
+    expect(toast.y + toast.height).toBeLessThan(sign.y);
+    await ana.page.setViewportSize(upright);
+  });
+
   await test.step('on its side, a small phone still shows every control whole', async () => {
-    const upright = ana.page.viewportSize();
     await ana.page.setViewportSize({ width: 640, height: 360 });
     for (const name of ['Yes', 'Report', 'End']) {
       await expect(ana.button(name)).toBeInViewport({ ratio: 1 });

@@ -2,21 +2,12 @@ import { bboxOf, decodePolyline, formatDuration, type Route } from '@driver-aler
 import IconNavigation from '@tabler/icons-react-native/IconNavigation';
 import IconRoute from '@tabler/icons-react-native/IconRoute';
 import { useMemo, useState } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 import { useAccount, useFormatDistance } from '../../runtime';
-import {
-  Button,
-  Column,
-  floating,
-  IconButton,
-  radius,
-  Row,
-  space,
-  Text,
-  themedStyles,
-} from '../../ui';
+import { Button, Column, IconButton, space, Text } from '../../ui';
 import { useMapFrame } from '../map';
 import { useFormatArrival } from '../routes';
+import { Bar } from './Bar';
 import { useGuidance } from './useGuidance';
 
 function Eta() {
@@ -61,25 +52,14 @@ function OverviewButton({ route }: { route: Route }) {
 }
 
 export function TripBar({ route }: { route: Route }) {
-  const styles = useStyles();
   const { drive } = useAccount();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.md);
   return (
-    <Row gap="sm" style={[styles.bar, { paddingBottom }]}>
+    <Bar>
       <OverviewButton route={route} />
       <Eta />
       <Button label="End" kind="danger" driving style={styles.end} onPress={drive.endTrip} />
-    </Row>
+    </Bar>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  end: { paddingHorizontal: space.lg },
-  bar: {
-    ...floating,
-    padding: space.md,
-    borderTopLeftRadius: radius.xl,
-    borderTopRightRadius: radius.xl,
-    backgroundColor: colors.surface,
-  },
-}));
+const styles = StyleSheet.create({ end: { paddingHorizontal: space.lg } });

@@ -18,6 +18,8 @@ import { useGuidance } from './useGuidance';
 
 const ARROW_M = { before: 24, after: 34, barb: 11 };
 const BARB_DEG = 140;
+/** Above this speed the camera draws back, and the arrow grows to match. */
+const TOWN_MPS = 10;
 
 const stroke = (id: string, color: string, widthDp: number): MapLayer => ({
   id,
@@ -26,7 +28,7 @@ const stroke = (id: string, color: string, widthDp: number): MapLayer => ({
   layout: { 'line-cap': 'round', 'line-join': 'round' },
   paint: {
     'line-color': color,
-    'line-width': ['interpolate', ['linear'], ['zoom'], 15, widthDp / 2, 17, widthDp],
+    'line-width': ['interpolate', ['linear'], ['zoom'], 15, widthDp * 0.75, 17, widthDp],
   },
 });
 
@@ -35,16 +37,16 @@ const LAYERS = [
   stroke('turn', PALETTES.day.onInverse, 6.5),
 ];
 
-function arrowThrough(
-  { polyline }: Route,
-  { pointIndex, endIndex = pointIndex }: RouteStep,
-): LatLng[][] {
+function arrowThrough({ polyline, steps }: Route, step: RouteStep): LatLng[][] {
+  const { pointIndex, endIndex = pointIndex } = step;
+  const approach = steps[steps.indexOf(step) - 1] ?? step;
+  const scale = Math.max(1, approach.distanceM / (approach.durationS || Infinity) / TOWN_MPS);
   const path = measurePath(polyline);
-  const fromM = (path.pointsAlongM[pointIndex] ?? 0) - ARROW_M.before;
-  const toM = (path.pointsAlongM[endIndex] ?? 0) + ARROW_M.after;
+  const fromM = (path.pointsAlongM[pointIndex] ?? 0) - scale * ARROW_M.before;
+  const toM = (path.pointsAlongM[endIndex] ?? 0) + scale * ARROW_M.after;
   const bendsM = path.pointsAlongM.filter((alongM) => alongM > fromM && alongM < toM);
   const tip = pointAlong(path, toM);
-  const barb = (deg: number) => movePoint(tip, ARROW_M.barb, tip.headingDeg + deg);
+  const barb = (deg: number) => movePoint(tip, scale * ARROW_M.barb, tip.headingDeg + deg);
   return [
     [fromM, ...bendsM, toM].map((alongM) => pointAlong(path, alongM)),
     [barb(BARB_DEG), tip, barb(-BARB_DEG)],
