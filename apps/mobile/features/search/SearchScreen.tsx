@@ -38,6 +38,8 @@ export function SearchScreen() {
     <Screen
       header={
         <SearchField
+          // It takes the focus back from the row that was tapped.
+          key={saving}
           label="Search places and addresses"
           placeholder="Place or address"
           autoFocus
