@@ -183,6 +183,7 @@ test('crowded hazards cluster, a pin opens its sheet, and the layer toggle is re
   await ana.tap('Still there');
   await expect(ana.text('Confirmed by 1')).toBeVisible();
 
+  await ana.tap('Close');
   const chip = ana.page.getByRole('checkbox', { name: 'Hazards' });
   await chip.click();
   await expect.poll(() => ana.mapFeatures('hazards')).toEqual([]);
