@@ -22,12 +22,15 @@ export const photoUrlSchema = z.string().max(300);
 
 /** Control characters other than tab and line feed, and halves of surrogate pairs. */
 const UNSTORABLE = /(?![\t\n])[\p{Cc}\p{Cs}]/gu;
+/** Text of nothing but spaces and characters of no width, which is as blank as none. */
+const INVISIBLE = /^[\s\p{Cf}]+$/u;
 
 /** Text of several lines, with its line ends made alike and its ends trimmed. */
 export const paragraphs = () =>
   z
     .string()
     .overwrite((text) => text.replace(/\r\n?/g, '\n').replace(UNSTORABLE, '').normalize())
+    .overwrite((text) => text.replace(INVISIBLE, ''))
     .trim();
 
 /** Text of one line, with each run of spaces made one. */

@@ -6,6 +6,10 @@ test('a name loses stray spaces and control characters, and keeps its accents an
   expect(displayNameSchema.safeParse('   \u0000 ').success).toBe(false);
 });
 
+test('text that shows nothing is blank', () => {
+  expect(displayNameSchema.safeParse('\u200b \u200e\u2060').success).toBe(false);
+});
+
 test('a message keeps its lines, whatever ends them', () => {
   expect(messageTextSchema.parse('one\r\ntwo\rthree\n')).toBe('one\ntwo\nthree');
 });
