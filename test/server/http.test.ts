@@ -61,7 +61,14 @@ test('a request that needs no body may still call its empty one JSON', async () 
   const { token } = await town.signIn();
   const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
   expect((await app.inject({ method: 'PATCH', url: '/me', headers })).statusCode).toBe(400);
+  const url = `/me/blocks/${(await town.signIn()).id}`;
+  expect((await app.inject({ method: 'PUT', url, headers })).statusCode).toBe(200);
   expect((await app.inject({ method: 'DELETE', url: '/me', headers })).statusCode).toBe(200);
+});
+
+test('a proxy that does not pass WebSockets is told so', async () => {
+  const reply = await (await startApp()).get('/events');
+  expect(reply.json().error.message).toContain('Upgrade header');
 });
 
 test('the OpenAPI document describes every endpoint of the contract', async () => {

@@ -29,6 +29,15 @@ function closeConnectionsOnceAnswered(app: FastifyInstance): void {
   });
 }
 
+/** Many clients name a content type on every request, also on one that has no body. */
+function ignoreTypeOfAbsentBody(app: FastifyInstance): void {
+  app.addHook('onRequest', ({ headers }, _reply, done) => {
+    const hasBody = Number(headers['content-length']) > 0 || 'transfer-encoding' in headers;
+    if (!hasBody) delete headers['content-type'];
+    done();
+  });
+}
+
 /** Fastify with all that every route shares. */
 export async function createApp(parts: ServerParts): Promise<FastifyInstance> {
   const { TRUSTED_PROXIES } = parts.settings;
@@ -42,8 +51,7 @@ export async function createApp(parts: ServerParts): Promise<FastifyInstance> {
     // During a stop, a request on a connection that is still open is served.
     return503OnClosing: false,
   });
-  // No DELETE has a body, though many clients announce one on every request.
-  app.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
+  ignoreTypeOfAbsentBody(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.removeContentTypeParser('text/plain');

@@ -1,6 +1,7 @@
 import { EVENTS_PATH } from '@driver-alert/contract';
 import type { Setup } from '../../context';
 import { scaledLimit, SOCKET_LIMITS } from '../../limits';
+import { Refusal } from '../../refusal';
 import { Audience, CLOSE_CODES } from './audience';
 import { attend } from './connection';
 
@@ -13,7 +14,13 @@ export function eventRoutes(setup: Setup): void {
   bus.on('gap', () => audience.dismiss(app.websocketServer.clients, CLOSE_CODES.tryAgain));
 
   const rateLimit = { max: scaledLimit(SOCKET_LIMITS.connectionsPerMinute, settings) };
-  app.get(EVENTS_PATH, { websocket: true, config: { rateLimit } }, (socket) =>
-    attend(socket, audience, setup),
-  );
+  app.route({
+    method: 'GET',
+    url: EVENTS_PATH,
+    config: { rateLimit },
+    wsHandler: (socket) => attend(socket, audience, setup),
+    handler() {
+      throw new Refusal('invalid_request', 'This is a WebSocket: it needs the Upgrade header.');
+    },
+  });
 }
