@@ -1,7 +1,15 @@
 /** The server as a host runs it: bundled, on plain Node, with a real region and real mail. */
 import { execFile } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdirSync, mkdtempSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import {
+  mkdirSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  truncateSync,
+  writeFileSync,
+} from 'node:fs';
 import { request } from 'node:http';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
@@ -54,16 +62,26 @@ test.skipIf(ON_POSTGRES)('the bundle holds nothing of the tooling', () => {
   expect(sources.filter((path) => !isProduct(path))).toEqual([]);
 });
 
-test.skipIf(ON_POSTGRES)('a setting that leads nowhere stops the start with one line', async () => {
-  const { ended } = runNode([join(dist, 'main.js')], {
+const failToStartOn = async (REGION_DIR: string) =>
+  runNode([join(dist, 'main.js')], {
+    REGION_DIR,
     PUBLIC_URL: 'https://alerts.example.org',
     SMTP_URL: (await startSmtp()).url,
     MAIL_FROM: 'alerts@example.org',
-  });
-  expect(await ended).toEqual({
+  }).ended;
+
+test.skipIf(ON_POSTGRES)('a setting that leads nowhere stops the start with one line', async () => {
+  expect(await failToStartOn('nowhere')).toEqual({
     status: 1,
     output: expect.stringMatching(/^REGION_DIR can't be used\. No region .*\n$/),
   });
+});
+
+test.skipIf(ON_POSTGRES)('a region that was copied in part is refused in words', async () => {
+  const dir = join(tempDir(), 'region');
+  await importStreet('Old Street', dir);
+  truncateSync(join(dir, 'places.db'), 1000);
+  expect((await failToStartOn(dir)).output).toContain('Copy or import it again.');
 });
 
 test('it serves a town, stops cleanly, and keeps all data under a new region', async () => {

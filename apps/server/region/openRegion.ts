@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import type { RoutingProvider } from '@driver-alert/core';
-import { mapAssets, readManifest } from '@driver-alert/maps';
+import { mapAssets, readManifest, RegionError } from '@driver-alert/maps';
 import type { Region } from './region';
 import { startPart } from './threads';
 
@@ -27,7 +27,9 @@ export async function openRegion(
   const opening = Promise.all([mapAssets(), ...parts.map((part) => part.opened)]);
   const [mapFiles] = await opening.catch(async (error: unknown) => {
     await close();
-    throw error;
+    if (error instanceof Error) throw error;
+    // SQLite's errors lose their class and their words on the way out of a thread.
+    throw new RegionError(`A file of the region in ${dir} can't be read. Copy or import it again.`);
   });
 
   let crashesJson = '[]';
