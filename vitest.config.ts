@@ -20,12 +20,16 @@ export default defineConfig({
   test: {
     // By default one core stays free, which is half of a small machine.
     maxWorkers: '100%',
+    globalSetup: 'test/support/temporaryFolder.ts',
     projects: [
       {
         test: {
           name: 'unit',
           include: ['packages/*/test/**/*.test.ts', 'test/{runtime,commands}/**/*.test.ts'],
           setupFiles: ['test/support/seedProperties.ts'],
+          // Loading the modules anew for each file took longer than the tests.
+          isolate: false,
+          unstubEnvs: true,
           testTimeout: 60_000,
         },
       },

@@ -16,6 +16,9 @@ const QUIET = {
   EXPO_NO_TYPESCRIPT_SETUP: '1',
 };
 
+/** Warnings about those settings, and about a QR code that is never shown. */
+const NO_NEWS = /Skipping \w+ setup|default URI scheme/;
+
 const running = new Set<ChildProcess>();
 process.on('exit', () => {
   for (const child of running) child.kill();
@@ -39,7 +42,9 @@ export async function runExpo(
       .setEncoding('utf8')
       .on('data', (text: string) => (output = (output + text).slice(-8000)));
   }
-  if (showsErrors) child.stderr.pipe(process.stderr);
+  child.stderr.on('data', (text: string) => {
+    if (showsErrors && !NO_NEWS.test(text)) process.stderr.write(text);
+  });
   await once(child, 'close');
   running.delete(child);
   if (child.exitCode !== 0) throw new Error(`expo ${args.join(' ')} failed:\n${output}`);

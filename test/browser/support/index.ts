@@ -13,7 +13,7 @@ import { createMapShelf, SMALL_TOWN, type TestMap } from './maps';
 import { openTown, type Town } from './town';
 
 export { expect };
-export type { Phone, Town } from './town';
+export type { Town };
 
 interface Fixtures {
   map: TestMap;

@@ -121,4 +121,3 @@ export async function openTown(
 }
 
 export type Town = Awaited<ReturnType<typeof openTown>>;
-export type Phone = Awaited<ReturnType<Town['phone']>>;
