@@ -1,7 +1,8 @@
 /**
  * The hazards, items or businesses in a box: the requests that every driving phone repeats. Each
  * map cell is kept as finished JSON, so a reply is cut and joined from bytes, with no query and no
- * serializing. The app asks for whole cells, so neighbours ask alike, and their reply is kept too.
+ * serializing. The app asks for whole cells, so neighbours ask alike, and a reply that has to be
+ * compressed is kept too. A smaller one costs less to join again than to keep.
  */
 import type { ServerEvent } from '@driver-alert/contract';
 import { bboxContains, cellOf, isWholeCells, type BBox, type LatLng } from '@driver-alert/core';
@@ -9,7 +10,7 @@ import { LRUCache } from 'lru-cache';
 import { createCache } from './cache';
 import { cellsToRead, type ShownCells } from './cellsToRead';
 import type { Context } from './context';
-import { Serialized } from './http/serialized';
+import { COMPRESS_FROM_BYTES, Serialized } from './http/serialized';
 
 const KEPT_BYTES = { cells: 512 * 1024 * 1024, replies: 64 * 1024 * 1024 };
 /** What the objects around the JSON take. */
@@ -151,7 +152,7 @@ export function createMapLayer({ db, bus, clock }: Context, layer: Layer) {
     const kept = keptReplies.get(key);
     if (kept?.madeOf === madeOf && nowMs < kept.goodUntilMs) return kept.reply;
     const made = { ...cut(cells, box, nowMs), madeOf };
-    keptReplies.set(key, made);
+    if (made.reply.json.length >= COMPRESS_FROM_BYTES) keptReplies.set(key, made);
     return made.reply;
   };
 }

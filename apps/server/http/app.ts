@@ -44,6 +44,8 @@ export async function createApp(parts: ServerParts): Promise<FastifyInstance> {
   const app = fastify({
     logger: loggerOptions(parts),
     logController: new LogController({ disableRequestLogging: true }),
+    // Requests are not logged, so none needs a logger with an id of its own.
+    childLoggerFactory: (logger) => logger,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: MAX_REQUEST_MS,
     trustProxy: TRUSTED_PROXIES.length > 0 && TRUSTED_PROXIES,
@@ -66,6 +68,11 @@ export async function createApp(parts: ServerParts): Promise<FastifyInstance> {
     global: false,
     timeWindow: MINUTE_MS,
     cache: COUNTED_CLIENTS,
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
     errorResponseBuilder: (_request, { after }) =>
       new Refusal('rate_limited', `Too many requests. Try again in ${after}.`),
   });

@@ -30,11 +30,12 @@ export async function addHeaders(app: FastifyInstance, settings: Settings): Prom
       includeSubDomains: false,
     },
   });
-  const noSniffing = helmet.xContentTypeOptions();
   app.addHook('onRequest', (request, reply, done) => {
     // The reply to a call with a token is never shown as a page, and drivers get one twice a minute.
-    const protect = request.headers.authorization?.startsWith('Bearer') ? noSniffing : secure;
-    protect(request.raw, reply.raw, () => done());
+    if (request.headers.authorization?.startsWith('Bearer')) {
+      reply.header('x-content-type-options', 'nosniff');
+      done();
+    } else secure(request.raw, reply.raw, () => done());
   });
 
   await app.register(cors, {

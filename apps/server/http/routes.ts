@@ -34,6 +34,8 @@ export type BindRoute = <Name extends EndpointName>(
   handler: (call: Call<Endpoints[Name]>) => Answer<Name> | Promise<Answer<Name>>,
 ) => void;
 
+const MAP_LAYERS: EndpointName[] = ['listHazards', 'listItems', 'listBusinesses'];
+
 export const DONE = { ok: true } as const;
 
 export const bearerToken = (request: FastifyRequest): string | undefined =>
@@ -77,6 +79,8 @@ export function routeBinder(
       method: endpoint.method,
       url: endpoint.path,
       schema: schemaOf(name, endpoint),
+      // A map layer compresses its own replies, and keeps them so.
+      ...(MAP_LAYERS.includes(name) && { compress: false }),
       onRequest: isOpen ? [] : [admit],
       config: {
         rateLimit: {

@@ -24,6 +24,6 @@ export class Serialized {
   bodyFor(reply: FastifyReply): string | Buffer | Promise<Buffer> {
     reply.type('application/json; charset=utf-8');
     if (this.json.length < COMPRESS_FROM_BYTES || !agreeOnGzip(reply)) return this.json;
-    return (this.gzipped ??= gzip(this.json));
+    return (this.gzipped ??= gzip(this.json, { level: zlib.constants.Z_BEST_SPEED }));
   }
 }
