@@ -59,7 +59,8 @@ export default defineConfig(
   },
   { files: ['apps/mobile/**', 'dev/app/**'], extends: [reactHooks.configs.flat.recommended] },
   {
-    files: ['**/test/**', '**/*.{js,cjs,mjs}', '*.config.ts'],
+    // The app's benchmark is written on the browser tests' support, and in their manner.
+    files: ['**/test/**', 'bench/app{.bench.ts,/**}', '**/*.{js,cjs,mjs}', '*.config.ts'],
     extends: [ts.configs.disableTypeChecked],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
     rules: {

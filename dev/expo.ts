@@ -1,10 +1,15 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 
 export const DEV_APP_DIR = join(import.meta.dirname, 'app');
 export const PHONE_APP_DIR = join(import.meta.dirname, '../apps/mobile');
+
+/** Hermes's compiler refuses syntax that a phone could not run. On Linux it exists for x64 alone. */
+export const HERMES_OPTIONS =
+  process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
 
 const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 
@@ -48,4 +53,11 @@ export async function runExpo(
   await once(child, 'close');
   running.delete(child);
   if (child.exitCode !== 0) throw new Error(`expo ${args.join(' ')} failed:\n${output}`);
+}
+
+/** Builds a project's web app as `npm run build` does. */
+export async function exportWeb(projectDir: string, outDir: string, options: string[] = []) {
+  const script = join(PHONE_APP_DIR, 'scripts/exportWeb.mjs');
+  const env = { ...process.env, NODE_ENV: undefined };
+  await promisify(execFile)(process.execPath, [script, projectDir, outDir, ...options], { env });
 }

@@ -3,12 +3,9 @@ import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { PHONE_APP_DIR, runExpo } from '../../dev/expo';
+import { HERMES_OPTIONS, PHONE_APP_DIR, runExpo } from '../../dev/expo';
 
 const OUT_DIR = join(PHONE_APP_DIR, '.expo/bundles');
-
-/** Hermes's compiler refuses syntax that a phone could not run. On Linux it exists for x64 alone. */
-const HAS_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
 
 beforeAll(async () => {
   await runExpo(PHONE_APP_DIR, [
@@ -18,7 +15,7 @@ beforeAll(async () => {
     '--source-maps',
     `--output-dir=${OUT_DIR}`,
     `--max-workers=${availableParallelism()}`,
-    ...(HAS_COMPILER ? [] : ['--no-bytecode']),
+    ...HERMES_OPTIONS,
   ]);
   return () => rmSync(OUT_DIR, { recursive: true });
 });

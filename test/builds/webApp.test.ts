@@ -1,15 +1,13 @@
 /** The web app as it ships, on the browser's real adapters and with no simulated phone. */
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
 import { movePoint } from '@driver-alert/core';
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
 import { createMovableClock } from '../../dev/clock';
-import { PHONE_APP_DIR } from '../../dev/expo';
+import { exportWeb, PHONE_APP_DIR } from '../../dev/expo';
 import { openGateway } from '../../dev/gateway';
 import { openDevTown } from '../../dev/town';
 import { renderFrugally } from '../browser/support/frugalRendering';
@@ -23,9 +21,7 @@ let town, page, at, ana;
 const tap = (name) => page.getByRole('button', { name, exact: true }).click();
 
 beforeAll(async () => {
-  const script = join(PHONE_APP_DIR, 'scripts/exportWeb.mjs');
-  const env = { ...process.env, NODE_ENV: 'production' };
-  await promisify(execFile)(process.execPath, [script, PHONE_APP_DIR, webAppDir], { env });
+  await exportWeb(PHONE_APP_DIR, webAppDir);
 
   const maps = createMapShelf();
   const map = await maps.open(SMALL_TOWN);

@@ -3,7 +3,7 @@
  * a test. So the map loads, lays out and answers presses as ever, at a lower frame rate, and its
  * draw calls do nothing until a screenshot sets `isPainting`.
  */
-export function renderFrugally() {
+export function renderFrugally(keepsFrameRate = false) {
   const FRAME_MS = 80;
 
   const gl = WebGL2RenderingContext.prototype;
@@ -14,6 +14,7 @@ export function renderFrugally() {
     };
   }
 
+  if (keepsFrameRate) return;
   window.requestAnimationFrame = (callback) =>
     setTimeout(() => callback(performance.now()), FRAME_MS);
   window.cancelAnimationFrame = (id) => clearTimeout(id);

@@ -22,18 +22,20 @@ interface PhoneOptions {
   locale?: string;
   /** For a test of the page itself with no network. */
   serviceWorkers?: 'allow';
+  /** The car and camera glide at a phone's frame rate, which takes far more CPU. */
+  isAnimated?: boolean;
 }
 
 export async function openTown(
   browser: Browser,
   { region, timeZone, at },
-  { startTime, settings },
+  { startTime, settings, webAppDir = WEB_APP_DIR },
 ) {
   const clock = createMovableClock();
   clock.setOffsetMs(Date.parse(startTime) - Date.now());
   const gateway = await openGateway('127.0.0.1', 0);
   const url = `http://127.0.0.1:${gateway.port}`;
-  const parts = { url, clock, region, settings, databaseFile: ':memory:', webAppDir: WEB_APP_DIR };
+  const parts = { url, clock, region, settings, databaseFile: ':memory:', webAppDir };
   const server = await openDevTown(parts);
   gateway.route(() => server.app);
 
@@ -53,7 +55,7 @@ export async function openTown(
       viewport: options.screen ?? look.screen,
       locale: options.locale ?? 'en-US',
       timezoneId: timeZone,
-      reducedMotion: 'reduce',
+      reducedMotion: options.isAnimated ? 'no-preference' : 'reduce',
       serviceWorkers: options.serviceWorkers ?? 'block',
     });
     const world: SavedWorld = {
@@ -68,7 +70,7 @@ export async function openTown(
     await context.addInitScript((world) => {
       if (location.host) sessionStorage.world ??= JSON.stringify(world);
     }, world);
-    await context.addInitScript(renderFrugally);
+    await context.addInitScript(renderFrugally, options.isAnimated);
     const page = await context.newPage();
     page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
     pages.push(page);

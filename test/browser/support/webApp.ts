@@ -1,11 +1,9 @@
 /** Exports the app on its simulated phone, unless the last export is current. */
-import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
-import { DEV_APP_DIR, PHONE_APP_DIR } from '../../../dev/expo';
+import { DEV_APP_DIR, exportWeb } from '../../../dev/expo';
 
 export const WEB_APP_DIR = join(DEV_APP_DIR, 'dist');
 
@@ -29,8 +27,7 @@ export async function exportWebApp() {
   const [stamp, stampFile] = [hash.digest('hex'), join(WEB_APP_DIR, '.sources')];
   if (existsSync(stampFile) && readFileSync(stampFile, 'utf8') === stamp) return;
 
-  const script = join(PHONE_APP_DIR, 'scripts/exportWeb.mjs');
   const options = ['--no-minify', `--max-workers=${availableParallelism()}`];
-  await promisify(execFile)(process.execPath, [script, DEV_APP_DIR, WEB_APP_DIR, ...options]);
+  await exportWeb(DEV_APP_DIR, WEB_APP_DIR, options);
   writeFileSync(stampFile, stamp);
 }
