@@ -4,8 +4,20 @@
  * serializing. The app asks for whole cells, so neighbours ask alike, and a reply that has to be
  * compressed is kept too. A smaller one costs less to join again than to keep.
  */
-import type { ServerEvent } from '@driver-alert/contract';
-import { bboxContains, cellOf, isWholeCells, type BBox, type LatLng } from '@driver-alert/core';
+import {
+  checksumOf,
+  type MapLayerQuery,
+  type ServerEvent,
+  type Versioned,
+} from '@driver-alert/contract';
+import {
+  bboxContains,
+  cellOf,
+  cellsIn,
+  isWholeCells,
+  type BBox,
+  type LatLng,
+} from '@driver-alert/core';
 import { LRUCache } from 'lru-cache';
 import { createCache } from './cache';
 import { cellsToRead, type ShownCells } from './cellsToRead';
@@ -14,9 +26,9 @@ import { COMPRESS_FROM_BYTES, Serialized } from './http/serialized';
 
 const KEPT_BYTES = { cells: 512 * 1024 * 1024, replies: 64 * 1024 * 1024 };
 /** What the objects around the JSON take. */
-const OVERHEAD_BYTES = { cell: 1000, thing: 32, reply: 1000 };
+const OVERHEAD_BYTES = { cell: 1000, thing: 40, reply: 1000 };
 
-type Thing = LatLng & { expiresAt?: string };
+type Thing = LatLng & Versioned & { expiresAt?: string };
 
 interface Layer {
   /** The reply's field. */
@@ -38,6 +50,7 @@ interface Cell {
   lats: number[];
   lngs: number[];
   expiriesMs: number[];
+  checksums: number[];
 }
 
 /** The things of a cell that go into a reply, by their index. */
@@ -62,7 +75,18 @@ function serializeCell(things: Thing[]): Cell {
     lats: things.map(({ lat }) => lat),
     lngs: things.map(({ lng }) => lng),
     expiriesMs: things.map(({ expiresAt }) => (expiresAt ? Date.parse(expiresAt) : Infinity)),
+    checksums: things.map(checksumOf),
   };
+}
+
+function sumChecksums(cells: Cell[], nowMs: number): number {
+  let sum = 0;
+  for (const { checksums, expiriesMs } of cells) {
+    checksums.forEach((checksum, thing) => {
+      if ((expiriesMs[thing] ?? NaN) > nowMs) sum += checksum;
+    });
+  }
+  return sum;
 }
 
 /** Crowded cells give up their oldest first, so a wide view still shows something everywhere. */
@@ -142,9 +166,19 @@ export function createMapLayer({ db, bus, clock }: Context, layer: Layer) {
       OVERHEAD_BYTES.reply + madeOf.length + reply.json.length,
   });
 
-  return async (box: BBox): Promise<Serialized> => {
+  const unchanged = new Serialized(
+    JSON.stringify({ [name]: [], truncated: false, unchanged: true }),
+  );
+
+  return async ({ bbox: box, cells: digits, checksum }: MapLayerQuery): Promise<Serialized> => {
     const nowMs = clock.now();
-    const cells = await keptCells(await cellsToRead(db, layer.shownCells, box));
+    const numbers = await cellsToRead(db, layer.shownCells, box);
+    const cells = await keptCells(numbers);
+    if (checksum !== undefined) {
+      const leftOut = new Set(cellsIn(box).filter((_, index) => digits?.[index] === '0'));
+      const covered = cells.filter((_, index) => !leftOut.has(numbers[index] ?? NaN));
+      if (checksum === sumChecksums(covered, nowMs)) return unchanged;
+    }
     if (!isWholeCells(box)) return cut(cells, box, nowMs).reply;
 
     const key = Object.values(box).join();

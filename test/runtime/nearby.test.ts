@@ -13,6 +13,7 @@ import { createHoldings } from '@driver-alert/mobile/runtime/nearby/holdings';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { north, report } from '../server/support/hazards';
+import { listBusiness, on, sell } from '../server/support/market';
 import { startTown } from '../server/support/town';
 import { eventually, signedInApp } from './support/app';
 
@@ -46,6 +47,44 @@ test('what a push missed is found by the poll, after 30 s', async () => {
   await eventually(() => types(app)).toEqual(['police', 'crash']);
 });
 
+test('a poll brings no list while pushes keep the phone current, and brings what they missed', async () => {
+  const { app, call, police } = await setUp();
+  const { nearby, area } = app.account;
+  const kinds = ['hazards', 'items', 'businesses'];
+  const held = () => kinds.map((kind) => nearby[kind].getState().things);
+  area.view({ centre: north(0), bounds: bboxAround(north(0), 300) });
+  await eventually(() => nearby.businesses.getState().isLoaded).toBe(true);
+  await report(call, { type: 'crash' });
+  const [item, business] = [
+    await sell({ call }),
+    await listBusiness({ call }, { isMobile: false, address: '1 Main Street' }),
+  ];
+  await eventually(() => held().map(({ length }) => length)).toEqual([2, 1, 1]);
+
+  const replies = [];
+  app.wire.fetch = async (url, init) => {
+    const response = await fetch(url, init);
+    if (url.includes('checksum')) replies.push(await response.clone().json());
+    return response;
+  };
+  const before = held();
+  app.pass(30 * SECOND_MS);
+  await app.settle();
+  expect(replies.map(({ unchanged }) => unchanged)).toEqual([true, true, true]);
+  expect(held()).toEqual(before);
+
+  app.wire.isDeaf = true;
+  await call('undoReport', { params: police });
+  await call('updateItem', on(item, { priceCents: 1 }));
+  await call('updateBusiness', on(business, { servingNow: true }));
+  app.pass(30 * SECOND_MS);
+  await eventually(held).toMatchObject([
+    [{ type: 'crash' }],
+    [{ priceCents: 1 }],
+    [{ servingNow: true }],
+  ]);
+});
+
 test('a reconnection catches up at once', async () => {
   const { app, call } = await setUp();
   app.phone.setLink('offline');
@@ -71,7 +110,7 @@ test('the server is asked only for whole cells', async () => {
   const { app } = await setUp();
   app.account.area.view({ centre: north(9000), bounds: bboxAround(north(9000), 300) });
   await eventually(() => app.hazards().isLoaded).toBe(true);
-  const boxes = app.wire.requests.flatMap((request) => request.split('bbox=')[1] ?? []);
+  const boxes = app.wire.requests.flatMap((request) => /bbox=([^&]+)/.exec(request)?.[1] ?? []);
   expect(boxes.length).toBeGreaterThan(3);
   for (const text of boxes) {
     const [west, south, east, north] = text.split(',').map(Number);
@@ -101,6 +140,24 @@ test('the last hazards outlast a restart offline, and still expire on time', asy
   expect(types(app)).toEqual(['police']);
   app.pass(HOUR_MS);
   expect(types(app)).toEqual([]);
+});
+
+test('a pushed hazard is stored within two minutes, or as soon as the link is lost', async () => {
+  const { app, call } = await setUp();
+  const { storage } = app.phone;
+  const stored = () => storage.get(storage.keys().find((key) => key.endsWith('.hazards')));
+  await report(call, { type: 'crash' });
+  await eventually(() => types(app)).toContain('crash');
+  app.pass(SECOND_MS);
+  expect(stored()).not.toContain('crash');
+  app.pass(119 * SECOND_MS);
+  expect(stored()).toContain('crash');
+
+  await report(call, { type: 'pothole' });
+  await eventually(() => types(app)).toContain('pothole');
+  app.phone.setLink('offline');
+  app.pass(SECOND_MS);
+  expect(stored()).toContain('pothole');
 });
 
 test('a slow reply never undoes what events have said since it was asked for', async () => {

@@ -2,7 +2,6 @@ import { BUSINESS_CATEGORIES, CLOSES_TOO_SOON } from '@driver-alert/core';
 import { z } from 'zod';
 import { doneSchema, type Endpoint } from './endpoint';
 import {
-  bboxQuery,
   idParams,
   idSchema,
   line,
@@ -11,6 +10,7 @@ import {
   timeSchema,
   wholePoint,
 } from './fields';
+import { mapLayerQuery, mapLayerReply } from './mapLayers';
 
 const clockSchema = z
   .string()
@@ -66,8 +66,8 @@ export const businessEndpoints = {
     path: '/businesses',
     summary: 'List the businesses in an area',
     access: 'user',
-    query: bboxQuery,
-    reply: z.object({ businesses: z.array(businessSchema), truncated: z.boolean() }),
+    query: mapLayerQuery,
+    reply: mapLayerReply.extend({ businesses: z.array(businessSchema) }),
   },
   getMyBusiness: {
     method: 'GET',

@@ -1,7 +1,8 @@
 import { HAZARD_TYPES, HAZARD_VOTES } from '@driver-alert/core';
 import { z } from 'zod';
 import type { Endpoint } from './endpoint';
-import { bboxQuery, headingSchema, idParams, idSchema, pointSchema, timeSchema } from './fields';
+import { headingSchema, idParams, idSchema, pointSchema, timeSchema } from './fields';
+import { mapLayerQuery, mapLayerReply } from './mapLayers';
 
 const sightingSchema = pointSchema.extend({ headingDeg: headingSchema.nullable() });
 
@@ -52,8 +53,8 @@ export const hazardEndpoints = {
     path: '/hazards',
     summary: 'List the active hazards in an area',
     access: 'user',
-    query: bboxQuery,
-    reply: z.object({ hazards: z.array(hazardSchema), truncated: z.boolean() }),
+    query: mapLayerQuery,
+    reply: mapLayerReply.extend({ hazards: z.array(hazardSchema) }),
   },
   voteOnHazard: {
     method: 'POST',

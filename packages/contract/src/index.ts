@@ -11,6 +11,7 @@ export * from './inbox';
 export * from './items';
 export * from './limits';
 export * from './map';
+export * from './mapLayers';
 export * from './messages';
 export * from './moderation';
 export * from './photos';

@@ -2,7 +2,6 @@ import { ITEM_CATEGORIES, maxPriceCents, PRICE_TOO_HIGH } from '@driver-alert/co
 import { z } from 'zod';
 import { doneSchema, type Endpoint } from './endpoint';
 import {
-  bboxQuery,
   idParams,
   idSchema,
   line,
@@ -15,6 +14,7 @@ import {
   wholePoint,
 } from './fields';
 import { LIMITS } from './limits';
+import { mapLayerQuery, mapLayerReply } from './mapLayers';
 
 export const MAX_ITEM_PHOTOS = 6;
 export const PHOTO_NEEDED = 'Add at least one photo';
@@ -84,8 +84,8 @@ export const itemEndpoints = {
     path: '/items',
     summary: 'List the active items whose pins lie in an area',
     access: 'user',
-    query: bboxQuery,
-    reply: itemsReply.extend({ truncated: z.boolean() }),
+    query: mapLayerQuery,
+    reply: mapLayerReply.extend(itemsReply.shape),
   },
   browseItems: {
     method: 'GET',

@@ -69,6 +69,7 @@ export async function startApp(town, { skewMs = 0, ...parts } = {}) {
   const app = {
     phone,
     wire,
+    settle,
     runtime,
     session: runtime.session,
     get account() {

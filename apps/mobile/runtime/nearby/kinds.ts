@@ -12,9 +12,9 @@ const whileListed = (listing: Item | Business, ownerId: string, blocks: Blocks) 
 function createHazards(context: NearbyContext, outbox: Outbox) {
   const { store, put } = createNearby<Hazard>(context, {
     interests: ['car', 'route', 'preview', 'view'],
-    async load(bbox) {
-      const { hazards, truncated } = await context.api('listHazards', { query: { bbox } });
-      return { things: hazards, truncated };
+    async load(query) {
+      const { hazards, ...reply } = await context.api('listHazards', { query });
+      return { ...reply, things: hazards };
     },
     revisionOf: (hazard) => hazard.revision,
     endsAtMs: (hazard) => Math.min(whileActive(hazard), Date.parse(hazard.expiresAt)),
@@ -31,7 +31,7 @@ function createHazards(context: NearbyContext, outbox: Outbox) {
 function createWarnings(context: NearbyContext) {
   return createNearby<RoadWarning>(context, {
     interests: ['car', 'route', 'view'],
-    async load(bbox) {
+    async load({ bbox }) {
       const { warnings } = await context.api('listRoadWarnings', { query: { bbox } });
       return { things: warnings, truncated: false };
     },
@@ -43,9 +43,9 @@ function createWarnings(context: NearbyContext) {
 function createItems(context: NearbyContext, outbox: Outbox, blocks: Blocks) {
   const { store, put, remove, review } = createNearby<Item>(context, {
     interests: ['car', 'view'],
-    async load(bbox) {
-      const { items, truncated } = await context.api('listItems', { query: { bbox } });
-      return { things: items, truncated };
+    async load(query) {
+      const { items, ...reply } = await context.api('listItems', { query });
+      return { ...reply, things: items };
     },
     revisionOf: (item) => Date.parse(item.updatedAt),
     endsAtMs: (item) => whileListed(item, item.sellerId, blocks),
@@ -63,9 +63,9 @@ function createItems(context: NearbyContext, outbox: Outbox, blocks: Blocks) {
 function createBusinesses(context: NearbyContext, outbox: Outbox, blocks: Blocks) {
   const { store, put, remove, review } = createNearby<Business>(context, {
     interests: ['view'],
-    async load(bbox) {
-      const { businesses, truncated } = await context.api('listBusinesses', { query: { bbox } });
-      return { things: businesses, truncated };
+    async load(query) {
+      const { businesses, ...reply } = await context.api('listBusinesses', { query });
+      return { ...reply, things: businesses };
     },
     endsAtMs: (business) => whileListed(business, business.ownerId, blocks),
   });

@@ -1,5 +1,6 @@
 /** Keeps one kind of thing current in the wanted cells: by pushes, and by a poll behind them. */
-import { boxOfCells, cellOf, SECOND_MS, type BBox } from '@driver-alert/core';
+import { checksumOf, type MapLayerQuery } from '@driver-alert/contract';
+import { boxOfCells, cellOf, cellsIn, MINUTE_MS, SECOND_MS } from '@driver-alert/core';
 import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import type { Events } from '../events';
@@ -11,11 +12,15 @@ import { createHoldings, type Placed } from './holdings';
 const POLL_INTERVAL_MS = 30 * SECOND_MS;
 const RETRY_INTERVAL_MS = 10 * SECOND_MS;
 const MAX_SAVED_THINGS = 1000;
+/** A save holds up the screen, so while changes are being pushed, not each of them gets one. */
+const SAVE_INTERVAL_MS = 2 * MINUTE_MS;
 
 export interface NearbyKind<Thing extends Placed> {
   /** In the order in which their cells are asked for. */
   interests: Interest[];
-  load: (bbox: BBox) => Promise<{ things: Thing[]; truncated: boolean }>;
+  load: (
+    query: MapLayerQuery,
+  ) => Promise<{ things: Thing[]; truncated: boolean; unchanged?: true }>;
   pollIntervalMs?: number;
   revisionOf?: (thing: Thing) => number;
   /** When it leaves the map, by the server's clock. One that has ended is held but not shown. */
@@ -45,6 +50,7 @@ export function createNearby<Thing extends Placed>(
   let polls = new Map<number, { dueAtMs: number; isAsking: boolean; isAnswered: boolean }>();
   let nextEndMs = Infinity;
   let isSaved = true;
+  let saveAtMs = 0;
 
   function publish(isStale = store.getState().isStale) {
     const nowMs = clock.nowMs();
@@ -58,8 +64,21 @@ export function createNearby<Thing extends Placed>(
     if (!shallow(before, after)) store.setState(after);
   }
 
+  async function load(cells: number[]) {
+    const [bbox, asked] = [boxOfCells(cells), new Set(cells)];
+    const held = store.getState().things.filter((thing) => asked.has(cellOf(thing)));
+    const reply = await kind.load({
+      bbox,
+      cells: cellsIn(bbox)
+        .map((cell) => Number(asked.has(cell)))
+        .join(''),
+      checksum: held.reduce((sum, thing) => sum + checksumOf(thing), 0),
+    });
+    return reply.unchanged ? { ...reply, things: held } : reply;
+  }
+
   async function refill(cells: number[], interest: Interest): Promise<void> {
-    const { truncated } = await holdings.refill(cells, () => kind.load(boxOfCells(cells)));
+    const { truncated } = await holdings.refill(cells, () => load(cells));
     // A zoomed-out map can do with a sample. A drive needs everything on its way.
     if (truncated && interest !== 'view' && cells.length > 1) {
       await Promise.all(halves(cells).map((half) => refill(half, interest)));
@@ -99,6 +118,7 @@ export function createNearby<Thing extends Placed>(
   /** What lies on the driver's way comes first. */
   function save() {
     isSaved = true;
+    saveAtMs = clock.steadyMs() + SAVE_INTERVAL_MS;
     if (!saved) return;
     const { car, route } = area.store.getState();
     const onTheWay = new Set([...car, ...route]);
@@ -123,7 +143,7 @@ export function createNearby<Thing extends Placed>(
   onTick(() => {
     askForDue();
     if (clock.nowMs() >= nextEndMs) publish();
-    if (!isSaved) save();
+    if (!isSaved && (clock.steadyMs() >= saveAtMs || !events.isLive())) save();
   });
   publish();
 

@@ -32,7 +32,7 @@ export function businessRoutes(setup: Setup): void {
     shownCells: db.selectFrom('businesses').select('cell'),
     read: async (cells) => (await newestFirst.where('cell', 'in', cells).execute()).map(present),
   });
-  route('listBusinesses', ({ query }) => businessesIn(query.bbox));
+  route('listBusinesses', ({ query }) => businessesIn(query));
 
   route('getMyBusiness', async ({ user }) => {
     const row = await findBusinessOf(db, user.id);

@@ -11,7 +11,7 @@ export function hazardRoutes(setup: Setup): void {
   const { route, schedule, writeAs, db, clock, settings } = setup;
   const hazardsIn = createAreaReader(setup);
 
-  route('listHazards', ({ query }) => hazardsIn(query.bbox));
+  route('listHazards', ({ query }) => hazardsIn(query));
 
   route('reportHazard', ({ user, body }) => {
     if (settings.DISABLED_HAZARD_TYPES.includes(body.type)) {

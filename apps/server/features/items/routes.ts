@@ -21,7 +21,7 @@ export function itemRoutes(setup: Setup): void {
     shownCells: db.selectFrom('items').select('cell'),
     read: async (cells) => (await newestFirst.where('cell', 'in', cells).execute()).map(toItem),
   });
-  route('listItems', ({ query }) => itemsIn(query.bbox));
+  route('listItems', ({ query }) => itemsIn(query));
 
   route('browseItems', ({ query }) => browseItems(db, query));
 
