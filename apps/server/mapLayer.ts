@@ -127,7 +127,7 @@ export function createMapLayer({ db, bus, clock }: Context, layer: Layer) {
     return new Map(
       [...byCell].map(([cell, things]) => [
         cell,
-        { ...serializeCell(things), reading: readings++ },
+        { ...serializeCell(things), cell, reading: readings++ },
       ]),
     );
   }
@@ -172,11 +172,10 @@ export function createMapLayer({ db, bus, clock }: Context, layer: Layer) {
 
   return async ({ bbox: box, cells: digits, checksum }: MapLayerQuery): Promise<Serialized> => {
     const nowMs = clock.now();
-    const numbers = await cellsToRead(db, layer.shownCells, box);
-    const cells = await keptCells(numbers);
+    const cells = await keptCells(await cellsToRead(db, layer.shownCells, box));
     if (checksum !== undefined) {
       const leftOut = new Set(cellsIn(box).filter((_, index) => digits?.[index] === '0'));
-      const covered = cells.filter((_, index) => !leftOut.has(numbers[index] ?? NaN));
+      const covered = cells.filter(({ cell }) => !leftOut.has(cell));
       if (checksum === sumChecksums(covered, nowMs)) return unchanged;
     }
     if (!isWholeCells(box)) return cut(cells, box, nowMs).reply;
