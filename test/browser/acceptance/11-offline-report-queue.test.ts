@@ -32,16 +32,16 @@ test('the app, its map and the queued report all outlast a reload with no networ
 }) => {
   const ana = await town.phone('Ana', { serviceWorkers: 'allow' });
   const context = ana.page.context();
+  // The map is kept one file at a time, and the car's own tile need not be among the first.
+  const { lat, lng } = town.at('A');
+  const x = Math.floor(((lng + 180) / 360) * 2 ** 14);
+  const y = Math.floor((1 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / Math.PI) * 2 ** 13);
   const isReadyForOffline = () =>
-    ana.page.evaluate(async () => {
+    ana.page.evaluate(async (tile) => {
       const kept = await (await caches.open('map')).keys();
-      return (
-        !!navigator.serviceWorker.controller &&
-        kept.filter(({ url }) => url.includes('/14/')).length >= 9
-      );
-    });
+      return !!navigator.serviceWorker.controller && kept.some(({ url }) => url.includes(tile));
+    }, `/14/${x}/${y}`);
   await expect.poll(isReadyForOffline).toBe(true);
-  await ana.page.waitForLoadState('networkidle');
   await (await context.newCDPSession(ana.page)).send('Network.clearBrowserCache');
   await Promise.all([ana.setLink('offline'), context.setOffline(true)]);
   const isOriginalTime = await reportCrash(town, ana);
