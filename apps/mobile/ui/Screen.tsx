@@ -15,6 +15,8 @@ export function goBack(): void {
   else router.replace('/');
 }
 
+export const CARD_SPACING = { flexGrow: 1, gap: space.xl, padding: space.lg, paddingTop: space.sm };
+
 interface ScreenProps {
   /** With neither `title` nor `header`, the screen has no top bar and no way back. */
   title?: string;
@@ -24,8 +26,11 @@ interface ScreenProps {
   actions?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
-  /** `grouped` scrolls its cards on a grey ground. `plain` is for a list that scrolls by itself. */
-  layout?: 'grouped' | 'plain';
+  /**
+   * `grouped` scrolls its cards on a grey ground. The others are for a list that scrolls by itself:
+   * `plain` for rows, and `cards` on that same ground.
+   */
+  layout?: 'grouped' | 'plain' | 'cards';
   children: ReactNode;
 }
 
@@ -63,7 +68,7 @@ export function Screen({
             </Row>
           )}
           {layout === 'grouped' ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={CARD_SPACING}>
               {children}
             </ScrollView>
           ) : (
@@ -78,11 +83,11 @@ export function Screen({
 
 const useStyles = themedStyles((colors) => ({
   grouped: { flex: 1, backgroundColor: colors.ground },
+  cards: { flex: 1, backgroundColor: colors.ground },
   plain: { flex: 1, backgroundColor: colors.surface },
   safeArea: { flex: 1, alignItems: 'center' },
   column: { flex: 1, width: '100%', maxWidth: MAX_COLUMN_WIDTH },
   topBar: { minHeight: 56, paddingLeft: space.xs, paddingRight: space.md },
-  content: { flexGrow: 1, gap: space.xl, padding: space.lg, paddingTop: space.sm },
   footer: {
     gap: space.sm,
     paddingHorizontal: space.lg,

@@ -1,9 +1,10 @@
 import type { OwnReport } from '@driver-alert/contract';
 import { formatAge, HAZARD_KINDS, type HazardType } from '@driver-alert/core';
 import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
+import { FlatList } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount, useEndpoint, useNowMs, writesTo } from '../../runtime';
-import { EmptyState, ListRow, Loaded, Screen, Section, SymbolDisc, Tag } from '../../ui';
+import { EmptyState, ListRow, NotLoaded, Screen, SymbolDisc, Tag } from '../../ui';
 import { describeConfirms } from './words';
 
 const STATES = {
@@ -41,37 +42,40 @@ export function MyReportsScreen() {
   const query = useEndpoint('listMyReports', {});
   const nowMs = useNowMs();
 
+  const rows: (ReportRowProps & { id: string })[] = [
+    ...queued.map(({ id, request }) => ({
+      id: `queued ${id}`,
+      type: request.body.type,
+      detail: 'Not sent yet',
+      state: 'queued' as const,
+    })),
+    ...(query.data?.reports ?? []).map((report) => ({
+      id: report.id,
+      type: report.hazard.type,
+      detail: detailOf(report, nowMs),
+      state: report.hazard.state,
+    })),
+  ];
+
   return (
-    <Screen title="My reports">
-      {queued.length > 0 && (
-        <Section>
-          {queued.map(({ id, request }) => (
-            <ReportRow key={id} type={request.body.type} detail="Not sent yet" state="queued" />
-          ))}
-        </Section>
-      )}
-      <Loaded query={query}>
-        {({ reports }) =>
-          reports.length + queued.length === 0 ? (
+    <Screen title="My reports" layout="plain">
+      <FlatList
+        data={rows}
+        renderItem={({ item }) => <ReportRow {...item} />}
+        ListEmptyComponent={
+          query.data ? (
             <EmptyState
               icon={IconAlertTriangle}
               title="No reports yet"
               message="See something on the road? Tap Report on the map to warn the drivers behind you."
             />
           ) : (
-            <Section>
-              {reports.map((report) => (
-                <ReportRow
-                  key={report.id}
-                  type={report.hazard.type}
-                  detail={detailOf(report, nowMs)}
-                  state={report.hazard.state}
-                />
-              ))}
-            </Section>
+            <NotLoaded query={query} />
           )
         }
-      </Loaded>
+        ListFooterComponent={!query.data && rows.length > 0 ? <NotLoaded query={query} /> : null}
+        contentContainerStyle={{ flexGrow: 1 }}
+      />
     </Screen>
   );
 }

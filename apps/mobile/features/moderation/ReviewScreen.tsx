@@ -1,12 +1,15 @@
 import { SECOND_MS } from '@driver-alert/core';
 import IconShieldCheck from '@tabler/icons-react-native/IconShieldCheck';
 import { useState } from 'react';
+import { FlatList } from 'react-native';
 import { useEndpoint, useNowMs } from '../../runtime';
-import { EmptyState, Loaded, Screen, Segmented } from '../../ui';
+import { CARD_SPACING, EmptyState, NotLoaded, Screen, Segmented } from '../../ui';
 import { CaseCard } from './CaseCard';
 
 /** New flags come in, and other moderators take cases off. */
 const REFETCH_INTERVAL_MS = 30 * SECOND_MS;
+
+const CARDS_ON_SCREEN = 4;
 
 const STATUSES = [
   { value: 'open', label: 'Waiting' },
@@ -23,22 +26,27 @@ export function ReviewScreen() {
   );
   const nowMs = useNowMs();
   return (
-    <Screen title="Moderation">
-      <Segmented label="Cases" options={STATUSES} value={status} onChange={setStatus} />
-      <Loaded query={query}>
-        {({ cases }) =>
-          cases.length === 0 ? (
+    <Screen title="Moderation" layout="cards">
+      <FlatList
+        data={query.data?.cases}
+        keyExtractor={({ targetType, targetId }) => targetType + targetId}
+        renderItem={({ item }) => <CaseCard subject={item} nowMs={nowMs} />}
+        initialNumToRender={CARDS_ON_SCREEN}
+        ListHeaderComponent={
+          <Segmented label="Cases" options={STATUSES} value={status} onChange={setStatus} />
+        }
+        ListEmptyComponent={
+          query.data ? (
             <EmptyState
               icon={IconShieldCheck}
               title={status === 'open' ? 'Nothing to review' : 'No decisions yet'}
             />
           ) : (
-            cases.map((each) => (
-              <CaseCard key={each.targetType + each.targetId} subject={each} nowMs={nowMs} />
-            ))
+            <NotLoaded query={query} />
           )
         }
-      </Loaded>
+        contentContainerStyle={CARD_SPACING}
+      />
     </Screen>
   );
 }
