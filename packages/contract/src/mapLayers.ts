@@ -3,7 +3,7 @@
  * its polls seldom have news. It therefore sends a checksum of what it holds, and gets the list
  * only if that differs. An ETag would not do: each pushed change would void it.
  */
-import { str as crc32 } from 'crc-32';
+import crc32 from 'crc-32';
 import { z } from 'zod';
 import { bboxQuery, queryNumber } from './fields';
 
@@ -33,5 +33,5 @@ export interface Versioned {
 /** Changes whenever the thing does. A business has no version, so its content stands for one. */
 export function checksumOf(thing: Versioned): number {
   const version = thing.revision ?? thing.updatedAt ?? Object.entries(thing).sort();
-  return crc32(thing.id + JSON.stringify(version));
+  return crc32.str(thing.id + JSON.stringify(version));
 }
