@@ -104,7 +104,9 @@ function Waiting() {
 /** A message that waits in the outbox or, with a `reason`, was refused. */
 export function UnsentBubble({
   write: { id, request, reason },
+  canRetry,
 }: {
+  canRetry: boolean;
   write: Write<'sendMessage'> & { reason?: string };
 }) {
   const { outbox } = useAccount();
@@ -119,11 +121,13 @@ export function UnsentBubble({
           </Text>
           <Row>
             <Button label="Delete" kind="plain" onPress={() => outbox.discard(id)} />
-            <Button
-              label="Try again"
-              kind="plain"
-              onPress={() => outbox.enqueue('sendMessage', request, { id })}
-            />
+            {canRetry && (
+              <Button
+                label="Try again"
+                kind="plain"
+                onPress={() => outbox.enqueue('sendMessage', request, { id })}
+              />
+            )}
           </Row>
         </>
       )}

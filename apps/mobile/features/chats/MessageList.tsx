@@ -49,7 +49,7 @@ export function MessageList({ conversation, empty }: MessageListProps) {
       tabIndex={0}
       data={newestFirst}
       renderItem={({ item, index }) => {
-        if ('request' in item) return <UnsentBubble write={item} />;
+        if ('request' in item) return <UnsentBubble write={item} canRetry={!conversation.closed} />;
         const place = newestFirst.length - 1 - index;
         const [previous, next] = [messages[place - 1], messages[place + 1]];
         const startsDay = !previous || dayOf(previous.createdAt) !== dayOf(item.createdAt);

@@ -36,9 +36,10 @@ export function DraftScreen(props: DraftScreenProps) {
   }
 
   // The field itself may have scrolled out of view.
+  const wrong = Object.keys(fieldErrors).map((name) => (name === 'point' ? 'location' : name));
   const trouble =
-    Object.keys(fieldErrors).length > 0
-      ? 'Check the marked fields.'
+    wrong.length > 0
+      ? `Check the ${wrong.join(', ').replace(/, (?=\w+$)/, ' and ')}.`
       : save.error && `${save.error.message} Your draft is kept.`;
   return (
     <Screen
