@@ -99,6 +99,7 @@ test('a driver sees what is open, hides a layer, and writes or drives to a busin
   await expect(ana.text('Wednesday')).toBeVisible();
   await ana.screenshot('business-detail-hours');
   await ana.expectAccessible();
+  await expect.poll(images).toContain('business-restaurant-open');
 
   await ana.tap('Message');
   await expect(ana.page).toHaveURL(/\/chats\//);

@@ -74,7 +74,7 @@ export function Pins({
   mattersOnRoutes = false,
   onPress,
 }: PinsProps) {
-  const isShown = useStore(mapView, ({ frame }) => mattersOnRoutes || frame === null);
+  const isShown = useStore(mapView, ({ showsRoutes }) => mattersOnRoutes || !showsRoutes);
   const data = useMemo(() => toPointFeatures(isShown ? pins : []), [pins, isShown]);
   const layers = useMemo(() => layersOf(id, look, clusterColor), [id, look, clusterColor]);
 

@@ -1,6 +1,6 @@
 export { HomeMap } from './HomeMap';
 export { closeMapSheet, openMapSheet, useMapSheet } from './mapSheet';
-export { recentre, setMapCovered, useDrivingView, useMapFrame } from './mapView';
+export { recentre, setMapCovered, useDrivingView, useMapFrame, useRouteFrame } from './mapView';
 export { OutsideTownBanner, useIsInTown } from './OutsideTown';
 export { LABEL_FONT, Pins, toPointFeatures, type PinLook } from './Pins';
 export { RecentreButton } from './RecentreButton';

@@ -13,6 +13,8 @@ interface MapView {
   target: PointCamera | null;
   /** A box to show in place of the car. */
   frame: BBox | null;
+  /** The box holds routes, which most pins would only clutter. */
+  showsRoutes: boolean;
   isDriving: boolean;
   /** How much of each edge lies under cards and sheets. */
   covered: Padding;
@@ -23,6 +25,7 @@ export const mapView = createStore<MapView>(() => ({
   isLetGo: false,
   target: null,
   frame: null,
+  showsRoutes: false,
   isDriving: false,
   covered: { top: 0, right: 0, bottom: 0, left: 0 },
   viewport: null,
@@ -42,7 +45,10 @@ export function zoomInOn(centre: LatLng): void {
   mapView.setState({ isLetGo: true, target });
 }
 
-function useRequest<Name extends 'frame' | 'isDriving'>(name: Name, value: MapView[Name]) {
+function useRequest<Name extends 'frame' | 'showsRoutes' | 'isDriving'>(
+  name: Name,
+  value: MapView[Name],
+) {
   useEffect(() => {
     if (!value) return;
     mapView.setState({ [name]: value, isLetGo: false });
@@ -52,6 +58,12 @@ function useRequest<Name extends 'frame' | 'isDriving'>(name: Name, value: MapVi
 
 /** Shows a box whole, clear of cards and sheets, while one is given. It is compared by identity. */
 export const useMapFrame = (box: BBox | null): void => useRequest('frame', box);
+
+/** As `useMapFrame`, with only the pins that bear on the choice of a route. */
+export function useRouteFrame(box: BBox | null): void {
+  useMapFrame(box);
+  useRequest('showsRoutes', box !== null);
+}
 
 /** Follows from closer behind the car, with the road ahead filling the screen. */
 export const useDrivingView = (isOn: boolean): void => useRequest('isDriving', isOn);

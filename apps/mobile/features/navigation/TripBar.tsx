@@ -5,7 +5,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount, useFormatDistance } from '../../runtime';
 import { Button, Column, IconButton, space, Text } from '../../ui';
-import { useMapFrame } from '../map';
+import { useRouteFrame } from '../map';
 import { useFormatArrival } from '../routes';
 import { Bar } from './Bar';
 import { useGuidance } from './useGuidance';
@@ -39,7 +39,7 @@ function OverviewButton({ route }: { route: Route }) {
     () => (isOpen ? bboxOf(decodePolyline(route.polyline).slice(legStart?.pointIndex)) : null),
     [isOpen, route, legStart],
   );
-  useMapFrame(frame);
+  useRouteFrame(frame);
   return (
     <IconButton
       label={isOpen ? 'Back to the road' : 'Route overview'}

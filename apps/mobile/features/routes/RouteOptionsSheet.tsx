@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { ROUTE_FAILURES, useAccount, useSetting, type RouteFailure } from '../../runtime';
 import { Banner, Button, Chip, Loading, Row, Sheet } from '../../ui';
-import { useMapFrame } from '../map';
+import { useRouteFrame } from '../map';
 import { useAskForLocation, usePermission } from '../permissions';
 import { ClosedOnArrival } from './ClosedOnArrival';
 import { RouteCard } from './RouteCard';
@@ -75,7 +75,7 @@ export function RouteOptionsSheet({ destination }: { destination: Destination })
     const points = routes.flatMap(({ polyline }) => decodePolyline(polyline));
     return bboxOf([whereabouts.getState().here, destination, ...points]);
   }, [routes, destination, whereabouts]);
-  useMapFrame(frame);
+  useRouteFrame(frame);
 
   const via = chosen?.name ? ` via ${chosen.name}` : '';
   return (
