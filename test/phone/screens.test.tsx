@@ -104,8 +104,10 @@ test.each([
   ['trucks', /Taco Wheels/],
 ])('a pin among the %s opens its sheet', async (id, name) => {
   const source = () => screen.UNSAFE_getAllByType(mapKit.Source).find((one) => one.props.id === id);
-  await waitFor(() => expect(source().props.data.features).not.toEqual([]));
-  source().props.onPress(source().props.data.features[0]);
+  // A report that is still on its way has a pin, and no sheet yet.
+  const pin = () => source().props.data.features.find(({ properties }) => !properties.isQueued);
+  await waitFor(() => expect(pin()).toBeDefined());
+  source().props.onPress(pin());
   await screen.findByRole('heading', { name });
   await press('Close');
 });
