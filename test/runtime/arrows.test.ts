@@ -1,4 +1,5 @@
 import { laneArrow, maneuverArrow } from '@driver-alert/mobile/features/navigation/arrows';
+import { exitLabel } from '@driver-alert/mobile/features/navigation/exitLabel';
 import { expect, test } from 'vitest';
 
 /** Clockwise from up, as it ends up on the screen. */
@@ -37,3 +38,8 @@ test.each([
     expect([pointsDeg(arrow), largeArcFlag === '1']).toEqual([deg, isLong]);
   },
 );
+
+test("a roundabout's exit is counted, and a highway's is named as on its sign", () => {
+  const steps = [{ roundabout: { exit: 3 } }, { roundabout: { exit: 4 } }, { exitNumber: '3' }, {}];
+  expect(steps.map(exitLabel)).toEqual(['3rd exit', '4th exit', 'Exit 3', undefined]);
+});

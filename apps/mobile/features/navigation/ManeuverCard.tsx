@@ -15,6 +15,7 @@ import {
   useColors,
   useIsCramped,
 } from '../../ui';
+import { exitLabel } from './exitLabel';
 import { LaneArrows, ManeuverArrow } from './ManeuverArrow';
 import { useGuidance } from './useGuidance';
 
@@ -38,7 +39,7 @@ function Distance() {
 function Maneuver({ step, destinationName }: { step: RouteStep; destinationName: string }) {
   const styles = useStyles();
   const isCramped = useIsCramped();
-  const exit = step.exitNumber ?? step.roundabout?.exit;
+  const exit = exitLabel(step);
   return (
     <Row gap="lg" style={styles.main}>
       <View accessible role="img" aria-label={isArrival(step) ? 'Arrive' : step.instruction}>
@@ -49,7 +50,7 @@ function Maneuver({ step, destinationName }: { step: RouteStep; destinationName:
           <Distance />
           {exit !== undefined && (
             <Text variant="label" color="onInverse" style={styles.exit}>
-              Exit {exit}
+              {exit}
             </Text>
           )}
         </Row>
