@@ -156,3 +156,43 @@ test('a fix tells only the readers of the car and the guidance, and a tick tells
   await passBy(app, north(28));
   expect(told).toEqual(['car', 'guidance']);
 });
+
+test('a trip goes on after a stop on the way, also restarted and with no network', async () => {
+  const { app, drive } = await setUp();
+  await drive.navigateTo(DEPOT);
+  await drive.navigateTo({ name: 'a Wrong Stop', ...north(900) }, { isStop: true });
+  await drive.navigateTo({ name: 'the Pump', ...north(300) }, { isStop: true });
+
+  const again = await app.restart('offline');
+  await passBy(again, north(100), north(200), north(290), north(400));
+  expect(phoneOf(again).spoken.join(' ')).toContain('arrived at the Pump. Next is the Depot.');
+  expect(again.account.drive.trip.getState()).toMatchObject({
+    plan: { destination: DEPOT },
+    arrivedAt: null,
+  });
+  expect(again.account.drive.guidance.getState().remainingM).toBeCloseTo(19_600, -1);
+});
+
+test('another route to a stop keeps the destination that follows it', async () => {
+  const { drive } = await setUp();
+  await drive.navigateTo(DEPOT);
+  await drive.navigateTo({ name: 'the Pump', ...north(300) }, { isStop: true });
+  drive.showRoutes(drive.trip.getState().plan.destination);
+  await eventually(() => drive.preview.getState().isLoading).toBe(false);
+  await drive.startRoute();
+  expect(drive.trip.getState().plan.onward.destination).toEqual(DEPOT);
+});
+
+test('a trip that was ended by mistake resumes offline, and alerts nothing twice', async () => {
+  const { app, drive } = await setUp(({ call }) => report(call, north(700)));
+  await drive.navigateTo(DEPOT);
+  await passBy(app, north(100));
+  app.phone.setLink('offline');
+  const resume = drive.keepTrip();
+  drive.endTrip();
+  await passBy(app, north(130));
+  resume();
+  await passBy(app, north(160));
+  expect(drive.guidance.getState().remainingM).toBeCloseTo(19_840, -1);
+  expect(phoneOf(app).spoken.filter((line) => line.startsWith('Police'))).toHaveLength(1);
+});

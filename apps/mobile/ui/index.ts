@@ -14,6 +14,7 @@ export * from './States';
 export * from './Tag';
 export * from './Text';
 export * from './theme';
+export * from './Tile';
 export * from './toast';
 export * from './Touchable';
 export * from './useIsCramped';

@@ -21,7 +21,7 @@ const storable = ({ rowid, ...row }: Row) =>
 async function copyTable(table: string, from: Db, to: Db): Promise<number> {
   const inOrder = untyped(from).selectFrom(table).selectAll().select('rowid').orderBy('rowid');
   let lastRowId: unknown = 0;
-  for (let copied = 0; ; ) {
+  for (let copied = 0; ;) {
     const rows = await inOrder.where('rowid', '>', lastRowId).limit(ROWS_AT_ONCE).execute();
     if (rows.length === 0) return copied;
     await untyped(to).insertInto(table).values(rows.map(storable)).execute();

@@ -1,35 +1,14 @@
-import {
-  HAZARD_KINDS,
-  isMoving,
-  SECOND_MS,
-  type HazardType,
-  type Sighting,
-} from '@driver-alert/core';
-import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { HAZARD_KINDS, SECOND_MS, type HazardType, type Sighting } from '@driver-alert/core';
 import { useAccount, useTown, WRITE_RULES } from '../../runtime';
-import { Sheet, showFailure, showToast, space, SymbolDisc, Text, touch, Touchable } from '../../ui';
-import { closeMapSheet } from '../map';
+import { Sheet, showFailure, showToast, SymbolDisc, Tile, TILE_DISC_DP, Tiles } from '../../ui';
+import { closeMapSheet, useClosesOnTheMove } from '../map';
 
 const UNDO_MS = 5 * SECOND_MS;
-
-/** In a moving car, a sheet that is left open would hide the road. */
-const AUTO_CLOSE_MS = 15 * SECOND_MS;
-
-function useAutoClose() {
-  const { drive, clock } = useAccount();
-  useEffect(() => {
-    const closeAtMs = clock.steadyMs() + AUTO_CLOSE_MS;
-    return drive.car.subscribe((car) => {
-      if (car && isMoving(car) && clock.steadyMs() >= closeAtMs) closeMapSheet();
-    });
-  }, [drive, clock]);
-}
 
 export function ReportSheet({ sighting }: { sighting: Sighting }) {
   const { device, reports } = useAccount();
   const { hazardTypes } = useTown();
-  useAutoClose();
+  useClosesOnTheMove();
 
   function file(type: HazardType) {
     const kind = HAZARD_KINDS[type];
@@ -50,26 +29,13 @@ export function ReportSheet({ sighting }: { sighting: Sighting }) {
 
   return (
     <Sheet title="What do you see?" driving onClose={closeMapSheet}>
-      <View style={styles.tiles}>
+      <Tiles>
         {hazardTypes.map((type) => (
-          <Touchable key={type} onPress={() => file(type)} style={styles.tile}>
-            <SymbolDisc symbol={HAZARD_KINDS[type]} size={56} />
-            <Text variant="label" centred>
-              {HAZARD_KINDS[type].label}
-            </Text>
-          </Touchable>
+          <Tile key={type} label={HAZARD_KINDS[type].label} onPress={() => file(type)}>
+            <SymbolDisc symbol={HAZARD_KINDS[type]} size={TILE_DISC_DP} />
+          </Tile>
         ))}
-      </View>
+      </Tiles>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: space.sm },
-  tile: {
-    width: '25%',
-    minHeight: touch.driving,
-    alignItems: 'center',
-    gap: space.xs,
-  },
-});

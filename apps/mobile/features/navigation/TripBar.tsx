@@ -1,13 +1,15 @@
 import { bboxOf, decodePolyline, formatDuration, type Route } from '@driver-alert/core';
+import IconChevronUp from '@tabler/icons-react-native/IconChevronUp';
 import IconNavigation from '@tabler/icons-react-native/IconNavigation';
 import IconRoute from '@tabler/icons-react-native/IconRoute';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount, useFormatDistance } from '../../runtime';
-import { Button, Column, IconButton, space, Text } from '../../ui';
-import { useRouteFrame } from '../map';
+import { Button, Icon, IconButton, showToast, space, Text, touch, Touchable } from '../../ui';
+import { openMapSheet, useRouteFrame } from '../map';
 import { useFormatArrival } from '../routes';
 import { Bar } from './Bar';
+import { TripSheet } from './TripSheet';
 import { useGuidance } from './useGuidance';
 
 function Eta() {
@@ -18,14 +20,19 @@ function Eta() {
     ({ remainingS, remainingM }) => `${formatDuration(remainingS)} · ${formatDistance(remainingM)}`,
   );
   return (
-    <Column grow role="group" aria-label="Arrival">
+    <Touchable
+      aria-label={`Arrival ${arrival}, ${left}. Trip options`}
+      onPress={() => openMapSheet(<TripSheet />)}
+      style={styles.eta}
+    >
+      <Icon icon={IconChevronUp} size={20} color="outline" />
       <Text variant="title" centred tabular numberOfLines={1}>
         {arrival}
       </Text>
       <Text variant="label" color="muted" centred tabular numberOfLines={1}>
         {left}
       </Text>
-    </Column>
+    </Touchable>
   );
 }
 
@@ -53,13 +60,29 @@ function OverviewButton({ route }: { route: Route }) {
 
 export function TripBar({ route }: { route: Route }) {
   const { drive } = useAccount();
+
+  // A slip of the thumb must not cost the route, least of all where there is no signal for another.
+  function end() {
+    showToast('Navigation ended', { action: { label: 'Resume', onPress: drive.keepTrip() } });
+    drive.endTrip();
+  }
+
   return (
     <Bar>
       <OverviewButton route={route} />
       <Eta />
-      <Button label="End" kind="danger" driving style={styles.end} onPress={drive.endTrip} />
+      <Button label="End" kind="danger" driving style={styles.end} onPress={end} />
     </Bar>
   );
 }
 
-const styles = StyleSheet.create({ end: { paddingHorizontal: space.lg } });
+const styles = StyleSheet.create({
+  eta: {
+    flex: 1,
+    minHeight: touch.driving,
+    alignItems: 'center',
+    marginTop: -space.md,
+    paddingBottom: space.sm,
+  },
+  end: { paddingHorizontal: space.lg },
+});

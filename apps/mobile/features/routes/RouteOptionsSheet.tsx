@@ -1,7 +1,6 @@
 import { bboxOf, decodePolyline, type Destination } from '@driver-alert/core';
 import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
-import IconNavigation from '@tabler/icons-react-native/IconNavigation';
 import IconWifiOff from '@tabler/icons-react-native/IconWifiOff';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,9 +8,9 @@ import { useStore } from 'zustand';
 import { ROUTE_FAILURES, useAccount, useSetting, type RouteFailure } from '../../runtime';
 import { Banner, Button, Chip, Loading, Row, Sheet } from '../../ui';
 import { useRouteFrame } from '../map';
-import { useAskForLocation, usePermission } from '../permissions';
 import { ClosedOnArrival } from './ClosedOnArrival';
 import { RouteCard } from './RouteCard';
+import { StartButtons } from './StartButtons';
 import { useFormatArrival } from './useFormatArrival';
 
 const AVOIDABLE = [
@@ -45,26 +44,6 @@ function Remedy({ failure }: { failure: RouteFailure }) {
   return AVOIDABLE.map((avoidable) => <AllowButton key={avoidable.setting} {...avoidable} />);
 }
 
-function StartButton({ disabled }: { disabled: boolean }) {
-  const { drive } = useAccount();
-  const askForLocation = useAskForLocation();
-  const background = usePermission('backgroundLocation');
-  async function start() {
-    if (!(await askForLocation())) return;
-    await background.offer();
-    drive.startRoute();
-  }
-  return (
-    <Button
-      label="Start"
-      icon={IconNavigation}
-      driving
-      disabled={disabled}
-      onPress={() => void start()}
-    />
-  );
-}
-
 export function RouteOptionsSheet({ destination }: { destination: Destination }) {
   const { drive, whereabouts } = useAccount();
   const { routes, chosenIndex, isLoading, failure } = useStore(drive.preview);
@@ -83,7 +62,13 @@ export function RouteOptionsSheet({ destination }: { destination: Destination })
       title={destination.name}
       subtitle={chosen ? `Arrive ${formatArrival(chosen.durationS)}${via}` : destination.detail}
       onClose={drive.closeRoutes}
-      footer={failure ? <Remedy failure={failure} /> : <StartButton disabled={!chosen} />}
+      footer={
+        failure ? (
+          <Remedy failure={failure} />
+        ) : (
+          <StartButtons destination={destination} disabled={!chosen} />
+        )
+      }
     >
       {isLoading && <Loading />}
       {failure && (

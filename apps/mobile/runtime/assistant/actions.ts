@@ -3,7 +3,6 @@ import {
   isMoving,
   MAX_SPOKEN_PLACES,
   measurePath,
-  navigatingLine,
   noneNearbyReply,
   notFoundReply,
   onlyPlaceNamed,
@@ -12,8 +11,11 @@ import {
   pointAlong,
   REPLIES,
   reportedReply,
+  settingOffLine,
   undoneReply,
+  VOICE_REPLIES,
   weatherReply,
+  whereReply,
   type Decision,
   type Destination,
   type Reply,
@@ -48,9 +50,10 @@ export function createActions(account: Driving, forgetReport: () => void) {
     return { to: { lat: destination.lat, lng: destination.lng }, ahead, avoidTolls, avoidHighways };
   }
 
-  const go = ({ name, detail, lat, lng, businessId }: Destination) => {
+  const go = ({ name, detail, lat, lng, businessId }: Destination, isStop = false) => {
     const destination = { name, detail, lat, lng, businessId };
-    return drive.navigateTo(destination, navigatingLine(destination)).then(
+    const opening = settingOffLine(destination, isStop);
+    return drive.navigateTo(destination, { isStop, opening }).then(
       () => null,
       (error: unknown) => ({ text: (error as Error).message }),
     );
@@ -82,7 +85,12 @@ export function createActions(account: Driving, forgetReport: () => void) {
           : notFoundReply(q);
       }
       case 'go':
-        return go(decision.destination);
+        return go(decision.destination, decision.isStop);
+      case 'answerOffer':
+        drive.answerOffer(decision.isAccepted);
+        return null;
+      case 'locate':
+        return whereReply((await api('describePoint', { query: here() })).place);
       case 'weather': {
         const { lat, lng } = decision.destination ?? here();
         const { countryCode } = account.profile.getState().town;
@@ -112,7 +120,7 @@ export function createActions(account: Driving, forgetReport: () => void) {
         return REPLIES[decision.vote];
       case 'setVoice':
         account.settings.setState({ voice: decision.mode });
-        return decision.mode === 'off' ? REPLIES.muted : REPLIES.unmuted;
+        return VOICE_REPLIES[decision.mode];
       case 'endNavigation':
         drive.endTrip();
         return REPLIES.navigationEnded;

@@ -1,6 +1,7 @@
 /** The conversation: listen, decide, act, speak, and listen again if that left a question open. */
 import {
   decide,
+  goTo,
   SECOND_MS,
   type Decision,
   type OfferedPlace,
@@ -135,6 +136,6 @@ export function createAssistant(account: Driving) {
       void respond(decision, interrupt());
     },
 
-    choose: (destination: OfferedPlace) => void respond({ kind: 'go', destination }, interrupt()),
+    choose: (place: OfferedPlace) => void respond(goTo(place), interrupt()),
   };
 }

@@ -38,6 +38,7 @@ export function watchSituation(account: Driving) {
         reportableTypes: town.hazardTypes,
         destination: drive.trip.getState().plan?.destination ?? null,
         guidance: drive.guidance.getState(),
+        hasOffer: drive.trip.getState().offer !== null,
         saved: drive.places.getState(),
         ahead: () => ({
           hazards: drive.hazardsAhead(),

@@ -1,4 +1,4 @@
-import { guidanceOf, hazardsAhead, shownCarOf, type Plan } from '@driver-alert/core';
+import { guidanceOf, hazardsAhead, shownCarOf, snapshotOf, type Plan } from '@driver-alert/core';
 import type { Connected } from '../account';
 import { createDriveBy } from './driveBy';
 import { createEngine, type Engine } from './engine';
@@ -68,6 +68,14 @@ export function createDrive(account: Connected) {
     lastPrompt,
     startAlerts: () => send({ kind: 'startTrip', plan: null }),
     endTrip,
+    /** Returns the way back into the trip as it now is, which needs no network. */
+    keepTrip: () => {
+      const state = engine.store.getState();
+      const [snapshot, plan] = [snapshotOf(state), state.navigation?.course.plan ?? null];
+      return () => {
+        if (snapshot) send({ kind: 'resumeTrip', plan, snapshot });
+      };
+    },
     answerOffer: (isAccepted: boolean) => send({ kind: 'answerOffer', isAccepted }),
     dismissAlert: (id: string) => send({ kind: 'dismissAlert', id }),
     dismissArrival: () => send({ kind: 'dismissArrival' }),

@@ -1,6 +1,7 @@
 import {
   measurePath,
   MINUTE_MS,
+  pointAlong,
   type Destination,
   type Plan,
   type RouteOrigin,
@@ -18,6 +19,12 @@ interface Preview extends FoundRoutes {
   destination: Destination | null;
   isLoading: boolean;
   chosenIndex: number;
+}
+
+interface StartOptions {
+  /** The trip under way goes on afterwards. */
+  isStop?: boolean;
+  opening?: string;
 }
 
 const CLOSED: Preview = {
@@ -71,6 +78,27 @@ export function createPreview(
     area.want('preview', []);
   }
 
+  async function planFastest(from: RouteOrigin, destination: Destination): Promise<Plan> {
+    const request = { from, to: destination, ...avoided(), alternatives: 1 };
+    const { routes, failure } = await findRoutes(account, request);
+    const [route] = routes;
+    if (!route) throw new Error(ROUTE_FAILURES[failure ?? 'unavailable']);
+    return { route, destination, ...avoided() };
+  }
+
+  /** A new stop takes the place of any other. Another route to the same stop keeps what follows. */
+  async function start(plan: Plan, { isStop, opening }: StartOptions) {
+    const current = engine.store.getState().navigation?.course.plan;
+    let onward = current?.destination === plan.destination ? current.onward : undefined;
+    if (current && isStop) {
+      const path = measurePath(plan.route.polyline);
+      const { destination } = current.onward ?? current;
+      onward = await planFastest(pointAlong(path, path.lengthM), destination);
+    }
+    setOff({ ...plan, onward }, opening);
+    closeRoutes();
+  }
+
   const subscriptions = [
     settings.subscribe(({ avoidTolls, avoidHighways }, before) => {
       if (avoidTolls !== before.avoidTolls || avoidHighways !== before.avoidHighways)
@@ -92,22 +120,13 @@ export function createPreview(
     closeRoutes,
     chooseRoute: (chosenIndex: number) => preview.setState({ chosenIndex }),
 
-    startRoute: () => {
+    // Each of these two throws an error whose message can be shown or spoken.
+    startRoute: async (options: StartOptions = {}) => {
       const { destination, routes, chosenIndex } = preview.getState();
       const route = routes[chosenIndex];
-      if (!destination || !route) return;
-      setOff({ route, destination, ...avoided() });
-      closeRoutes();
+      if (destination && route) await start({ route, destination, ...avoided() }, options);
     },
-
-    /** Starts on the fastest route. It throws an error whose message can be spoken. */
-    navigateTo: async (destination: Destination, opening?: string) => {
-      const request = { from: origin(), to: destination, ...avoided(), alternatives: 1 };
-      const { routes, failure } = await findRoutes(account, request);
-      const [route] = routes;
-      if (!route) throw new Error(ROUTE_FAILURES[failure ?? 'unavailable']);
-      setOff({ route, destination, ...avoided() }, opening);
-      closeRoutes();
-    },
+    navigateTo: async (destination: Destination, options: StartOptions = {}) =>
+      start(await planFastest(origin(), destination), options),
   };
 }

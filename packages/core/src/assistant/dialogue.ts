@@ -10,9 +10,12 @@ import {
   arrivalReply,
   chooseAgainReply,
   limitReply,
+  nextTurnReply,
   REPLIES,
   shouldReportReply,
   typeDisabledReply,
+  whereReply,
+  type OfferedPlace,
   type Question,
   type Reply,
 } from './replies';
@@ -28,6 +31,8 @@ export interface Situation {
   reportableTypes: readonly HazardType[];
   destination: Destination | null;
   guidance: Guidance | null;
+  /** A faster route waits for the driver's answer. */
+  hasOffer: boolean;
   saved: Record<'home' | 'work', Destination | null>;
   ahead: () => { hazards: DangerAhead[]; isStale: boolean };
   lastAlert: { id: string; type: HazardType; hasVoted: boolean } | undefined;
@@ -41,7 +46,9 @@ export type Decision =
   | Extract<Intent, { kind: 'nearest' | 'question' }>
   | { kind: 'say'; reply: Reply }
   | { kind: 'search'; query: string }
-  | { kind: 'go'; destination: Destination }
+  | { kind: 'go'; destination: Destination; isStop?: boolean }
+  | { kind: 'answerOffer'; isAccepted: boolean }
+  | { kind: 'locate' }
   /** Null for the weather here. */
   | { kind: 'weather'; destination: Destination | null }
   | { kind: 'report'; type: HazardType; sighting: Sighting }
@@ -53,6 +60,13 @@ export type Decision =
 
 const CLOSE: Decision = { kind: 'close' };
 const say = (reply: Reply): Decision => ({ kind: 'say', reply });
+
+/** A place that was offered for its detour is a stop on the way, and the trip goes on after it. */
+export const goTo = (place: OfferedPlace): Decision => ({
+  kind: 'go',
+  destination: place,
+  ...(place.detourS !== undefined && { isStop: true }),
+});
 
 function decideReport(
   type: HazardType,
@@ -79,8 +93,7 @@ function takeAnswer(
   switch (question.kind) {
     case 'whichPlace': {
       const { places } = question;
-      const go = (destination?: Destination): Decision =>
-        destination ? { kind: 'go', destination } : say(chooseAgainReply(places));
+      const go = (place?: OfferedPlace) => (place ? goTo(place) : say(chooseAgainReply(places)));
       if (intent.kind === 'choose')
         return go(intent.isLast ? places.at(-1) : places[intent.number - 1]);
       if (intent.kind === 'yes') return go(places.length === 1 ? places[0] : undefined);
@@ -135,20 +148,29 @@ function act(intent: Intent, situation: Situation): Decision {
       return say(guidance ? arrivalReply(guidance, situation.nowMs, units) : REPLIES.notNavigating);
     case 'limit':
       return say(limitReply(guidance, units));
+    case 'nextTurn':
+      return say(nextTurnReply(guidance, units));
+    case 'whereAmI':
+      return situation.sighting ? { kind: 'locate' } : say(whereReply(null));
     case 'repeat':
       return say(situation.lastSaid ?? REPLIES.nothingToRepeat);
     case 'mute':
       return { kind: 'setVoice', mode: 'off' };
+    case 'alertsOnly':
+      return { kind: 'setVoice', mode: 'alerts' };
     case 'unmute':
       return { kind: 'setVoice', mode: 'all' };
     case 'endNavigation':
       return destination ? { kind: 'endNavigation' } : say(REPLIES.notNavigating);
     case 'choose':
       return say(REPLIES.noList);
-    case 'cancel':
-    case 'done':
     case 'yes':
     case 'no':
+      return situation.hasOffer
+        ? { kind: 'answerOffer', isAccepted: intent.kind === 'yes' }
+        : CLOSE;
+    case 'cancel':
+    case 'done':
       return CLOSE;
     case 'unknown':
       return intent.perhaps

@@ -13,8 +13,8 @@ export type Intent =
   /** `number` counts from 1. "The last one" is the third of three, and the second of two. */
   | { kind: 'choose'; number: number; isLast?: true }
   | { kind: 'question'; text: string }
-  | { kind: 'ahead' | 'eta' | 'limit' }
-  | { kind: 'repeat' | 'mute' | 'unmute' | 'undo' | 'endNavigation' }
+  | { kind: 'ahead' | 'eta' | 'limit' | 'nextTurn' | 'whereAmI' }
+  | { kind: 'repeat' | 'mute' | 'alertsOnly' | 'unmute' | 'undo' | 'endNavigation' }
   /** `done` is a goodbye. Unlike `cancel`, it takes nothing back. */
   | { kind: 'cancel' | 'done' | 'yes' | 'no' }
   /** `perhaps` is a hazard that was spoken of, but not clearly enough to file it unasked. */

@@ -1,5 +1,12 @@
 /** Every sentence that the assistant says. They are written for the ear, and shown as they are. */
-import { describeDanger, type DangerAhead, type Destination, type Guidance } from '../drive';
+import {
+  describeDanger,
+  describeManeuver,
+  type DangerAhead,
+  type Destination,
+  type Guidance,
+  type VoiceMode,
+} from '../drive';
 import { HAZARD_KINDS, type HazardType, type Sighting } from '../hazards';
 import { SECOND_MS, speakDistance, speedInUnits, type Units } from '../units';
 import { MAX_SPOKEN_PLACES, NEARBY_LABELS, type NearbyCategory } from './nearby';
@@ -45,9 +52,13 @@ export const REPLIES = {
   alreadyVoted: { text: "You've already answered that one." },
   still_there: { text: 'Thanks. Marked as still there.' },
   gone: { text: 'Thanks. Marked as gone.' },
-  muted: { text: 'Muted. Say “unmute” to hear directions and alerts again.' },
-  unmuted: { text: 'The voice is back on.' },
 } satisfies Record<string, Reply>;
+
+export const VOICE_REPLIES: Record<VoiceMode, Reply> = {
+  all: { text: 'The voice is back on.' },
+  alerts: { text: 'Alerts only. Say “unmute” to hear directions again.' },
+  off: { text: 'Muted. Say “unmute” to hear directions and alerts again.' },
+};
 
 const NUMBER_WORDS = ['one', 'two', 'three'];
 const SPOKEN_SPEED_UNIT: Record<Units, string> = {
@@ -105,7 +116,8 @@ export function chooseAgainReply(places: OfferedPlace[]): Reply {
   };
 }
 
-export const navigatingLine = ({ name }: Destination): string => `Navigating to ${name}.`;
+export const settingOffLine = ({ name }: Destination, isStop: boolean): string =>
+  isStop ? `Stopping at ${name} on the way.` : `Navigating to ${name}.`;
 
 export const shouldReportReply = (type: HazardType, sighting: Sighting): Reply => ({
   text: `${labelOf(type)}: should I report it?`,
@@ -164,6 +176,15 @@ export function arrivalReply(
     text: `You'll arrive at ${time}, in ${speakDuration(remainingS)}. ${speakDistance(remainingM, units)} to go.`,
   };
 }
+
+export const nextTurnReply = (guidance: Guidance | null, units: Units): Reply =>
+  guidance?.step
+    ? { text: describeManeuver(guidance.step, guidance.toStepM, units) }
+    : REPLIES.notNavigating;
+
+export const whereReply = (near: { name: string } | null): Reply => ({
+  text: near ? `You're near ${near.name}.` : "I can't tell where you are.",
+});
 
 export function limitReply(guidance: Guidance | null, units: Units): Reply {
   if (!guidance) return { text: 'I know the speed limit only while navigating.' };

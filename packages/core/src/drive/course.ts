@@ -23,6 +23,8 @@ export interface Plan {
   destination: Destination;
   avoidTolls: boolean;
   avoidHighways: boolean;
+  /** Makes the destination a stop on the way. It is routed in advance, so going on needs no signal. */
+  onward?: Plan;
 }
 
 /** A step of the route, from its maneuver up to the next. */

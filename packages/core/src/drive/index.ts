@@ -8,6 +8,7 @@ export type { DriveEffect, DriveInput } from './events';
 export type * from './fix';
 export { guidanceOf, shownCarOf, type Guidance } from './guidance';
 export { measurePath, pointAlong, type Path } from './path';
+export { describeManeuver } from './prompts';
 export { snapshotOf, type TripSnapshot } from './snapshot';
 export { isQueued, speakingTimeMs, VOICE_MODES, type VoiceMode } from './speech';
 export { createDriveState, type DrivePrefs, type DriveState } from './state';

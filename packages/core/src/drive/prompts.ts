@@ -1,8 +1,8 @@
 /** When to speak of a maneuver, and in which words. Prompts come by time, so at any speed in time. */
-import type { Maneuver } from '../route';
+import type { Maneuver, RouteStep } from '../route';
 import type { Units } from '../units';
 import { nextLegIndex, type Course, type Leg } from './course';
-import { speakInstruction, speakRoughDistance } from './words';
+import { speakInstruction, speakLanes, speakRoughDistance } from './words';
 
 /** Seconds before a maneuver. The early prompt is for fast roads, where lanes take time to cross. */
 const LEAD_S = { early: 60, prepare: 25, now: 7 };
@@ -35,7 +35,7 @@ const ARRIVALS: Partial<Record<Maneuver, string>> = {
   arrive_right: 'your destination is on the right',
 };
 
-const clauseOf = ({ step }: Leg) =>
+const clauseOf = (step: RouteStep) =>
   ARRIVALS[step.maneuver] ?? speakInstruction(step).replace(/^./, (first) => first.toLowerCase());
 
 /** The maneuver after this leg's, if the two come in one breath. */
@@ -54,10 +54,16 @@ function stageAt(leftS: number, speedMps: number): number {
 function wordManeuver(course: Course, legIndex: number, distance: string | null): string | null {
   const leg = course.legs[legIndex]!;
   const follower = closeFollower(course, legIndex);
-  const then = follower ? `, then ${clauseOf(follower)}` : '';
-  if (distance !== null) return `In ${distance}, ${clauseOf(leg)}${then}.`;
-  return leg.step.maneuver in ARRIVALS ? null : `${speakInstruction(leg.step)}${then}.`;
+  const then = follower ? `, then ${clauseOf(follower.step)}` : '';
+  if (distance === null) {
+    return leg.step.maneuver in ARRIVALS ? null : `${speakInstruction(leg.step)}${then}.`;
+  }
+  const lanes = speakLanes(leg.step);
+  return `In ${distance}, ${clauseOf(leg.step)}${then}.${lanes ? ` ${lanes}` : ''}`;
 }
+
+export const describeManeuver = (step: RouteStep, distanceM: number, units: Units): string =>
+  `In ${speakRoughDistance(distanceM, units)}, ${clauseOf(step)}.`;
 
 /**
  * What is due at this point of the course, or null if nothing has changed. With nothing prompted

@@ -60,9 +60,14 @@ export function endTripByTap(state: DriveState, moment: Moment): DriveState {
 }
 
 export function arrive(state: DriveState, plan: Plan, at: Car, moment: Moment): DriveState {
-  const { destination, route } = plan;
+  const { destination, route, onward } = plan;
   const side = /^arrive_(.+)/.exec(route.steps.at(-1)?.maneuver ?? '')?.[1];
   const text = `You have arrived at ${destination.name}${side ? `, on the ${side}` : ''}.`;
+  if (onward) {
+    const navigation = setOut(layOutCourse(onward), at, moment);
+    const news = `${text} Next is ${onward.destination.name}.`;
+    return { ...state, navigation: announce(navigation, at, news, moment) };
+  }
   moment.emit({ kind: 'arrived' });
   moment.say({ id: 'turn', channel: 'turn', text });
   return endTrip(state, { near: at, arrivedAt: destination }, moment);

@@ -23,3 +23,14 @@ export function speakRoughDistance(distanceM: number, units: Units): string {
 /** Without the number that follows a road's name in brackets, which takes longest to say. */
 export const speakInstruction = ({ instruction }: RouteStep): string =>
   instruction.replace(/ \([^)]*\)/g, '');
+
+const LANE_COUNTS = ['lane', 'two lanes', 'three lanes'];
+
+/** Only where a fast road divides: before a turn in town, the lane goes without saying. */
+export function speakLanes({ maneuver, lanes = [] }: RouteStep): string | null {
+  const marks = lanes.map(({ follow }) => (follow ? 'x' : '-')).join('');
+  const [, left, usable = '', right] = /^(-*)(x+)(-*)$/.exec(marks) ?? [];
+  const count = LANE_COUNTS[usable.length - 1];
+  if (!/^(fork|exit)/.test(maneuver) || !count || usable === marks) return null;
+  return `Use the ${left && right ? 'middle' : left ? 'right' : 'left'} ${count}.`;
+}

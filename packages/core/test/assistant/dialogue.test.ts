@@ -184,3 +184,32 @@ test('the temperature is in Fahrenheit with imperial units, but not in Britain',
     'Here right now: fog, 0 degrees Celsius.',
   ]);
 });
+
+test('a place that was offered for its detour becomes a stop, and any other the destination', () => {
+  const offered = [place('Esso', 'Rivera', { detourS: 0 }), place('Zoo', 'Rivera')];
+  const choosing = { question: { kind: 'whichPlace', places: offered } };
+  expect(['one', 'two'].map((text) => heard(text, choosing).isStop)).toEqual([true, undefined]);
+});
+
+test('the next turn and the position come from the drive, never from a language model', () => {
+  const guidance = {
+    step: { maneuver: 'left', instruction: 'Turn left onto Ejido' },
+    toStepM: 410,
+  };
+  for (const text of ["what's my next turn?", 'where do I turn', 'which exit should I take'])
+    expect(said(text, { guidance })).toBe('In 400 meters, turn left onto Ejido.');
+  for (const text of ['Where am I?', 'what street is this', 'tell me where we are'])
+    expect(heard(text)).toEqual({ kind: 'locate' });
+  expect(said('where am I', { sighting: null })).toBe("I can't tell where you are.");
+});
+
+test('a faster route is taken or declined by voice, while it is on offer', () => {
+  const answers = ['take it', 'no'].map((text) => heard(text, { hasOffer: true }));
+  expect(answers).toEqual([true, false].map((isAccepted) => ({ kind: 'answerOffer', isAccepted })));
+  expect(heard('take it')).toEqual({ kind: 'close' });
+});
+
+test('muting the directions leaves the alerts on', () => {
+  for (const text of ['alerts only', 'mute the directions'])
+    expect(heard(text)).toEqual({ kind: 'setVoice', mode: 'alerts' });
+});

@@ -57,6 +57,24 @@ describe('prompts', () => {
     ).toBe('Continue for 4 kilometers.');
   });
 
+  test.each([
+    ['exit_right', '--xx', ' Use the right two lanes.'],
+    ['fork_left', 'x--', ' Use the left lane.'],
+    ['fork_left', '-x-', ' Use the middle lane.'],
+    ['fork_left', 'xx', ''],
+    ['fork_left', 'x-x', ''],
+    ['right', '--x', ''],
+  ])('name the lanes ahead of %s over %s as "%s"', (maneuver, marks, advice) => {
+    const plan = planThrough(ROAD, { 1: [maneuver, 'Turn off'] });
+    plan.route.steps[1].lanes = [...marks].map((mark) => ({
+      follow: mark === 'x' ? 'right' : null,
+    }));
+    expect(startDrive({ plan }).along(ROAD).said().slice(1, 3)).toEqual([
+      `In 300 meters, turn off.${advice}`,
+      'Turn off.',
+    ]);
+  });
+
   test('join two close turns by "then"', () => {
     const road = [at(0, 0), at(0, 2000), at(80, 2000), at(80, 3000)];
     const plan = planThrough(road, { 1: ['right', 'Turn right'], 2: ['left', 'Turn left'] });

@@ -30,6 +30,12 @@ const CONTROLS = [
       i made a mistake|my (?:mistake|bad)|wrong report|false alarm|(?:i )?reported (?:that|it) by (?:mistake|accident)`),
   ],
   [
+    'alertsOnly',
+    whole(`
+      (?:alerts|warnings) only|only ${THE}(?:alerts|warnings)|
+      (?:mute|silence) ${THE}(?:directions|turns)`),
+  ],
+  [
     'unmute',
     whole(`
       un ?mute(?: .*)?|(?:turn|switch|put) (?:(?:back )?on ${VOICE}|${VOICE} (?:back )?on)(?: again)?|${VOICE} (?:back )?on|
@@ -66,7 +72,8 @@ const CONTROLS = [
     'yes',
     whole(`
       yes|yeah|yea|yep|yup|aye|sure|ok|okay|alright|correct|absolutely|of course|affirmative|that is (?:right|correct|true|fine)|sounds good|
-      do(?: it)?|(?:let us )?go(?: ahead| on| there| for it)?|start(?: ${TRIP})?|(?:take (?:me|us)|navigate) there|that one|report it`),
+      do(?: it)?|(?:let us )?go(?: ahead| on| there| for it)?|start(?: ${TRIP})?|(?:take (?:me|us)|navigate) there|that one|report it|
+      take (?:it|the faster (?:route|root|way|one))`),
   ],
   [
     'no',

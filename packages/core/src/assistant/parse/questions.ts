@@ -37,6 +37,14 @@ const ETA = anywhere(`
   remaining (?:time|distance)|time to (?:the )?destination|how many more (?:miles|minutes|kilomet(?:er|re)s)|
   ^how (?:long|far)(?: (?:is|will) (?:it|this|(?:the|this) (?:trip|drive|journey))(?: going to)?(?: take| be)?)?$`);
 
+// Were these two taken for open questions, a language model would make the answers up.
+const NEXT_TURN = whole(`
+  (?:(?:what|where|when|which|how far|how long)(?: is| to| until| till)? )?(?:(?:the|my|our) )?next (?:turn(?:ing)?|instruction|direction|step|man(?:eu|oeu)v(?:er|re))|
+  (?:(?:where|when|which way) (?:do|should) (?:i|we) (?:turn|go|exit|get off)|(?:what|which) (?:exit|turn) (?:do|should) (?:i|we) take)(?: next)?`);
+const WHERE_AM_I = whole(`
+  where (?:am i|are we|i am|we are)|(?:what|which) (?:street|road) (?:is this|(?:am i|are we) on)|
+  what is (?:my|our) (?:current )?(?:location|position)`);
+
 const ON_THE_WAY = anywhere(`
   ahead|a head|coming up|upcoming|up the road|down the road|in front|up there|
   (?:on|along) (?:the|my|our|this) (?:way|route|root|road)|reported|(?:watch|look) out for|(?:know|worry) about$|aware of`);
@@ -56,6 +64,8 @@ export function readDriveQuestion({ text, hasQuestionMark }: Utterance): Intent 
   if (LIMIT.test(text)) return { kind: 'limit' };
   if (ETA.test(text)) return { kind: 'eta' };
   const asked = text.replace(/^(?:tell (?:me|us)|let me know|show me|do you know) /, '');
+  if (NEXT_TURN.test(asked)) return { kind: 'nextTurn' };
+  if (WHERE_AM_I.test(asked)) return { kind: 'whereAmI' };
   if (WHAT_IS_AHEAD.test(asked)) return { kind: 'ahead' };
   if (!hasQuestionMark && !QUESTION_OPENING.test(text) && !ASKS_TO_HEAR.test(text))
     return undefined;
