@@ -241,3 +241,10 @@ describe('whatever is heard', () => {
     );
   });
 });
+
+test.each(['just a camera', 'oh, only a cop', "there's something on the road sign"])(
+  '"%s" is a remark, and files nothing',
+  (text) => {
+    expect(parseIntent(text).kind).not.toBe('report');
+  },
+);

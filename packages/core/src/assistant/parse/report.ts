@@ -60,7 +60,7 @@ const NAME_ENDING = opening(`
   stations?|departments?|dept|headquarters|hq|precinct|academy|office|museum|memorial|shop|store|club|
   cafe|bar|grill|pub|inn|diner|restaurant|course|repairs?|cent(?:er|re)(?! lane)|clinic|(?:and )?emergency|
   (?:state |national )?park|lake|creek|hill|county|(?:road|street|lane|bridge|corner|highway|junction|tunnel)(?! (?:is )?(?:blocked|closed))|
-  avenue|drive|way|lights?(?! on| flashing)|insurance|lawyer|rates?`);
+  avenue|drive|way|lights?(?! on| flashing)|signs?|insurance|lawyer|rates?`);
 
 /** "More on the crash" and "my camera" speak of something known, not of something just seen. */
 const IS_KNOWN_THING =
@@ -112,6 +112,8 @@ const HEDGES = anywhere(
 );
 /** "Thanks, officer" and "oops, accident" are no sightings, though only the hazard is left of them. */
 const COURTESY = anywhere('thanks?|sorry|oops|whoops|hello|hi|good|great|excuse|help|yes|sure');
+/** "Just a camera" is said to a passenger. */
+const PLAYS_DOWN = /\b(?:just|only) an?$/;
 const ASKS_LEAVE = opening('(?:can|could|may) (?:i|we) report');
 
 /** A report, or a doubt that the driver can settle, or nothing where no report can be meant. */
@@ -127,6 +129,7 @@ export function readReport(utterance: Utterance): Intent | undefined {
   if (QUESTION_OPENING.test(text) || (isRequest ? !isOrder(text) : hasQuestionMark))
     return undefined;
   if (text === mention.name && !text.includes(' ') && COURTESY.test(leadIn)) return doubt;
+  if (PLAYS_DOWN.test(`${leadIn} ${mention.before}`.trim()) && !mention.after) return doubt;
   // "Can you report potholes?" may ask only whether that is possible.
   if (isRequest && text === `report ${mention.name}` && text.endsWith('s')) return doubt;
   // "A crash, I mean police" leaves it open which of the two was meant.
