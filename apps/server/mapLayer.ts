@@ -59,6 +59,12 @@ interface Choice {
   things: number[];
 }
 
+interface KeptReply {
+  reply: Serialized;
+  goodUntilMs: number;
+  madeOf: string;
+}
+
 function serializeCell(things: Thing[]): Cell {
   let text = '';
   let bytes = 0;
@@ -99,7 +105,7 @@ function thin(choices: Choice[], room: number): void {
   });
 }
 
-function serializeReply(name: string, choices: Choice[], truncated: boolean): Serialized {
+function serializeReply(name: string, choices: Choice[], truncated: boolean): Buffer {
   const pieces: Uint8Array[] = [Buffer.from(`{"${name}":[`)];
   for (const { cell, things } of choices) {
     let runStart: number | undefined;
@@ -112,7 +118,7 @@ function serializeReply(name: string, choices: Choice[], truncated: boolean): Se
     });
   }
   pieces.push(Buffer.from(`],"truncated":${String(truncated)}}`));
-  return new Serialized(Buffer.concat(pieces));
+  return Buffer.concat(pieces);
 }
 
 export function createMapLayer({ db, bus, clock }: Context, layer: Layer) {
@@ -157,10 +163,10 @@ export function createMapLayer({ db, bus, clock }: Context, layer: Layer) {
     });
     const truncated = choices.reduce((sum, { things }) => sum + things.length, 0) > maxPerReply;
     if (truncated) thin(choices, maxPerReply);
-    return { reply: serializeReply(name, choices, truncated), goodUntilMs };
+    return { json: serializeReply(name, choices, truncated), goodUntilMs };
   }
 
-  const keptReplies = new LRUCache<string, ReturnType<typeof cut> & { madeOf: string }>({
+  const keptReplies = new LRUCache<string, KeptReply>({
     maxSize: KEPT_BYTES.replies,
     sizeCalculation: ({ reply, madeOf }) =>
       OVERHEAD_BYTES.reply + madeOf.length + reply.json.length,
@@ -178,14 +184,16 @@ export function createMapLayer({ db, bus, clock }: Context, layer: Layer) {
       const covered = cells.filter(({ cell }) => !leftOut.has(cell));
       if (checksum === sumChecksums(covered, nowMs)) return unchanged;
     }
-    if (!isWholeCells(box)) return cut(cells, box, nowMs).reply;
+    if (!isWholeCells(box)) return new Serialized(cut(cells, box, nowMs).json);
 
     const key = Object.values(box).join();
     const madeOf = cells.map(({ reading }) => reading).join();
     const kept = keptReplies.get(key);
     if (kept?.madeOf === madeOf && nowMs < kept.goodUntilMs) return kept.reply;
-    const made = { ...cut(cells, box, nowMs), madeOf };
-    if (made.reply.json.length >= COMPRESS_FROM_BYTES) keptReplies.set(key, made);
-    return made.reply;
+    const { json, goodUntilMs } = cut(cells, box, nowMs);
+    const isShared = json.length >= COMPRESS_FROM_BYTES;
+    const reply = new Serialized(json, isShared);
+    if (isShared) keptReplies.set(key, { reply, goodUntilMs, madeOf });
+    return reply;
   };
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { bboxAround, cellOf, HOUR_MS } from '@driver-alert/core';
+import { bboxAround, cellBBox, cellOf, HOUR_MS } from '@driver-alert/core';
 import { cellsToRead } from '@driver-alert/server/cellsToRead';
 import { newHazard } from '@driver-alert/server/features/hazards/reports';
 import {
@@ -78,7 +78,7 @@ test('of a wide box, only the cells that hold something are read', async () => {
 
 test('a view of more hazards than a reply holds thins the crowded place, oldest first', async () => {
   const town = await startTown();
-  const { call } = await town.signIn();
+  const { call, token } = await town.signIn();
   const row = (point, ageMs) => ({
     ...newHazard({
       ...point,
@@ -103,4 +103,11 @@ test('a view of more hazards than a reply holds thins the crowded place, oldest 
     [lone, ...crowd.slice(0, -1)].map(({ id }) => id),
   );
   expect(await hazardsNear(call)).toHaveLength(crowd.length);
+
+  const { west, south, east, north: top } = cellBBox(cellOf(CENTRE));
+  const cell = await fetch(`${town.url}/hazards?bbox=${[west, south, east, top]}`, {
+    headers: { authorization: `Bearer ${token}` },
+  });
+  expect(cell.headers.get('content-encoding')).toBe('gzip');
+  expect((await cell.json()).hazards).toHaveLength(crowd.length);
 });

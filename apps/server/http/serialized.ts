@@ -14,16 +14,19 @@ export function agreeOnGzip(reply: FastifyReply): boolean {
   return isTaken;
 }
 
-/** A reply that is JSON already, because it was kept or was made in another thread. */
+/** A reply that is JSON already. Compressing one pays only where many callers share it. */
 export class Serialized {
   private gzipped?: Promise<Buffer>;
 
-  constructor(readonly json: string | Buffer) {}
+  constructor(
+    readonly json: string | Buffer,
+    private readonly isShared = false,
+  ) {}
 
   /** It is compressed once, however often it is sent. */
   bodyFor(reply: FastifyReply): string | Buffer | Promise<Buffer> {
     reply.type('application/json; charset=utf-8');
-    if (this.json.length < COMPRESS_FROM_BYTES || !agreeOnGzip(reply)) return this.json;
+    if (!this.isShared || !agreeOnGzip(reply)) return this.json;
     return (this.gzipped ??= gzip(this.json, { level: zlib.constants.Z_BEST_SPEED }));
   }
 }

@@ -2,9 +2,7 @@ import { distanceBetweenM, MINUTE_MS, movePoint } from '@driver-alert/core';
 import { daily, listBusiness } from '../../server/support/market';
 import { expect, test } from '../support';
 
-test('9. A mobile business moves live, and turns grey after 11 silent minutes', async ({
-  town,
-}) => {
+test('a mobile business moves live, and turns grey after 11 silent minutes', async ({ town }) => {
   const [stand, corner] = [movePoint(town.at('A'), 40, 0), movePoint(town.at('A'), 160, 0)];
   await listBusiness(await town.person('Diego'), { ...stand, hours: daily('00:00', '24:00') });
   const [diego, ana] = await Promise.all([
