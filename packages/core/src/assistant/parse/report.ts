@@ -60,7 +60,7 @@ const NAME_ENDING = opening(`
   stations?|departments?|dept|headquarters|hq|precinct|academy|office|museum|memorial|shop|store|club|
   cafe|bar|grill|pub|inn|diner|restaurant|course|repairs?|cent(?:er|re)(?! lane)|clinic|(?:and )?emergency|
   (?:state |national )?park|lake|creek|hill|county|(?:road|street|lane|bridge|corner|highway|junction|tunnel)(?! (?:is )?(?:blocked|closed))|
-  avenue|drive|way|lights?(?! on| flashing)|signs?|insurance|lawyer|rates?`);
+  avenue|drive|way|lights?(?! on| flashing)|insurance|lawyer|rates?`);
 
 /** "More on the crash" and "my camera" speak of something known, not of something just seen. */
 const IS_KNOWN_THING =
@@ -69,7 +69,7 @@ const IS_KNOWN_THING =
 const IS_OPINION =
   /^(?:is|are) (?!(?:\w+ing|\w+ed|sat|set|up|out|on|at|in|by|here|ahead|just|right|all|everywhere)\b)/;
 const IS_OFF_THE_ROAD =
-  /\b(?:in|on|of|with) (?:my|our|your|his|her) (?!left|right|lane|side|way|route|direction)/;
+  /\b(?:in|on|of|with) (?:my|our|your|his|her) (?!left|right|lane|side|way|route|direction)|\bon (?:the|an?) (?:\w+ )?signs?$/;
 /** It was cut short, or it asks for something to be switched: "hazards on". */
 const DANGLES = /(?:^|(?<!lights) )(?:on|off|in|at|is|are|an?|the)$/;
 const MERELY_REFERS = opening('the|that|this|i|we|to|it');
@@ -129,7 +129,7 @@ export function readReport(utterance: Utterance): Intent | undefined {
   if (QUESTION_OPENING.test(text) || (isRequest ? !isOrder(text) : hasQuestionMark))
     return undefined;
   if (text === mention.name && !text.includes(' ') && COURTESY.test(leadIn)) return doubt;
-  if (PLAYS_DOWN.test(`${leadIn} ${mention.before}`.trim()) && !mention.after) return doubt;
+  if (PLAYS_DOWN.test(leadIn + mention.before) && !mention.after) return doubt;
   // "Can you report potholes?" may ask only whether that is possible.
   if (isRequest && text === `report ${mention.name}` && text.endsWith('s')) return doubt;
   // "A crash, I mean police" leaves it open which of the two was meant.
