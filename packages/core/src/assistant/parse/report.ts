@@ -69,7 +69,8 @@ const IS_KNOWN_THING =
 const IS_OPINION =
   /^(?:is|are) (?!(?:\w+ing|\w+ed|sat|set|up|out|on|at|in|by|here|ahead|just|right|all|everywhere)\b)/;
 const IS_OFF_THE_ROAD =
-  /\b(?:in|on|of|with) (?:my|our|your|his|her) (?!left|right|lane|side|way|route|direction)|\bon (?:the|an?) (?:\w+ )?signs?$/;
+  /\b(?:in|on|of|with) (?:my|our|your|his|her) (?!left|right|lane|side|way|route|direction)/;
+const IS_ON_A_SIGN = /\bon (?:the|that|an?) (?:\w+ )?signs?$/;
 /** It was cut short, or it asks for something to be switched: "hazards on". */
 const DANGLES = /(?:^|(?<!lights) )(?:on|off|in|at|is|are|an?|the)$/;
 const MERELY_REFERS = opening('the|that|this|i|we|to|it');
@@ -97,6 +98,7 @@ function readsAsScene(text: string, mention: Mention): boolean {
 
   const faults = [
     IS_KNOWN_THING.test(before),
+    IS_ON_A_SIGN.test(text),
     [IS_OPINION, IS_OFF_THE_ROAD, DANGLES].some((pattern) => pattern.test(after)),
     !isAnnounced && MAY_BE_A_SEARCH.test(text),
     !isAnnounced && !isHere && MERELY_REFERS.test(before) && !/ (?:is|are) /.test(mention.name),
