@@ -231,8 +231,9 @@ describe('the pickup point', () => {
   test('cannot be averaged: items listed at once, edited, or deleted and listed anew share one pin', async () => {
     const [seller, home] = [await town.signIn(), freshSpot()];
     const drifted = (i) => movePoint(home, 20, i * 40);
+    const photoUrls = [await upload(seller)];
     const items = await Promise.all(
-      [0, 1, 2, 3, 4, 5].map((i) => sell(via(seller, i), drifted(i))),
+      [0, 1, 2, 3, 4, 5].map((i) => sell(via(seller, i), { ...drifted(i), photoUrls })),
     );
     const edited = await seller.call('updateItem', on(items[0], drifted(6)));
     for (const item of items) await seller.call('deleteItem', on(item));
