@@ -1,5 +1,14 @@
-import { expect, test } from 'vitest';
-import { formatAge, formatDistance, formatDuration, speakDistance, speedInUnits } from '../src';
+import { expect, test, vi } from 'vitest';
+import {
+  formatAge,
+  formatDay,
+  formatDistance,
+  formatDuration,
+  formatTimeOfDay,
+  speakDistance,
+  speakTimeOfDay,
+  speedInUnits,
+} from '../src';
 
 test.each([
   [84, 'metric', '80 m', '80 meters'],
@@ -36,3 +45,26 @@ test.each([
   [7_300_000, '2 h ago'],
   [90_000_000, '1 day ago'],
 ])('an age of %i ms shows as %s', (ageMs, shown) => expect(formatAge(ageMs)).toBe(shown));
+
+test.each([
+  ['en-US', '5:05 PM', '5:05 PM'],
+  ['pt-PT', '17:05', '17:05'],
+  ['fi-FI', '17.05', '17:05'],
+  ['fa-IR', '۱۷:۰۵', '17:05'],
+  ['ar-EG', '٥:٠٥ م', '5:05 PM'],
+])('in %s a time of day shows as %s, and the English voice says %s', (locale, shown, spoken) => {
+  const timeMs = new Date(2027, 0, 8, 17, 5).getTime();
+  const texts = [formatTimeOfDay, speakTimeOfDay].map((write) => write(timeMs, locale));
+  expect(texts.map((text) => text.replace(/\s/, ' '))).toEqual([shown, spoken]);
+});
+
+test('times and days follow the phone into another time zone', () => {
+  const timeMs = Date.UTC(2027, 0, 8, 23, 30);
+  const written = (behindUtcMin) => {
+    vi.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(behindUtcMin);
+    return `${formatDay(timeMs, 'en-US')}, ${formatTimeOfDay(timeMs, 'en-GB')}`;
+  };
+  const texts = [0, -60].map(written);
+  vi.restoreAllMocks();
+  expect(texts).toEqual(['Friday, Jan 8, 23:30', 'Saturday, Jan 9, 0:30']);
+});

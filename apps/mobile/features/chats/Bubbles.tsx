@@ -1,5 +1,5 @@
 import type { Conversation, Message } from '@driver-alert/contract';
-import { SECOND_MS } from '@driver-alert/core';
+import { formatDay, formatTimeOfDay, SECOND_MS } from '@driver-alert/core';
 import IconNavigation from '@tabler/icons-react-native/IconNavigation';
 import { useEffect, useState, type ReactNode } from 'react';
 import { deliveryOf, useAccount, useDevice, useIsOnline, useUser, type Write } from '../../runtime';
@@ -36,13 +36,7 @@ export function DayHeading({ time, nowMs }: { time: string; nowMs: number }) {
   const styles = useStyles();
   return (
     <Text variant="caption" color="muted" centred style={styles.day}>
-      {dayOf(time) === dayOf(nowMs)
-        ? 'Today'
-        : new Date(time).toLocaleDateString(locale, {
-            weekday: 'long',
-            month: 'short',
-            day: 'numeric',
-          })}
+      {dayOf(time) === dayOf(nowMs) ? 'Today' : formatDay(Date.parse(time), locale)}
     </Text>
   );
 }
@@ -71,10 +65,7 @@ export function SentBubble({ message, conversation, endsTurn }: SentBubbleProps)
       )}
       {endsTurn && (
         <Text variant="caption" color="muted" style={styles.status}>
-          {new Date(message.createdAt).toLocaleTimeString(locale, {
-            hour: 'numeric',
-            minute: '2-digit',
-          })}
+          {formatTimeOfDay(Date.parse(message.createdAt), locale)}
           {isOwn && ` · ${DELIVERY_WORDS[deliveryOf(message, conversation)]}`}
         </Text>
       )}

@@ -34,6 +34,7 @@ export function watchSituation(account: Driving) {
       return {
         nowMs: clock.nowMs(),
         units: user.units,
+        locale: account.device.locale,
         sighting: sighting ?? drive.car.getState(),
         reportableTypes: town.hazardTypes,
         destination: drive.trip.getState().plan?.destination ?? null,

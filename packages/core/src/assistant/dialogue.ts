@@ -26,6 +26,7 @@ const UNDO_WINDOW_MS = 2 * MINUTE_MS;
 export interface Situation {
   nowMs: number;
   units: Units;
+  locale: string;
   /** The car when the driver began to speak; null with no position. */
   sighting: Sighting | null;
   reportableTypes: readonly HazardType[];
@@ -145,7 +146,7 @@ function act(intent: Intent, situation: Situation): Decision {
       return say(aheadReply(hazards, isStale, units));
     }
     case 'eta':
-      return say(guidance ? arrivalReply(guidance, situation.nowMs, units) : REPLIES.notNavigating);
+      return say(guidance ? arrivalReply(guidance, situation) : REPLIES.notNavigating);
     case 'limit':
       return say(limitReply(guidance, units));
     case 'nextTurn':

@@ -8,7 +8,15 @@ import {
   type VoiceMode,
 } from '../drive';
 import { HAZARD_KINDS, type HazardType, type Sighting } from '../hazards';
-import { SECOND_MS, speakDistance, speedInUnits, type Units } from '../units';
+import { counted } from '../text';
+import {
+  SECOND_MS,
+  speakDistance,
+  speakDuration,
+  speakTimeOfDay,
+  speedInUnits,
+  type Units,
+} from '../units';
 import { MAX_SPOKEN_PLACES, NEARBY_LABELS, type NearbyCategory } from './nearby';
 import type { Weather } from './provider';
 
@@ -66,17 +74,7 @@ const SPOKEN_SPEED_UNIT: Record<Units, string> = {
   imperial: 'miles per hour',
 };
 
-const count = (value: number, unit: string) =>
-  `${value} ${unit}${Math.abs(value) === 1 ? '' : 's'}`;
 const labelOf = (type: HazardType) => HAZARD_KINDS[type].label;
-
-function speakDuration(durationS: number): string {
-  const totalMin = Math.max(1, Math.round(durationS / 60));
-  const [hours, minutes] = [Math.floor(totalMin / 60), totalMin % 60];
-  return [hours && count(hours, 'hour'), minutes && count(minutes, 'minute')]
-    .filter(Boolean)
-    .join(' ');
-}
 
 export const isOnTheWay = (detourS: number): boolean => detourS < 60;
 
@@ -149,7 +147,7 @@ export function weatherReply(
       : [tempC, 'Celsius'];
   const where = destination ? `At ${destination.name}` : 'Here';
   return {
-    text: `${where} right now: ${condition}, ${count(Math.round(degrees), 'degree')} ${scale}.`,
+    text: `${where} right now: ${condition}, ${counted(Math.round(degrees), 'degree')} ${scale}.`,
     isWeather: true,
   };
 }
@@ -165,13 +163,9 @@ export function aheadReply(hazards: DangerAhead[], isStale: boolean, units: Unit
 
 export function arrivalReply(
   { remainingS, remainingM }: Guidance,
-  nowMs: number,
-  units: Units,
+  { nowMs, units, locale }: { nowMs: number; units: Units; locale: string },
 ): Reply {
-  const time = new Date(nowMs + remainingS * SECOND_MS).toLocaleTimeString('en-US', {
-    hour: 'numeric',
-    minute: '2-digit',
-  });
+  const time = speakTimeOfDay(nowMs + remainingS * SECOND_MS, locale);
   return {
     text: `You'll arrive at ${time}, in ${speakDuration(remainingS)}. ${speakDistance(remainingM, units)} to go.`,
   };

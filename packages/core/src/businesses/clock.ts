@@ -1,18 +1,12 @@
 /** Times of day: stored as `HH:MM`, typed and shown in the user's own manner. */
-import { MINUTE_MS } from '../units';
+import { formatTimeOfDay, MINUTE_MS, usesAmPm } from '../units';
 import { CLOSES_TOO_SOON, DAY_END, DAY_START, type Hours } from './hours';
 
 export const clockToMinutes = (clock: string): number =>
   Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3));
 
 export const formatClock = (clock: string, locale: string): string =>
-  new Date(clockToMinutes(clock) * MINUTE_MS).toLocaleTimeString(locale, {
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZone: 'UTC',
-  });
-
-const usesAmPm = (locale: string) => !formatClock('13:00', locale).includes('13');
+  formatTimeOfDay(clockToMinutes(clock) * MINUTE_MS, locale, 0);
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 

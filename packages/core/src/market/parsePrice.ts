@@ -1,3 +1,4 @@
+import { numberFormat } from '../units/formats';
 import {
   currencyDecimals,
   decimalMarkOf,
@@ -20,7 +21,9 @@ function isSignOf(currency: string, text: string, locale: string): boolean {
   if (sign === '' || sign === currency) return true;
   return [locale, 'en'].some((tongue) =>
     (['symbol', 'narrowSymbol'] as const).some((currencyDisplay) => {
-      const shown = (1).toLocaleString(tongue, { style: 'currency', currency, currencyDisplay });
+      const shown = numberFormat(tongue, { style: 'currency', currency, currencyDisplay }).format(
+        1,
+      );
       return bareSign(shown.normalize('NFKC')) === sign;
     }),
   );

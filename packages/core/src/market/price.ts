@@ -1,3 +1,5 @@
+import { numberFormat } from '../units/formats';
+
 /** In the currency's major unit. */
 export const MAX_PRICE = 1_000_000;
 export const PRICE_TOO_HIGH = 'A price can be at most 1,000,000';
@@ -23,9 +25,6 @@ function inMajorUnits(priceCents: number, currency: string) {
   return { amount, decimals: Number.isInteger(amount) ? 0 : currencyDecimals(currency) };
 }
 
-/** Making a format costs far more than using one, and a map shows hundreds of prices. */
-const formats = new Map<string, Intl.NumberFormat>();
-
 function writePrice(
   priceCents: number,
   currency: string,
@@ -34,18 +33,13 @@ function writePrice(
 ): string {
   if (priceCents === 0) return 'Free';
   const { amount, decimals } = inMajorUnits(priceCents, currency);
-  const key = `${locale} ${currency} ${currencyDisplay} ${decimals}`;
-  const format =
-    formats.get(key) ??
-    new Intl.NumberFormat(locale, {
-      style: 'currency',
-      currency,
-      currencyDisplay,
-      minimumFractionDigits: decimals,
-      maximumFractionDigits: decimals,
-    });
-  formats.set(key, format);
-  return format.format(amount);
+  return numberFormat(locale, {
+    style: 'currency',
+    currency,
+    currencyDisplay,
+    minimumFractionDigits: decimals,
+    maximumFractionDigits: decimals,
+  }).format(amount);
 }
 
 export const formatPrice = (priceCents: number, currency: string, locale: string): string =>
@@ -56,7 +50,7 @@ export const speakPrice = (priceCents: number, currency: string): string =>
   writePrice(priceCents, currency, 'en', 'name');
 
 export const decimalMarkOf = (locale: string): string =>
-  (1.5).toLocaleString(locale).includes(',') ? ',' : '.';
+  numberFormat(locale).format(1.5).includes(',') ? ',' : '.';
 
 /** The text that a price field starts with. */
 export function priceToText(priceCents: number, currency: string, locale: string): string {

@@ -21,3 +21,7 @@ export const wordsOf = (text: string): string[] =>
     .replace(/\p{M}/gu, '')
     .replace(/[ßæœøłđðþıς]/g, (letter) => PLAIN_LETTERS[letter]!)
     .match(/[\p{L}\p{N}]+/gu) ?? [];
+
+/** "1 minute", "2 minutes". Written out because Hermes has no `Intl.PluralRules`. */
+export const counted = (count: number, noun: string): string =>
+  `${count} ${noun}${Math.abs(count) === 1 ? '' : 's'}`;

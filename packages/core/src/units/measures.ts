@@ -1,3 +1,5 @@
+import { numberFormat } from './formats';
+
 export const UNITS = ['metric', 'imperial'] as const;
 export type Units = (typeof UNITS)[number];
 
@@ -35,7 +37,7 @@ function roundDistance(distanceM: number, units: Units) {
 
 export function formatDistance(distanceM: number, units: Units, locale: string): string {
   const { value, unit } = roundDistance(distanceM, units);
-  return `${value.toLocaleString(locale)} ${unit.symbol}`;
+  return `${numberFormat(locale).format(value)} ${unit.symbol}`;
 }
 
 /** The voice speaks English, so its numbers are English whatever the locale. */

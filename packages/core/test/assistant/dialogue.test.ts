@@ -31,6 +31,7 @@ const heard = (text, situation?) =>
   decide(text, {
     nowMs: 0,
     units: 'metric',
+    locale: 'en-US',
     sighting,
     reportableTypes: HAZARD_TYPES,
     destination: null,
