@@ -8,6 +8,7 @@ import { openDevTown } from '../../../dev/town';
 import { renderFrugally } from './frugalRendering';
 import { look } from './look';
 import { holdPhone, type Place } from './phone';
+import { holdScreen } from './screen';
 import { WEB_APP_DIR } from './webApp';
 
 interface PhoneOptions {
@@ -74,8 +75,9 @@ export async function openTown(
     const page = await context.newPage();
     page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
     pages.push(page);
+    const screen = await holdScreen(page);
     await page.goto(options.path ?? '/');
-    return holdPhone(page, advanceClock);
+    return { ...holdPhone(page, advanceClock), ...screen };
   }
 
   return {
