@@ -56,6 +56,9 @@ export const PER_REPLY = {
   cases: 50,
   /** Of flags, and of actions. */
   entriesInCase: 50,
+  /** The newest of a case. */
+  flagsWithMessages: 10,
+  messagesOfFlag: 20,
 } as const;
 
 export const scaledLimit = (limit: number, settings: { RATE_LIMIT_FACTOR: number }): number =>

@@ -116,7 +116,7 @@ test('a deleted account leaves no trace in any table, and what others own stays'
     unreadCount: 0,
     lastMessage: { text: 'Mine to keep' },
   };
-  expect((await other.call('listConversations', {})).conversations).toMatchObject(
+  expect((await other.call('listConversations', { query: {} })).conversations).toMatchObject(
     threads.map(() => left),
   );
   const { cases } = await (

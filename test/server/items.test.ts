@@ -2,7 +2,8 @@ import { LIMITS, thumbnailUrl } from '@driver-alert/contract';
 import { bboxAround, cellOf, DAY_MS, distanceBetweenM, movePoint } from '@driver-alert/core';
 import { PER_REPLY, PER_USER } from '@driver-alert/server/limits';
 import sharp from 'sharp';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { lowerLimits } from './support/limits';
 import {
   askAbout,
   flag,
@@ -20,15 +21,8 @@ import {
 } from './support/market';
 import { outcomeOf, race, sharedTown } from './support/town';
 
-// Small enough to reach in a few requests.
-for (const [limits, lower] of [
-  [PER_USER, { items: 25, unusedPhotos: 5 }],
-  [PER_REPLY, { itemsOnMap: 12, itemsInList: 4 }],
-]) {
-  const real = { ...limits };
-  Object.assign(limits, lower);
-  afterAll(() => Object.assign(limits, real));
-}
+lowerLimits(PER_USER, { items: 25, unusedPhotos: 5 });
+lowerLimits(PER_REPLY, { itemsOnMap: 12, itemsInList: 4 });
 
 const town = await sharedTown();
 const buyer = await town.signIn('Bea');

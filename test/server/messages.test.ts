@@ -1,11 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '@driver-alert/core';
+import { PER_REPLY } from '@driver-alert/server/limits';
 import { describe, expect, test, vi } from 'vitest';
+import { lowerLimits } from './support/limits';
 import { askAbout, listBusiness, on, say, sell, via } from './support/market';
 import { outcomeOf, race, sharedTown } from './support/town';
 
+lowerLimits(PER_REPLY, { conversations: 2 });
+
 const town = await sharedTown();
 const upTo = (last, first = 1) => Array.from({ length: last - first + 1 }, (_, i) => first + i);
+const threadsOf = ({ call }, cursor?) => call('listConversations', { query: { cursor } });
 
 async function meet() {
   const [seller, buyer] = [await town.signIn(), await town.signIn()];
@@ -33,12 +38,12 @@ describe('a thread', () => {
   test('reaches the seller with its first message: in the list, on the socket and in the inbox', async () => {
     const { seller, buyer, item, thread } = await meet();
     const socket = await seller.listen([], 1);
-    expect(await seller.call('listConversations', {})).toEqual({ conversations: [] });
+    expect(await threadsOf(seller)).toEqual({ conversations: [], nextCursor: null });
 
     const message = await say(buyer, thread, ` ${'ü'.repeat(1990)}\r\n<b>Hi</b> `);
     expect(message.text).toBe(`${'ü'.repeat(1990)}\n<b>Hi</b>`);
     expect(await socket.next('messageAdded')).toEqual({ type: 'messageAdded', message });
-    const { conversations } = await seller.call('listConversations', {});
+    const { conversations } = await threadsOf(seller);
     expect(conversations).toEqual([(await socket.next('conversationChanged')).conversation]);
     expect(conversations).toMatchObject([
       {
@@ -134,6 +139,23 @@ describe('a thread', () => {
     await seller.call('unblockUser', on(buyer));
     expect(await outcomeOf(say(buyer, thread))).toBe('ok');
   });
+});
+
+test('threads are paged latest first, each once, also where their times are the same', async () => {
+  const [seller, buyer] = [await town.signIn(), await town.signIn()];
+  const sent = [];
+  for (const pauseMs of [0, 1, 0, 0, 1]) {
+    town.clock.advance(pauseMs);
+    sent.unshift(await say(buyer, await askAbout(buyer, await sell(seller))));
+  }
+  const pages = [await threadsOf(seller)];
+  while (pages.at(-1).nextCursor) pages.push(await threadsOf(seller, pages.at(-1).nextCursor));
+
+  expect(pages.map(({ conversations }) => conversations.length)).toEqual([2, 2, 1]);
+  const listed = pages.flatMap((page) => page.conversations.map(({ lastMessage }) => lastMessage));
+  expect(new Set(listed)).toEqual(new Set(sent));
+  expect(listed).toMatchObject(sent.map(({ createdAt }) => ({ createdAt })));
+  expect(await outcomeOf(threadsOf(seller, 'page 2'))).toBe('invalid_request');
 });
 
 test('the inbox is marked read up to a time, and no further', async () => {

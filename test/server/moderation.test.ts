@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { PER_REPLY } from '@driver-alert/server/limits';
 import { describe, expect, test } from 'vitest';
 import { hazardsNear, report } from './support/hazards';
+import { lowerLimits } from './support/limits';
 import {
   askAbout,
   businessesNear,
@@ -16,6 +18,8 @@ import {
   via,
 } from './support/market';
 import { outcomeOf, race, sharedTown } from './support/town';
+
+lowerLimits(PER_REPLY, { messagesOfFlag: 3 });
 
 const town = await sharedTown();
 const [moderator, witness] = [await town.signIn('Moderator'), await town.signIn()];
@@ -147,6 +151,38 @@ test('a suspended user shows nothing and sends nothing, and a restore brings bac
   expect(await itemsNear(witness, spot)).toEqual([fine]);
   expect(await businessesNear(witness, spot)).toHaveLength(1);
   expect(await outcomeOf(say(user, thread))).toBe('ok');
+});
+
+test('a flag on a user shows what the two last wrote each other before it, and nothing else', async () => {
+  const [seller, buyer] = [await town.signIn(), await town.signIn()];
+  const [desk, lamp] = [await sell(seller), await sell(seller)];
+  const threads = [await askAbout(buyer, desk), await askAbout(buyer, lamp)];
+  for (const [person, thread, text] of [
+    [buyer, threads[0], 'Too long ago'],
+    [seller, threads[0], 'Pay first'],
+    [buyer, threads[1], 'No'],
+    [seller, threads[1], 'Or else'],
+    [witness, await askAbout(witness, desk), "Another buyer's"],
+    [buyer, await askAbout(buyer, await sell(witness)), 'To another seller'],
+  ]) {
+    town.clock.advance(1);
+    await say(person, thread, text, { sharePickup: person === seller });
+  }
+  await flag(buyer, 'user', seller);
+  await flag(buyer, 'item', desk);
+  town.clock.advance(1);
+  await say(seller, threads[0], 'After the flag');
+
+  const { flags } = await caseOf(seller);
+  expect(flags[0].messages).toMatchObject([
+    { text: 'Pay first', isFromFlagged: true },
+    { text: 'No', isFromFlagged: false },
+    { text: 'Or else', isFromFlagged: true },
+  ]);
+  expect((await caseOf(desk)).flags).toMatchObject([{ messages: [] }]);
+  const headers = { authorization: `Bearer ${moderator.token}` };
+  const wire = await (await fetch(`${town.url}/moderation/cases?status=open`, { headers })).text();
+  for (const secret of [buyer.id, threads[0].id, 'pickup']) expect(wire).not.toContain(secret);
 });
 
 test('a seller cannot shake off a case by deleting the item', async () => {

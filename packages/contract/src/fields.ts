@@ -20,6 +20,10 @@ export const wholePoint = z.refine<{ lat?: number; lng?: number }>(
 
 export const photoUrlSchema = z.string().max(300);
 
+/** For the next page of a list, repeat the request with the last reply's `nextCursor` as `cursor`. */
+export const pageQuery = z.object({ cursor: z.string().max(200).optional() });
+export const pageReply = z.object({ nextCursor: z.string().nullable() });
+
 /** Control characters other than tab and line feed, and halves of surrogate pairs. */
 const UNSTORABLE = /(?![\t\n])[\p{Cc}\p{Cs}]/gu;
 /** Text of nothing but spaces and characters of no width, which is as blank as none. */

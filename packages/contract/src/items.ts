@@ -5,6 +5,8 @@ import {
   idParams,
   idSchema,
   line,
+  pageQuery,
+  pageReply,
   paragraphs,
   photoUrlSchema,
   pointSchema,
@@ -92,16 +94,15 @@ export const itemEndpoints = {
     path: '/items/nearby',
     summary: 'Page through the active items, nearest pin first',
     access: 'user',
-    query: z.object({
+    query: pageQuery.extend({
       ...queryPoint,
       radiusM: queryNumber(z.number().positive().max(MAX_MARKET_RADIUS_M)),
       q: line().max(LIMITS.queryLength).optional(),
       category: z.enum(ITEM_CATEGORIES).optional(),
       minPriceCents: queryNumber(z.int().nonnegative()).optional(),
       maxPriceCents: queryNumber(z.int().nonnegative()).optional(),
-      cursor: z.string().max(200).optional(),
     }),
-    reply: itemsReply.extend({ nextCursor: z.string().nullable() }),
+    reply: pageReply.extend(itemsReply.shape),
   },
   listMyItems: {
     method: 'GET',

@@ -3,6 +3,8 @@ import { doneSchema, type Endpoint } from './endpoint';
 import {
   idParams,
   idSchema,
+  pageQuery,
+  pageReply,
   paragraphs,
   photoUrlSchema,
   pointSchema,
@@ -73,9 +75,10 @@ export const messageEndpoints = {
   listConversations: {
     method: 'GET',
     path: '/conversations',
-    summary: "List the caller's threads, latest first",
+    summary: "Page through the caller's threads, latest first",
     access: 'user',
-    reply: z.object({ conversations: z.array(conversationSchema) }),
+    query: pageQuery,
+    reply: pageReply.extend({ conversations: z.array(conversationSchema) }),
   },
   getConversation: {
     method: 'GET',

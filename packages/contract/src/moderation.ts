@@ -5,6 +5,7 @@ import { idSchema, paragraphs, timeSchema } from './fields';
 import { hazardSchema } from './hazards';
 import { itemSchema } from './items';
 import { LIMITS } from './limits';
+import { messageSchema } from './messages';
 
 const targetSchema = z.object({
   targetType: z.enum(['report', 'item', 'business', 'user']),
@@ -25,6 +26,19 @@ export type ModerationAction = z.infer<typeof actionSchema>;
 const standingSchema = z.enum(['visible', 'hidden', 'removed']);
 export type Standing = z.infer<typeof standingSchema>;
 
+const flagSchema = z.object({
+  id: idSchema,
+  reason: z.string(),
+  createdAt: timeSchema,
+  resolved: z.boolean(),
+  /** Where a user is flagged: what they and the flagger last wrote each other before, oldest first. */
+  messages: z.array(
+    messageSchema
+      .pick({ id: true, text: true, createdAt: true })
+      .extend({ isFromFlagged: z.boolean() }),
+  ),
+});
+
 /** One flagged thing, with every flag on it and all that moderators have done about it. */
 const caseSchema = targetSchema.extend({
   standing: standingSchema,
@@ -34,9 +48,7 @@ const caseSchema = targetSchema.extend({
   hazard: hazardSchema.optional(),
   item: itemSchema.optional(),
   business: businessSchema.optional(),
-  flags: z.array(
-    z.object({ id: idSchema, reason: z.string(), createdAt: timeSchema, resolved: z.boolean() }),
-  ),
+  flags: z.array(flagSchema),
   actions: z.array(
     z.object({
       id: idSchema,

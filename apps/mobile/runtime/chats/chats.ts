@@ -63,7 +63,7 @@ export function createChats(account: Connected) {
   /** What was pushed while the list was on its way is newer than the list. */
   async function fetchList() {
     const before = held();
-    const { conversations: listed } = await api('listConversations', {});
+    const { conversations: listed } = await api('listConversations', { query: {} });
     const pushed = Object.values(held()).filter((each) => each !== before[each.id]);
     const open = Object.values(held()).filter(({ id }) => id === openId);
     replaceAll(Object.fromEntries([...open, ...listed, ...pushed].map((each) => [each.id, each])));

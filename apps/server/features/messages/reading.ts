@@ -2,9 +2,41 @@ import type { ApiReply, ParsedRequest } from '@driver-alert/contract';
 import type { Db } from '../../db/database';
 import type { Tx } from '../../db/writes';
 import { PER_REPLY } from '../../limits';
+import { pageOf, readCursor } from '../../paging';
 import { readNoticeOfThread } from '../inbox/service';
-import { announceThreads, bothSidesOf, getSide, toMessage } from './threads';
+import {
+  announceThreads,
+  bothSidesOf,
+  getSide,
+  selectSides,
+  toConversation,
+  toMessage,
+} from './threads';
 import { UNREAD_MAIL_DELAY_MS } from './unreadMail';
+
+export async function listThreads(
+  db: Db,
+  userId: string,
+  cursor: string | undefined,
+): Promise<ApiReply<'listConversations'>> {
+  let query = selectSides(db).where('me.userId', '=', userId).where('lastSeq', '>', 0);
+  if (cursor !== undefined) {
+    const { rank, id } = readCursor(cursor);
+    query = query.where((eb) =>
+      eb(eb.refTuple('lastMessageAtMs', 'conversations.id'), '<', eb.tuple(rank, id)),
+    );
+  }
+  const sides = await query
+    .orderBy('lastMessageAtMs', 'desc')
+    .orderBy('conversations.id', 'desc')
+    .limit(PER_REPLY.conversations + 1)
+    .execute();
+  const { page, nextCursor } = pageOf(sides, PER_REPLY.conversations, (side) => ({
+    rank: side.lastMessageAtMs ?? 0,
+    id: side.id,
+  }));
+  return { conversations: page.map(toConversation), nextCursor };
+}
 
 /** `hasMore` looks the way that the caller is paging: forward with `after`, and else back. */
 export async function listMessages(

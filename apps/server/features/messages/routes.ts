@@ -1,12 +1,11 @@
 import { SECOND_MS } from '@driver-alert/core';
 import type { Setup } from '../../context';
 import { DONE } from '../../http/routes';
-import { PER_REPLY } from '../../limits';
 import { block, listBlocked, unblock } from './blocks';
 import { openThread } from './opening';
-import { acknowledge, listMessages } from './reading';
+import { acknowledge, listMessages, listThreads } from './reading';
 import { sendMessage } from './sending';
-import { getThread, readThreads, selectSides } from './threads';
+import { getThread } from './threads';
 import { sendUnreadMails } from './unreadMail';
 
 export function messageRoutes(setup: Setup): void {
@@ -17,16 +16,7 @@ export function messageRoutes(setup: Setup): void {
     return { conversation: await getThread(db, user.id, id) };
   });
 
-  route('listConversations', async ({ user }) => {
-    const latest = selectSides(db)
-      .where('me.userId', '=', user.id)
-      .where('lastSeq', '>', 0)
-      .orderBy('lastMessageAtMs', 'desc')
-      .orderBy('conversations.id')
-      .limit(PER_REPLY.conversations);
-    const threads = await readThreads(db, latest);
-    return { conversations: threads.map(({ conversation }) => conversation) };
-  });
+  route('listConversations', ({ user, query }) => listThreads(db, user.id, query.cursor));
 
   route('getConversation', async ({ user, params }) => ({
     conversation: await getThread(db, user.id, params.id),

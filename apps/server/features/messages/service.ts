@@ -1,6 +1,7 @@
-/** What other features may do to threads. */
+/** What other features may know of threads, and do to them. */
 import type { ParsedRequest } from '@driver-alert/contract';
 import { sql } from 'kysely';
+import type { Db } from '../../db/database';
 import type { Tx } from '../../db/writes';
 import { announceThreads, bothSidesOf, selectSides } from './threads';
 
@@ -9,6 +10,18 @@ type Subject = ParsedRequest<'openConversation'>['body'];
 /** The key named the subject and the buyer, and nothing may be found by it any more. */
 const UNKEYED = { externalThreadId: sql.ref<string>('id') };
 const NO_SUBJECT = { ...UNKEYED, itemId: null, businessId: null };
+
+/** What two users had written each other by some time, in all of their threads, newest first. */
+export const selectMessagesBetween = (db: Db, userId: string, otherId: string, byMs: number) =>
+  db
+    .selectFrom('conversationSides as side')
+    .innerJoin('messages', 'messages.conversationId', 'side.conversationId')
+    .select(['id', 'senderId', 'text', 'createdAtMs'])
+    .where('side.userId', '=', userId)
+    .where('side.counterpartId', '=', otherId)
+    .where('createdAtMs', '<=', byMs)
+    .orderBy('createdAtMs', 'desc')
+    .orderBy('seq', 'desc');
 
 export async function announceThreadsById(tx: Tx, threads: { id: string }[]): Promise<void> {
   for (const { id } of threads) await announceThreads(tx, bothSidesOf(tx.db, id));

@@ -8,7 +8,9 @@ import type { Tx } from '../../db/writes';
 import { Refusal } from '../../refusal';
 import { publicName } from '../accounts/service';
 
-export const toMessage = ({ createdAtMs, ...row }: Selectable<Tables['messages']>): Message => ({
+type MessageRow = Selectable<Tables['messages']>;
+
+export const toMessage = ({ createdAtMs, ...row }: MessageRow): Message => ({
   ...row,
   createdAt: toIsoTime(createdAtMs),
 });
@@ -26,16 +28,26 @@ export const selectSides = (db: Db) =>
     .leftJoin('users as counterpart', 'counterpart.id', 'me.counterpartId')
     .leftJoin('items', 'items.id', 'conversations.itemId')
     .leftJoin('businesses', 'businesses.id', 'conversations.businessId')
+    // Not by `lastSeq`, whose message may have gone with its sender's account.
+    .leftJoin('messages as last', (join) =>
+      join.on('last.id', '=', (eb) =>
+        eb
+          .selectFrom('messages')
+          .select('messages.id')
+          .whereRef('messages.conversationId', '=', 'conversations.id')
+          .orderBy('messages.seq', 'desc')
+          .limit(1),
+      ),
+    )
     .selectAll('conversations')
     .select(['me.userId', 'me.counterpartId', 'me.deliveredSeq', 'me.readSeq', 'me.mailDueAtMs'])
     .select(['other.deliveredSeq as otherDeliveredSeq', 'other.readSeq as otherReadSeq'])
     .select(['counterpart.displayName', 'counterpart.standing as counterpartStanding'])
     .select(['items.title', 'items.photoUrls', 'items.sold', 'items.standing as itemStanding'])
     .select(['businesses.name', 'businesses.photoUrl', 'businesses.standing as businessStanding'])
+    .select(['last.id as messageId', 'last.seq', 'last.senderId', 'last.createdAtMs'])
+    .select(['last.text', 'last.pickup'])
     .select((eb) => {
-      const messages = eb
-        .selectFrom('messages')
-        .whereRef('conversationId', '=', 'conversations.id');
       const block = (from: 'me.userId' | 'me.counterpartId', to: typeof from) =>
         eb
           .selectFrom('blocks')
@@ -43,11 +55,12 @@ export const selectSides = (db: Db) =>
           .whereRef('blocks.userId', '=', from)
           .whereRef('blockedId', '=', to);
       return [
-        messages.select('messages.id').orderBy('seq', 'desc').limit(1).as('lastMessageId'),
-        messages
+        eb
+          .selectFrom('messages')
           .select(eb.fn.countAll<number>().as('count'))
-          .whereRef('seq', '>', 'me.readSeq')
-          .whereRef('senderId', '<>', 'me.userId')
+          .whereRef('messages.conversationId', '=', 'conversations.id')
+          .whereRef('messages.seq', '>', 'me.readSeq')
+          .whereRef('messages.senderId', '<>', 'me.userId')
           .as('unreadCount'),
         block('me.userId', 'me.counterpartId').as('myBlock'),
         block('me.counterpartId', 'me.userId').as('theirBlock'),
@@ -71,7 +84,13 @@ function photoOf(side: Side): string | null {
   return isShown || side.userId === side.ownerId ? (side.photoUrls?.[0] ?? side.photoUrl) : null;
 }
 
-const toConversation = (side: Side, lastMessage: Message | null): Conversation => ({
+function lastMessageOf(side: Side): Message | null {
+  const { id: conversationId, messageId: id, seq, senderId, text, pickup, createdAtMs } = side;
+  const row = { id, conversationId, seq, senderId, text, pickup, createdAtMs };
+  return id === null ? null : toMessage(row as MessageRow);
+}
+
+export const toConversation = (side: Side): Conversation => ({
   id: side.id,
   itemId: side.itemId,
   businessId: side.businessId,
@@ -82,7 +101,7 @@ const toConversation = (side: Side, lastMessage: Message | null): Conversation =
   photoUrl: photoOf(side),
   sold: side.sold ?? false,
   counterpartName: side.counterpartId === null ? 'Deleted user' : publicName(side.displayName),
-  lastMessage,
+  lastMessage: lastMessageOf(side),
   lastMessageAt: side.lastMessageAtMs === null ? null : toIsoTime(side.lastMessageAtMs),
   unreadCount: side.unreadCount ?? 0,
   counterpartDeliveredSeq: side.otherDeliveredSeq ?? 0,
@@ -91,38 +110,25 @@ const toConversation = (side: Side, lastMessage: Message | null): Conversation =
   blockedByMe: side.myBlock !== null,
 });
 
-export async function readThreads(db: Db, query: SidesQuery) {
-  const sides = await query.execute();
-  const lastIds = db.selectFrom(query.as('sides')).select('lastMessageId');
-  const rows = await db.selectFrom('messages').selectAll().where('id', 'in', lastIds).execute();
-  const lastMessages = new Map(rows.map((row) => [row.conversationId, toMessage(row)]));
-  return sides.map((side) => ({
-    userId: side.userId,
-    conversation: toConversation(side, lastMessages.get(side.id) ?? null),
-  }));
-}
-
 export const bothSidesOf = (db: Db, conversationId: string): SidesQuery =>
   selectSides(db).where('me.conversationId', '=', conversationId);
 
-const sideOf = (db: Db, userId: string, conversationId: string) =>
-  bothSidesOf(db, conversationId).where('me.userId', '=', userId);
-
 /** To anyone but its two sides, moderators included, a thread does not exist. */
-const noSuchThread = () => new Refusal('not_found', 'There is no such conversation.');
-
 export const getSide = (db: Db, userId: string, conversationId: string): Promise<Side> =>
-  sideOf(db, userId, conversationId).executeTakeFirstOrThrow(noSuchThread);
+  bothSidesOf(db, conversationId)
+    .where('me.userId', '=', userId)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found', 'There is no such conversation.'));
 
-export async function getThread(db: Db, userId: string, conversationId: string) {
-  const [thread] = await readThreads(db, sideOf(db, userId, conversationId));
-  if (!thread) throw noSuchThread();
-  return thread.conversation;
-}
+export const getThread = async (db: Db, userId: string, conversationId: string) =>
+  toConversation(await getSide(db, userId, conversationId));
 
 /** Tells these sides how their threads now stand. Nobody hears of a thread with no message yet. */
-export async function announceThreads({ db, publish }: Tx, query: SidesQuery) {
-  const threads = await readThreads(db, query.where('lastSeq', '>', 0));
+export async function announceThreads({ publish }: Tx, query: SidesQuery) {
+  const sides = await query.where('lastSeq', '>', 0).execute();
+  const threads = sides.map((side) => ({
+    userId: side.userId,
+    conversation: toConversation(side),
+  }));
   for (const { userId, conversation } of threads) {
     publish({ to: 'user', userId, event: { type: 'conversationChanged', conversation } });
   }

@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import type { Tx } from '../../db/writes';
 import type { Mail } from '../../parts';
 import { findUser } from '../accounts/service';
-import { readThreads, selectSides } from './threads';
+import { selectSides, toConversation } from './threads';
 
 export const UNREAD_MAIL_DELAY_MS = 10 * MINUTE_MS;
 const RETRY_FOR_MS = DAY_MS;
@@ -44,7 +44,8 @@ export async function sendUnreadMails({ db, clock, write, mailer, settings, log 
     .where('me.mailDueAtMs', '<=', clock.now())
     .orderBy('me.mailDueAtMs')
     .limit(MAILS_PER_ROUND);
-  for (const { userId, conversation } of await readThreads(db, due)) {
+  for (const side of await due.execute()) {
+    const [{ userId }, conversation] = [side, toConversation(side)];
     const { id, unreadCount, closed, lastMessageAt } = conversation;
     if (!(await write((tx) => claimMail(tx, userId, id)))) continue;
     const user = await findUser(db, userId);

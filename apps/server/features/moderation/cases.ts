@@ -7,6 +7,7 @@ import type { Tx } from '../../db/writes';
 import { PER_REPLY } from '../../limits';
 import { Refusal } from '../../refusal';
 import { findUser, publicName } from '../accounts/service';
+import { selectMessagesBetween } from '../messages/service';
 import { TARGET_KINDS } from './targets';
 
 export type CaseRow = Selectable<Tables['cases']>;
@@ -37,18 +38,39 @@ const dated = <Row extends { createdAtMs: number }>(row: Row) => ({
   createdAt: toIsoTime(row.createdAtMs),
 });
 
-/** Its flags and actions come newest first. Not even a moderator learns who flagged. */
+/**
+ * No flag names who raised it. Its messages end where it was raised: what follows stays private,
+ * and cannot crowd out what the flag is about.
+ */
+async function flagsOf(db: Db, { id, targetType, targetId }: CaseRow) {
+  const rows = await db
+    .selectFrom('flags')
+    .select(['id', 'userId', 'reason', 'resolved', 'createdAtMs'])
+    .where('caseId', '=', id)
+    .orderBy('createdAtMs', 'desc')
+    .limit(PER_REPLY.entriesInCase)
+    .execute();
+  const flags: ModerationCase['flags'] = [];
+  for (const { userId, ...flag } of rows) {
+    const hasMessages = targetType === 'user' && flags.length < PER_REPLY.flagsWithMessages;
+    const latest = selectMessagesBetween(db, userId, targetId, flag.createdAtMs);
+    const messages = hasMessages ? await latest.limit(PER_REPLY.messagesOfFlag).execute() : [];
+    flags.push({
+      ...dated(flag),
+      messages: messages.reverse().map(({ senderId, ...message }) => ({
+        ...dated(message),
+        isFromFlagged: senderId === targetId,
+      })),
+    });
+  }
+  return flags;
+}
+
+/** Its flags and actions come newest first. */
 export async function toCase(db: Db, row: CaseRow, nowMs: number): Promise<ModerationCase> {
   const target = await findTarget(db, row, nowMs);
   const ownerId = target?.ownerId ?? row.ownerId;
   const owner = ownerId === null ? undefined : await findUser(db, ownerId);
-  const flags = await db
-    .selectFrom('flags')
-    .select(['id', 'reason', 'resolved', 'createdAtMs'])
-    .where('caseId', '=', row.id)
-    .orderBy('createdAtMs', 'desc')
-    .limit(PER_REPLY.entriesInCase)
-    .execute();
   const actions = await db
     .selectFrom('moderationActions as actions')
     .leftJoin('users', 'users.id', 'moderatorId')
@@ -62,7 +84,7 @@ export async function toCase(db: Db, row: CaseRow, nowMs: number): Promise<Moder
     ...target?.shown,
     standing: target ? row.standing : 'removed',
     owner: owner ? { ...owner, displayName: publicName(owner.displayName) } : null,
-    flags: flags.map(dated),
+    flags: await flagsOf(db, row),
     actions: actions.map((action) => ({
       ...dated(action),
       moderatorName: action.displayName ?? 'A moderator',
