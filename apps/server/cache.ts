@@ -11,6 +11,8 @@ interface CacheOptions<Key, Value> {
   keysPerLoad?: number;
   /** The keys whose values a committed write has changed. */
   staleKeys: (message: BusMessage) => Key[];
+  /** For a value that time alone can outdate. */
+  hasRunOut?: (value: Value) => boolean;
 }
 
 /**
@@ -20,7 +22,7 @@ interface CacheOptions<Key, Value> {
  */
 export function createCache<Key extends string | number, Value extends object>(
   bus: Bus,
-  { maxSize, sizeOf, load, keysPerLoad = Infinity, staleKeys }: CacheOptions<Key, Value>,
+  { maxSize, sizeOf, load, keysPerLoad = Infinity, staleKeys, hasRunOut }: CacheOptions<Key, Value>,
 ): (keys: Key[]) => Value[] | Promise<Value[]> {
   const kept = new LRUCache<Key, Value>({ maxSize, sizeCalculation: sizeOf });
   /** The reads under way that no write has overtaken. */
@@ -36,6 +38,11 @@ export function createCache<Key extends string | number, Value extends object>(
     kept.clear();
     reads.clear();
   });
+
+  function current(key: Key): Value | undefined {
+    const value = kept.get(key);
+    return value && hasRunOut?.(value) ? undefined : value;
+  }
 
   function startRead(keys: Key[]): void {
     const read = load(keys).then((entries) => new Map(entries));
@@ -54,9 +61,10 @@ export function createCache<Key extends string | number, Value extends object>(
     for (let first = 0; first < keys.length; first += keysPerLoad) {
       if (first > 0) await yieldToOthers();
       const some = keys.slice(first, first + keysPerLoad);
-      const unasked = some.filter((key) => !kept.has(key) && !reads.has(key));
+      const known = some.map(current);
+      const unasked = some.filter((key, at) => !known[at] && !reads.has(key));
       if (unasked.length > 0) startRead(unasked);
-      const found = some.map(async (key) => kept.get(key) ?? (await reads.get(key))?.get(key));
+      const found = some.map(async (key, at) => known[at] ?? (await reads.get(key))?.get(key));
       for (const value of await Promise.all(found)) if (value) values.push(value);
     }
     return values;
@@ -66,7 +74,7 @@ export function createCache<Key extends string | number, Value extends object>(
     const values: Value[] = [];
     const missing: Key[] = [];
     for (const key of keys) {
-      const value = kept.get(key);
+      const value = current(key);
       if (value) values.push(value);
       else missing.push(key);
     }

@@ -1,9 +1,13 @@
+import { PER_REPLY } from '@driver-alert/server/limits';
 import { QueryObserver } from '@tanstack/react-query';
 import { expect, onTestFinished, test } from 'vitest';
 import { endpointQuery } from '../../apps/mobile/runtime/queries';
+import { lowerLimits } from '../server/support/limits';
 import { on, sell } from '../server/support/market';
 import { startTown } from '../server/support/town';
 import { eventually, signedInApp } from './support/app';
+
+lowerLimits(PER_REPLY, { itemsOnMap: 2 });
 
 async function meet() {
   const town = await startTown();
@@ -23,6 +27,14 @@ test("a blocked user's items leave the map and its drive-by alerts until the blo
   expect(items()).toEqual([]);
   await app.account.outbox.submit('unblockUser', on(carla));
   await eventually(items).toHaveLength(2);
+});
+
+test('the drive has every item of a cell that holds more than one reply', async () => {
+  const town = await startTown();
+  const carla = await town.signIn('Carla');
+  await Promise.all([1, 2, 3, 4, 5].map(() => sell(carla)));
+  const app = await signedInApp(town);
+  await eventually(() => app.account.nearby.items.getState().things).toHaveLength(5);
 });
 
 test('an item that a buyer is looking at follows its sale and its deletion', async () => {

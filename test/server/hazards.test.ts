@@ -35,7 +35,7 @@ describe('a report', () => {
 
     const headers = { authorization: `Bearer ${near.token}` };
     const reply = await fetch(`${town.url}/hazards?bbox=-75,40,-74,41`, { headers });
-    expect(await reply.json()).toEqual({ hazards: [hazard], truncated: false });
+    expect(await reply.json()).toEqual({ hazards: [hazard], nextCursor: null });
   });
 
   test('is listed in the boxes that hold it, at once and until it runs out', async () => {

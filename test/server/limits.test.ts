@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { bboxAround, cellBBox, cellOf, HOUR_MS } from '@driver-alert/core';
-import { cellsToRead } from '@driver-alert/server/cellsToRead';
+import { bboxAround, cellBBox, cellOf, cellsIn, HOUR_MS } from '@driver-alert/core';
+import { cellsToRead } from '@driver-alert/server/mapLayers/cellsToRead';
 import { newHazard } from '@driver-alert/server/features/hazards/reports';
 import {
   MAX_BODY_BYTES,
@@ -73,7 +73,9 @@ test('of a wide box, only the cells that hold something are read', async () => {
   const town = await startTown();
   await report((await town.signIn()).call);
   const shown = town.db.selectFrom('hazards').select('cell');
-  expect(await cellsToRead(town.db, shown, bboxAround(CENTRE, 100_000))).toEqual([cellOf(CENTRE)]);
+  expect(await cellsToRead(town.db, shown, cellsIn(bboxAround(CENTRE, 100_000)))).toEqual([
+    cellOf(CENTRE),
+  ]);
 });
 
 test('a view of more hazards than a reply holds thins the crowded place, oldest first', async () => {
@@ -98,9 +100,9 @@ test('a view of more hazards than a reply holds thins the crowded place, oldest 
     .execute();
 
   const wide = await call('listHazards', { query: { bbox: bboxAround(CENTRE, 80_000) } });
-  expect(wide.truncated).toBe(true);
+  expect(wide.nextCursor).not.toBeNull();
   expect(wide.hazards.map(({ id }) => id)).toEqual(
-    [lone, ...crowd.slice(0, -1)].map(({ id }) => id),
+    [...crowd.slice(0, -1), lone].map(({ id }) => id),
   );
   expect(await hazardsNear(call)).toHaveLength(crowd.length);
 

@@ -2,13 +2,17 @@
  * What the lists of hazards, items and businesses in an area share. Pushes keep a phone current, so
  * its polls seldom have news. It therefore sends a checksum of what it holds, and gets the list
  * only if that differs. An ETag would not do: each pushed change would void it.
+ *
+ * Where an area has more than a reply holds, the first page is a sample from all over it. The later
+ * pages bring all the rest, and may repeat some.
  */
 import crc32 from 'crc-32';
 import { z } from 'zod';
-import { bboxQuery, queryNumber } from './fields';
+import { bboxQuery, pageQuery, pageReply, queryNumber } from './fields';
 
 export const mapLayerQuery = bboxQuery.extend({
-  /** A digit for each cell of the box, row by row from the south-west: 1 if `checksum` covers it. */
+  ...pageQuery.shape,
+  /** A digit for each cell of the box, row by row from the south-west: 0 leaves the cell out. */
   cells: z
     .string()
     .regex(/^[01]+$/, 'Expected a 0 or 1 for each cell')
@@ -18,8 +22,7 @@ export const mapLayerQuery = bboxQuery.extend({
 });
 export type MapLayerQuery = z.infer<typeof mapLayerQuery>;
 
-export const mapLayerReply = z.object({
-  truncated: z.boolean(),
+export const mapLayerReply = pageReply.extend({
   /** The checksum is right, and the list is left empty. */
   unchanged: z.literal(true).optional(),
 });

@@ -6,7 +6,7 @@ const clientOn = (fetch) => createClient({ serverUrl: 'http://town.test', token:
 afterEach(() => vi.useRealTimers());
 
 test("a query is spelled out as text, and a user's words stay one value", async () => {
-  const fetch = vi.fn(async () => Response.json({ places: [], hazards: [], truncated: false }));
+  const fetch = vi.fn(async () => Response.json({ places: [], hazards: [], nextCursor: null }));
   await clientOn(fetch)('searchPlaces', { query: { q: 'B&Q #1', lat: -34.9, lng: 1e-7 } });
   await clientOn(fetch)('listHazards', {
     query: { bbox: { west: 1, south: 2, east: 1.1, north: 2.1 } },

@@ -3,7 +3,7 @@ import { boxOfCells, countCellsIn } from '@driver-alert/core';
 /** A request may cover this many times the cells that it is made for. */
 const MAX_COVER = 4;
 
-export const halves = (cells: number[]): number[][] => [
+const halves = (cells: number[]): number[][] => [
   cells.slice(0, cells.length / 2),
   cells.slice(cells.length / 2),
 ];

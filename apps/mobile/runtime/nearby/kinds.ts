@@ -33,7 +33,7 @@ function createWarnings(context: NearbyContext) {
     interests: ['car', 'route', 'view'],
     async load({ bbox }) {
       const { warnings } = await context.api('listRoadWarnings', { query: { bbox } });
-      return { things: warnings, truncated: false };
+      return { things: warnings, nextCursor: null };
     },
     pollIntervalMs: Infinity,
     savedAs: 'warnings',

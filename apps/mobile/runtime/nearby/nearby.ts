@@ -6,7 +6,7 @@ import { shallow } from 'zustand/shallow';
 import type { Events } from '../events';
 import type { Scope } from '../scope';
 import type { Area, Interest } from './area';
-import { compactGroups, halves } from './boxes';
+import { compactGroups } from './boxes';
 import { createHoldings, type Placed } from './holdings';
 
 const POLL_INTERVAL_MS = 30 * SECOND_MS;
@@ -20,7 +20,7 @@ export interface NearbyKind<Thing extends Placed> {
   interests: Interest[];
   load: (
     query: MapLayerQuery,
-  ) => Promise<{ things: Thing[]; truncated: boolean; unchanged?: true }>;
+  ) => Promise<{ things: Thing[]; nextCursor: string | null; unchanged?: true }>;
   pollIntervalMs?: number;
   revisionOf?: (thing: Thing) => number;
   /** When it leaves the map, by the server's clock. One that has ended is held but not shown. */
@@ -64,25 +64,20 @@ export function createNearby<Thing extends Placed>(
     if (!shallow(before, after)) store.setState(after);
   }
 
-  async function load(cells: number[]) {
+  async function load(cells: number[], interest: Interest) {
     const [bbox, asked] = [boxOfCells(cells), new Set(cells)];
+    const digits = cellsIn(bbox).map((cell) => Number(asked.has(cell)));
+    const query = { bbox, cells: digits.join('') };
     const held = store.getState().things.filter((thing) => asked.has(cellOf(thing)));
-    const reply = await kind.load({
-      bbox,
-      cells: cellsIn(bbox)
-        .map((cell) => Number(asked.has(cell)))
-        .join(''),
-      checksum: held.reduce((sum, thing) => sum + checksumOf(thing), 0),
-    });
-    return reply.unchanged ? { ...reply, things: held } : reply;
-  }
-
-  async function refill(cells: number[], interest: Interest): Promise<void> {
-    const { truncated } = await holdings.refill(cells, () => load(cells));
+    const checksum = held.reduce((sum, thing) => sum + checksumOf(thing), 0);
+    let page = await kind.load({ ...query, checksum });
+    const things = page.unchanged ? held : page.things;
     // A zoomed-out map can do with a sample. A drive needs everything on its way.
-    if (truncated && interest !== 'view' && cells.length > 1) {
-      await Promise.all(halves(cells).map((half) => refill(half, interest)));
+    while (page.nextCursor !== null && interest !== 'view') {
+      page = await kind.load({ ...query, cursor: page.nextCursor });
+      things.push(...page.things);
     }
+    return { things };
   }
 
   async function ask(cells: number[], interest: Interest) {
@@ -91,10 +86,12 @@ export function createNearby<Thing extends Placed>(
       poll.isAsking = true;
       poll.dueAtMs = clock.steadyMs() + pollIntervalMs;
     }
-    const isAnswered = await refill(cells, interest).then(
-      () => true,
-      () => false,
-    );
+    const isAnswered = await holdings
+      .refill(cells, () => load(cells, interest))
+      .then(
+        () => true,
+        () => false,
+      );
     for (const poll of asked) {
       poll.isAsking = false;
       if (isAnswered) poll.isAnswered = true;

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@driver-alert/core';
 import type { Setup } from '../../context';
 import { DONE } from '../../http/routes';
 import { PER_REPLY } from '../../limits';
-import { createMapLayer } from '../../mapLayer';
+import { createMapLayer } from '../../mapLayers/layer';
 import {
   businessGone,
   createBusiness,
@@ -21,7 +21,9 @@ import { announceEndedTracking } from './tracking';
 
 export function businessRoutes(setup: Setup): void {
   const { route, schedule, db, clock, writeAs } = setup;
-  const newestFirst = selectBusinesses(db).orderBy('businesses.createdAtMs', 'desc');
+  const newestFirst = selectBusinesses(db)
+    .orderBy('businesses.createdAtMs', 'desc')
+    .orderBy('businesses.id');
   const present = (row: BusinessRow) => toBusiness(row, clock.now());
 
   const businessesIn = createMapLayer(setup, {

@@ -1,6 +1,6 @@
 import type { Context } from '../../context';
 import { PER_REPLY } from '../../limits';
-import { createMapLayer } from '../../mapLayer';
+import { createMapLayer } from '../../mapLayers/layer';
 import { selectActive, toHazard } from './queries';
 
 export function createAreaReader(context: Context) {
@@ -14,7 +14,7 @@ export function createAreaReader(context: Context) {
     read: async (cells) =>
       (await selectActive(db).selectAll().where('cell', 'in', cells).execute())
         .filter(({ type }) => !settings.DISABLED_HAZARD_TYPES.includes(type))
-        .sort((a, b) => b.createdAtMs - a.createdAtMs)
+        .sort((a, b) => b.createdAtMs - a.createdAtMs || (a.id < b.id ? -1 : 1))
         .map((row) => toHazard(row, clock.now())),
   });
 }

@@ -1,7 +1,7 @@
 import type { Setup } from '../../context';
 import { DONE } from '../../http/routes';
 import { PER_REPLY } from '../../limits';
-import { createMapLayer } from '../../mapLayer';
+import { createMapLayer } from '../../mapLayers/layer';
 import { standingOfListing } from '../accounts/service';
 import { browseItems } from './browse';
 import { findItemRow, selectItems, toItem, type ItemRow } from './rows';
@@ -11,7 +11,7 @@ const forSeller = (row: ItemRow) => ({ item: toItem(row), pickup: row.pickup });
 
 export function itemRoutes(setup: Setup): void {
   const { route, db, writeAs } = setup;
-  const newestFirst = selectItems(db).orderBy('items.createdAtMs', 'desc');
+  const newestFirst = selectItems(db).orderBy('items.createdAtMs', 'desc').orderBy('items.id');
 
   const itemsIn = createMapLayer(setup, {
     name: 'items',

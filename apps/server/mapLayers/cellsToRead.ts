@@ -1,6 +1,5 @@
-import { cellsIn, type BBox } from '@driver-alert/core';
 import type { AliasableExpression } from 'kysely';
-import type { Db } from './db/database';
+import type { Db } from '../db/database';
 
 /** A query for the cell of each thing that a layer of the map shows. */
 export type ShownCells = AliasableExpression<{ cell: number | null }>;
@@ -12,8 +11,7 @@ const MOST_CELLS_READ_BLINDLY = 1024;
  * A box wider than a phone shows is mostly empty country. One scan of an index finds the cells
  * that are not, where reading them all would take thousands of queries and crowd the cache.
  */
-export async function cellsToRead(db: Db, shown: ShownCells, box: BBox): Promise<number[]> {
-  const cells = cellsIn(box);
+export async function cellsToRead(db: Db, shown: ShownCells, cells: number[]): Promise<number[]> {
   if (cells.length <= MOST_CELLS_READ_BLINDLY) return cells;
   const rows = await db
     .selectFrom(shown.as('shown'))
