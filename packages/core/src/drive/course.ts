@@ -79,13 +79,13 @@ export function limitKphAt({ limits }: Course, alongM: number): number | null {
 export const isSpeeding = (speedMps: number, limitKph: number): boolean =>
   speedMps * KPH_PER_MPS > limitKph * SPEEDING_FACTOR;
 
-/** The steps say how the route's time is spread along it. With none, it is spread evenly. */
-export function remainingSAt({ plan, path, legs }: Course, alongM: number): number {
+/** Of the driving time. The steps say how that is spread along the route; with none, it is even. */
+export function shareLeftAt({ path, legs }: Course, alongM: number): number {
   const [leg, last] = [legs[lastStartedBy(legs, alongM)], legs.at(-1)];
   const stepsS = last ? last.startS + last.step.durationS : 0;
   const shareDone =
     leg && stepsS > 0
       ? (leg.startS + (leg.step.durationS * (alongM - leg.startM)) / (leg.lengthM || 1)) / stepsS
       : alongM / (path.lengthM || 1);
-  return plan.route.durationS * (1 - shareDone);
+  return 1 - shareDone;
 }

@@ -1,53 +1,41 @@
 /** The offer of a way round a crash that was confirmed after the route was chosen. */
 import { CRASH_DELAY_S, type Route } from '../route';
-import { SECOND_MS } from '../units';
+import { SECOND_MS, speakDuration } from '../units';
 import type { Car } from './car';
-import { layOutCourse, remainingSAt, type Course } from './course';
-import { isOtherSide, passAhead, type Danger } from './dangers';
+import { layOutCourse, type Course } from './course';
+import { crashesAhead, crashesOn, remainingSOf } from './crashes';
+import type { Danger } from './dangers';
 import type { Moment } from './events';
 import { OFF_ROUTE_M } from './matching';
-import { alongOf, announce, setOut, type Navigation } from './navigation';
-import { passesNear, type Path } from './path';
+import { announce, setOut, type Navigation } from './navigation';
+import { passesNear } from './path';
 import { ANSWER_WITHIN_MS, originOf } from './reroute';
+import { isQueued, silence, type SpeechQueue } from './speech';
 
 const RETRY_MS = 30 * SECOND_MS;
 const OFFER_STANDS_MS = 45 * SECOND_MS;
 const LEAST_SAVING_S = 60;
+const OFFER_LINE_ID = 'offer';
+const CRASH_NEWS = 'There is a crash on your route.';
 
 export type Detour =
   | { stage: 'seeking'; ticket: number | null; askAtMs: number }
   | { stage: 'offered'; course: Course; savedS: number; lapsesAtMs: number };
 
-function crashesOn(path: Path, alongM: number, crashes: readonly Danger[]): Danger[] {
-  return crashes.filter((crash) =>
-    crash.sightings.some((sighting) => {
-      const pass = passAhead(path, alongM, sighting, crash.type);
-      return pass !== undefined && !isOtherSide([sighting], pass.headingDeg);
-    }),
-  );
-}
-
-/** The crashes ahead, and what they will cost beyond what the route's time already allows for. */
-function weigh(navigation: Navigation, crashes: readonly Danger[]) {
-  const { path, plan } = navigation.course;
-  const ahead = crashesOn(path, alongOf(navigation), crashes);
-  const unforeseenS = crashesOn(path, 0, crashes).length * CRASH_DELAY_S - plan.route.delayS;
-  return { ahead, delayS: Math.min(unforeseenS, ahead.length * CRASH_DELAY_S) };
-}
-
+/** A way round is sought once for each crash ahead that the route's time does not allow for. */
 export function noteCrashes(
   navigation: Navigation,
-  crashes: readonly Danger[],
+  confirmed: readonly Danger[],
   { nowMs }: Moment,
 ): Navigation {
-  const { ahead, delayS } = weigh(navigation, crashes);
-  const isNews = ahead.some(({ id }) => !navigation.weighedCrashIds.includes(id));
-  if (!isNews || delayS < LEAST_SAVING_S) return navigation;
-  return {
-    ...navigation,
-    weighedCrashIds: ahead.map(({ id }) => id),
-    detour: { stage: 'seeking', ticket: null, askAtMs: nowMs },
-  };
+  const { path, plan } = navigation.course;
+  const crashes = crashesOn(path, confirmed);
+  const seenCrashIds = new Set([...navigation.seenCrashIds, ...crashes.map(({ id }) => id)]);
+  const noted = { ...navigation, crashes, seenCrashIds };
+  const isNews = crashesAhead(noted).some(({ id }) => !navigation.seenCrashIds.has(id));
+  return isNews && seenCrashIds.size * CRASH_DELAY_S > plan.route.delayS
+    ? { ...noted, detour: { stage: 'seeking', ticket: null, askAtMs: nowMs } }
+    : noted;
 }
 
 /** Asks when it is time to, and withdraws an offer that is old or whose turning was passed. */
@@ -70,21 +58,24 @@ export function tendDetour(navigation: Navigation, car: Car, moment: Moment): Na
 export function offerIfFaster(
   navigation: Navigation,
   { ticket, route }: { ticket: number; route: Route | null },
-  crashes: readonly Danger[],
+  confirmed: readonly Danger[],
   moment: Moment,
 ): Navigation {
   const { detour } = navigation;
   if (detour?.stage !== 'seeking' || detour.ticket !== ticket || !route) return navigation;
   const course = layOutCourse({ ...navigation.course.plan, route });
-  const { ahead, delayS } = weigh(navigation, crashes);
-  const savedS = remainingSAt(navigation.course, alongOf(navigation)) + delayS - route.durationS;
-  const goesRound = crashesOn(course.path, 0, ahead).length < ahead.length;
-  if (!goesRound || savedS < LEAST_SAVING_S) return { ...navigation, detour: null };
+  const ahead = crashesAhead(navigation);
+  if (ahead.length === 0) return { ...navigation, detour: null };
+  const stillMet = new Set(crashesOn(course.path, confirmed).map(({ id }) => id));
+  const savedS = remainingSOf(navigation) - route.durationS;
+  if (ahead.every(({ id }) => stillMet.has(id)) || savedS < LEAST_SAVING_S) {
+    const text = `${CRASH_NEWS} It adds about ${speakDuration(CRASH_DELAY_S)}.`;
+    moment.say({ id: 'delay', channel: 'offer', text });
+    return { ...navigation, detour: null };
+  }
 
-  const minutes = Math.round(savedS / 60);
-  const saving = minutes === 1 ? 'a minute' : `${minutes} minutes`;
-  const text = `There is a crash on your route. A faster route saves ${saving}.`;
-  moment.say({ id: 'offer', channel: 'offer', text });
+  const text = `${CRASH_NEWS} A faster route saves ${speakDuration(savedS)}.`;
+  moment.say({ id: OFFER_LINE_ID, channel: 'offer', text });
   const lapsesAtMs = moment.nowMs + OFFER_STANDS_MS;
   return { ...navigation, detour: { stage: 'offered', course, savedS, lapsesAtMs } };
 }
@@ -105,3 +96,13 @@ export function answerOffer(
       )
     : { ...navigation, detour: null };
 }
+
+/** An offer that was answered or has lapsed is not spoken, nor taken up again after a turn. */
+export const hushPastOffer = (
+  speech: SpeechQueue,
+  navigation: Navigation | null,
+  moment: Moment,
+): SpeechQueue =>
+  navigation?.detour?.stage !== 'offered' && isQueued(speech, OFFER_LINE_ID)
+    ? silence(speech, ({ id }) => id === OFFER_LINE_ID, moment)
+    : speech;

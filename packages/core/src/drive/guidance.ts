@@ -1,7 +1,8 @@
 /** What the screen shows of a drive, read off the engine's state. */
 import type { RouteStep } from '../route';
 import type { Car } from './car';
-import { limitKphAt, nextLegIndex, remainingSAt } from './course';
+import { limitKphAt, nextLegIndex } from './course';
+import { remainingSOf } from './crashes';
 import { goesWrongWay, isOffRoute } from './matching';
 import { alongOf, type Navigation } from './navigation';
 import { pointAlong } from './path';
@@ -48,7 +49,7 @@ export function guidanceOf({ navigation }: DriveState): Guidance | null {
     thenStep: closeFollower(course, stepIndex)?.step ?? null,
     alongM,
     remainingM: course.path.lengthM - alongM,
-    remainingS: remainingSAt(course, alongM),
+    remainingS: remainingSOf(navigation),
     limitKph: progress.match && !isOffRoute(progress) ? limitKphAt(course, alongM) : null,
   };
 }

@@ -18,7 +18,7 @@ const CAR_PARK_M = 75;
 const WINDING = 2;
 /** What a pass costs, in metres of offset, for facing the other way and for each metre skipped. */
 const COST = { opposed: 40, perMetreSkipped: 0.1 };
-const SAME_WAY_DEG = 60;
+export const SAME_WAY_DEG = 60;
 const WRONG_WAY_DEG = 135;
 
 export interface Progress {

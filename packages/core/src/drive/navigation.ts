@@ -2,6 +2,7 @@
 import { SECOND_MS } from '../units';
 import { isMoving, type Car } from './car';
 import type { Course } from './course';
+import type { CrashOnRoute } from './crashes';
 import type { Moment } from './events';
 import type { Detour } from './fasterRoute';
 import { goesSameWay, isOffRoute, matchFix, NO_PROGRESS, type Progress } from './matching';
@@ -25,8 +26,9 @@ export interface Navigation {
   /** Set while the car is off the route. */
   rerouting: Rerouting | null;
   detour: Detour | null;
-  /** The crashes for which a faster route has been looked into. */
-  weighedCrashIds: readonly string[];
+  crashes: readonly CrashOnRoute[];
+  /** Those that have cleared too. */
+  seenCrashIds: ReadonlySet<string>;
 }
 
 export const alongOf = (navigation: Navigation): number =>
@@ -40,7 +42,8 @@ export const navigationOn = (course: Course, progress: Progress, nowMs: number):
   prompted: null,
   rerouting: null,
   detour: null,
-  weighedCrashIds: [],
+  crashes: [],
+  seenCrashIds: new Set(),
 });
 
 function prompt(

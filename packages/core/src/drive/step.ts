@@ -7,7 +7,7 @@ import { isOldNews, moveCar } from './car';
 import { indexHazards, indexWarnings } from './dangers';
 import { indexItems, passItems } from './driveBy';
 import type { DriveEffect, DriveEvent, Moment } from './events';
-import { answerOffer, noteCrashes, offerIfFaster, tendDetour } from './fasterRoute';
+import { answerOffer, hushPastOffer, noteCrashes, offerIfFaster, tendDetour } from './fasterRoute';
 import type { Fix } from './fix';
 import { hasArrived } from './matching';
 import { follow, reckon, type Navigation } from './navigation';
@@ -51,12 +51,8 @@ function apply(state: DriveState, event: DriveEvent, moment: Moment): DriveState
       return passTime(state, moment);
     case 'prefs':
       return { ...state, prefs: event.prefs };
-    case 'hazards': {
-      const hazards = indexHazards(event.hazards);
-      return navigate({ ...state, hazards }, (navigation) =>
-        noteCrashes(navigation, hazards.confirmedCrashes, moment),
-      );
-    }
+    case 'hazards':
+      return { ...state, hazards: indexHazards(event.hazards) };
     case 'warnings':
       return { ...state, warnings: indexWarnings(event.warnings) };
     case 'items':
@@ -118,8 +114,12 @@ export function step(
     say: (line) => lines.push(line),
     takeTicket: () => ++lastTicket,
   };
-  const state = apply(before, event, moment);
+  let state = apply(before, event, moment);
+  if (state.hazards !== before.hazards || state.navigation?.course !== before.navigation?.course) {
+    const { confirmedCrashes } = state.hazards;
+    state = navigate(state, (navigation) => noteCrashes(navigation, confirmedCrashes, moment));
+  }
   const queued = rewordWaitingAlerts(lines.reduce(enqueue, state.speech), state);
-  const speech = advanceSpeech(queued, moment);
+  const speech = advanceSpeech(hushPastOffer(queued, state.navigation, moment), moment);
   return { state: { ...state, speech, lastTicket }, effects };
 }

@@ -44,7 +44,7 @@ export const routeStepSchema = z.object({
   maneuver: maneuverSchema,
   /** With no distance and no full stop: "Turn left onto Main Street". */
   instruction: z.string(),
-  /** From this maneuver to the next, as is `durationS`. */
+  /** From this maneuver to the next, as is `durationS`, which leaves out the route's `delayS`. */
   distanceM: z.number().nonnegative(),
   durationS: z.number().nonnegative(),
   /** The point of the polyline at which the maneuver is made. */

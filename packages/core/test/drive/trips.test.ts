@@ -146,6 +146,7 @@ describe('a faster route', () => {
   test.each([
     ['unconfirmed', { confirmCount: 0 }],
     ['on the other carriageway', { headingDeg: 180 }],
+    ['on a cross street', { headingDeg: 90 }],
     ['behind', at(0, 100)],
     ['on another road', at(300, 4000)],
   ])('is not sought for a crash that is %s', (_, fields) => {
@@ -168,5 +169,42 @@ describe('a faster route', () => {
     expect(drive.state.navigation.detour).toBeNull();
     drive.send({ kind: 'hazards', hazards }).along(north(700, 900));
     expect(drive.effects('seekFasterRoute')).toHaveLength(1);
+  });
+
+  test('that is taken while it is being read out is not read out again', () => {
+    const drive = learnOf({}).answer(wayRound(420));
+    drive.send({ kind: 'answerOffer', isAccepted: true }).along(north(300, 500));
+    expect(drive.said().filter((text) => text.includes('saves'))).toHaveLength(1);
+  });
+
+  /** What the time left has on top of driving the rest at the planned pace. */
+  const delayOf = (drive) => {
+    const { remainingS, remainingM } = drive.guidance();
+    return Math.abs(Math.round(remainingS - remainingM / 14));
+  };
+
+  test.each([
+    ['is declined', wayRound(420)],
+    ['saves too little', wayRound(4000)],
+    ['cannot be asked for', null],
+  ])("that %s leaves the crash's delay in the time left, up to the crash", (_, route) => {
+    const drive = learnOf({}).answer(route).send({ kind: 'answerOffer', isAccepted: false });
+    const stretches = [north(300, 310), north(310, 3990), north(3990, 4010)];
+    expect(stretches.map((stretch) => delayOf(drive.along(stretch, 40)))).toEqual([300, 300, 0]);
+  });
+
+  test('that does not exist leaves the driver told of the delay', () => {
+    expect(learnOf({}).answer(wayRound(0)).said().at(-1)).toBe(
+      'There is a crash on your route. It adds about 5 minutes.',
+    );
+  });
+
+  test('is not needed once the crash has cleared, and its delay goes too', () => {
+    const allowedFor = { delayS: CRASH_DELAY_S, durationS: 6000 / 14 + CRASH_DELAY_S };
+    for (const plan of [planThrough(ROAD), planThrough(ROAD, {}, allowedFor)]) {
+      const { drive } = learnOf({}, plan);
+      expect(delayOf(drive)).toBe(300);
+      expect(delayOf(drive.send({ kind: 'hazards', hazards: [] }))).toBe(0);
+    }
   });
 });

@@ -33,12 +33,13 @@ export function describeRoutes(
     const passesBooth = legs.some(
       ({ edge }, leg) => leg < legs.length - 1 && landmarkAfter(network, edge)?.isTollPoint,
     );
+    const delayS = legs.reduce((sum, leg) => sum + leg.delayS, 0);
     return {
       id: randomUUID(),
       name: names[index]!,
       polyline,
-      durationS: rounded(spanS(legs, 0, legs.length)),
-      delayS: legs.reduce((sum, leg) => sum + leg.delayS, 0),
+      durationS: rounded(spanS(legs, 0, legs.length) + delayS),
+      delayS,
       distanceM: rounded(spanM(legs, 0, legs.length)),
       hasTolls: (traits & Trait.toll) !== 0 || passesBooth,
       hasHighways: (traits & Trait.highway) !== 0,

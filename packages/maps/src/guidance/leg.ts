@@ -15,9 +15,10 @@ export function spanM(legs: readonly Leg[], from: number, to: number): number {
   return lengthM;
 }
 
+/** Their driving time, without what crashes add. */
 export function spanS(legs: readonly Leg[], from: number, to: number): number {
   let durationS = 0;
-  for (let i = from; i < to; i++) durationS += legs[i]!.durationS;
+  for (let i = from; i < to; i++) durationS += legs[i]!.durationS - legs[i]!.delayS;
   return durationS;
 }
 

@@ -90,6 +90,7 @@ describe('a confirmed crash', async () => {
     crashAt(eastbound('A', 200));
     expect(map.best('A', 'D').delayS).toBe(CRASH_DELAY_S);
     expect(map.best('A', 'D').durationS).toBeCloseTo(clearS + CRASH_DELAY_S);
+    expect(map.best('A', 'D').steps[0].durationS).toBeLessThanOrEqual(clearS);
   });
 
   test('delays no trip that starts past it or ends before it', () => {
