@@ -1,4 +1,4 @@
-import { cellOf, MINUTE_MS, movePoint, SECOND_MS } from '@driver-alert/core';
+import { cellOf, distanceBetweenM, MINUTE_MS, movePoint, SECOND_MS } from '@driver-alert/core';
 import { expect, test } from 'vitest';
 import { north, report } from '../server/support/hazards';
 import { sell } from '../server/support/market';
@@ -195,4 +195,37 @@ test('a trip that was ended by mistake resumes offline, and alerts nothing twice
   await passBy(app, north(160));
   expect(drive.guidance.getState().remainingM).toBeCloseTo(19_840, -1);
   expect(phoneOf(app).spoken.filter((line) => line.startsWith('Police'))).toHaveLength(1);
+});
+
+test('no report is placed at a fix that the car may have left behind', async () => {
+  const { app, drive } = await setUp();
+  const northAfter = (durationMs) => {
+    app.phone.moveTo(null);
+    app.pass(durationMs);
+    const sighting = drive.sighting();
+    return sighting && Math.round(distanceBetweenM(north(0), sighting));
+  };
+  expect(northAfter(5 * MINUTE_MS), 'standing').toBe(0);
+
+  app.phone.setForeground(false);
+  app.pass(5 * MINUTE_MS);
+  app.phone.setForeground(true);
+  expect(northAfter(0), 'back from a pocket').toBeNull();
+
+  await passBy(app, { ...north(10), accuracyM: 150 });
+  expect(northAfter(0), 'vague').toBeNull();
+
+  await passBy(app, north(100));
+  expect([northAfter(2 * SECOND_MS), northAfter(20 * SECOND_MS)], 'lost').toEqual([100, null]);
+
+  await drive.navigateTo(DEPOT);
+  await passBy(app, north(200));
+  expect(northAfter(20 * SECOND_MS), 'lost on a route').toBe(480);
+});
+
+test('route options start anew once a fix shows the car to be elsewhere', async () => {
+  const { app, drive } = await setUp();
+  drive.showRoutes(DEPOT);
+  await passBy(app, north(5000));
+  await eventually(() => drive.preview.getState().routes[0]?.distanceM).toBeCloseTo(15_000, -1);
 });

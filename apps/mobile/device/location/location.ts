@@ -2,7 +2,7 @@
  * Fixes come from a plain watch while the app is on the screen, and from a system task while a
  * drive or tracking needs them behind a locked one. `reconcile` alone starts and stops the two.
  */
-import { MINUTE_MS, SECOND_MS, type Fix } from '@driver-alert/core';
+import { isOldNews, MINUTE_MS, SECOND_MS, type Fix } from '@driver-alert/core';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
@@ -21,9 +21,6 @@ const TASK_RUN_MS = 4 * MINUTE_MS;
 /** With one more run, this stays under the ten minutes after which expo-task-manager stops timers. */
 const UNBROKEN_RUNS_MS = 5 * MINUTE_MS;
 
-/** A fix that is older than the last by more than this is no repeat: the clock was set back. */
-const REPEAT_WINDOW_MS = MINUTE_MS;
-
 /** iOS ignores `timeInterval`, and with any `distanceInterval` a parked truck would fall silent. */
 const EVERY_FIX = {
   accuracy: Location.Accuracy.BestForNavigation,
@@ -39,7 +36,7 @@ const NOTICES: Record<BackgroundNeed, string> = {
 const listeners = new Set<(fix: Fix) => void>();
 const needs = new Set<BackgroundNeed>();
 let areNeedsKnown = false;
-let lastFixMs = 0;
+let lastFix: Fix | undefined;
 let watch: Location.LocationSubscription | undefined;
 let endTaskRun: (() => void) | undefined;
 let lastBreakMs = Date.now();
@@ -49,8 +46,8 @@ let retry: ReturnType<typeof setTimeout> | undefined;
 /** Both sources give the same readings while both run. */
 function deliver(reading: Location.LocationObject): void {
   const fix = toFix(reading);
-  if (fix.timeMs <= lastFixMs && fix.timeMs > lastFixMs - REPEAT_WINDOW_MS) return;
-  lastFixMs = fix.timeMs;
+  if (lastFix && isOldNews(lastFix, fix)) return;
+  lastFix = fix;
   for (const listener of listeners) listener(fix);
 }
 

@@ -14,9 +14,9 @@ export function ReportButton() {
 
   async function open() {
     if (!(await askForLocation())) return;
-    const car = drive.car.getState();
+    const sighting = drive.sighting();
     device.haptic('tap');
-    if (car) openMapSheet(<ReportSheet sighting={car} />);
+    if (sighting) openMapSheet(<ReportSheet sighting={sighting} />);
     else showToast('Waiting for GPS', { detail: 'A report needs your position.' });
   }
 

@@ -92,7 +92,7 @@ export function createAssistant(account: Driving) {
     store.setState({ transcript: '' });
     for (let turn = 0; turn <= MAX_FOLLOW_UPS; turn++) {
       // A hazard is where the car was when the driver began to speak, not when they finished.
-      const sighting = drive.car.getState();
+      const sighting = drive.sighting();
       store.setState({ phase: 'listening', takesText: false });
       const heard = await drive.voice.listen(hear);
       if (!isCurrent()) return;

@@ -35,7 +35,7 @@ export function watchSituation(account: Driving) {
         nowMs: clock.nowMs(),
         units: user.units,
         locale: account.device.locale,
-        sighting: sighting ?? drive.car.getState(),
+        sighting: sighting ?? drive.sighting(),
         reportableTypes: town.hazardTypes,
         destination: drive.trip.getState().plan?.destination ?? null,
         guidance: drive.guidance.getState(),

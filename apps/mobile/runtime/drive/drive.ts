@@ -8,6 +8,7 @@ import { signalAlerts, stayAwakeOnTrips } from './presence';
 import { createPreview } from './preview';
 import { resumeAndKeepTrip } from './resume';
 import { serveRoutes } from './routing';
+import { watchSighting } from './sighting';
 import { createVoice } from './voice';
 
 /** How far "what is ahead?" looks. */
@@ -62,6 +63,7 @@ export function createDrive(account: Connected) {
   return {
     ...sliceUp(engine),
     ...createPreview(account, engine, setOff),
+    sighting: watchSighting(account, engine),
     places,
     driveBy,
     voice,

@@ -1,4 +1,5 @@
 import {
+  distanceBetweenM,
   measurePath,
   MINUTE_MS,
   pointAlong,
@@ -13,6 +14,8 @@ import { cellsAlong, findRoutes, ROUTE_FAILURES, type FoundRoutes } from './rout
 
 /** A car that has stood this long is not at a light, and may leave its space either way. */
 const PARKED_MS = 3 * MINUTE_MS;
+/** A fix this far from the last shows that the routes start where the car no longer is. */
+const LEAP_M = 300;
 
 interface Preview extends FoundRoutes {
   /** Null while Route options is closed. */
@@ -108,7 +111,8 @@ export function createPreview(
       if (isOnline && preview.getState().failure) reloadRoutes();
     }),
     engine.store.subscribe(({ car }, before) => {
-      if (car && !before.car) reloadRoutes();
+      if (!car || car === before.car) return;
+      if (!before.car || distanceBetweenM(before.car, car) > LEAP_M) reloadRoutes();
     }),
   ];
   subscriptions.forEach(account.onDispose);

@@ -1,6 +1,6 @@
 /** The car's speed and heading, steadied against the drift of a receiver at rest. */
 import { angleBetweenDeg, bearingBetweenDeg, distanceBetweenM } from '../geo';
-import { MINUTE_MS, SECOND_MS } from '../units';
+import { SECOND_MS } from '../units';
 import type { Fix } from './fix';
 
 /** Under this speed the course over ground is noise, and the last good heading holds. */
@@ -11,8 +11,6 @@ export const MOVING_MPS = 2;
  * the sharper the turn that it suggests, the more ground it takes to be believed.
  */
 const BASELINE_M = { straightOn: 8, reversed: 40, first: 15 };
-/** A fix that is older still means that the clock was set back. */
-const LATE_FIX_MS = MINUTE_MS;
 
 /** The latest fix with its gaps filled in. `headingDeg` is null until the car has first moved. */
 export interface Car extends Fix {
@@ -24,13 +22,6 @@ export interface Car extends Fix {
 export const isMoving = (car: { speedMps: number }): boolean => car.speedMps >= MOVING_MPS;
 
 export const secondsBetween = (from: Fix, to: Fix): number => (to.timeMs - from.timeMs) / SECOND_MS;
-
-/** The foreground and the background deliver the same fixes, and not always in order. */
-export function isOldNews(car: Car, fix: Fix): boolean {
-  const ageMs = car.timeMs - fix.timeMs;
-  if (ageMs === 0) return fix.lat === car.lat && fix.lng === car.lng;
-  return ageMs > 0 && ageMs < LATE_FIX_MS;
-}
 
 function baselineM(heldDeg: number | null, courseDeg: number): number {
   if (heldDeg === null) return BASELINE_M.first;

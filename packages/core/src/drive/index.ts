@@ -5,7 +5,7 @@ export { isSpeeding, type Destination, type Plan } from './course';
 export { DANGER_KINDS, hazardsOnPath, isRoadWarning, type DriveHazard } from './dangers';
 export type { DriveItem } from './driveBy';
 export type { DriveEffect, DriveInput } from './events';
-export type * from './fix';
+export { isOldNews, isVague, type Fix } from './fix';
 export { guidanceOf, shownCarOf, type Guidance } from './guidance';
 export { measurePath, pointAlong, type Path } from './path';
 export { describeManeuver } from './prompts';

@@ -5,15 +5,14 @@
  */
 import { angleBetweenDeg, distanceBetweenM, type LatLng } from '../geo';
 import { isMoving, secondsBetween, type Car } from './car';
+import { isVague } from './fix';
 import { passesNear, pointAlong, type Pass, type Path } from './path';
 
 export const OFF_ROUTE_M = 40;
 const OFF_ROUTE_FIXES = 3;
 const ARRIVAL_M = 40;
-/** A vaguer fix comes from masts and not satellites, and cannot place the car on a road. */
-const USABLE_ACCURACY_M = 80;
-/** How much further from the first road a car may roam while it looks for the way out. */
-const CAR_PARK_M = 75;
+/** A car that looks for the way out may get this much further from the first road, and go this far. */
+const CAR_PARK_M = { away: 75, across: 300 };
 /** A road is at most about this much longer than what the fixes show of it. */
 const WINDING = 2;
 /** What a pass costs, in metres of offset, for facing the other way and for each metre skipped. */
@@ -25,8 +24,8 @@ export interface Progress {
   alongM: number;
   /** The last fix that matched, and how far from the line it was. Null until one has. */
   match: (LatLng & { offsetM: number }) | null;
-  /** How far the first fix was from the route's start. */
-  setOffM: number | null;
+  /** The first fix, where that was not on the route. */
+  setOffAt: LatLng | null;
   /** Fixes in a row that did not follow on from `alongM`, and that were off the route outright. */
   strayFixes: number;
   offFixes: number;
@@ -35,7 +34,7 @@ export interface Progress {
 export const NO_PROGRESS: Progress = {
   alongM: 0,
   match: null,
-  setOffM: null,
+  setOffAt: null,
   strayFixes: 0,
   offFixes: 0,
 };
@@ -44,8 +43,6 @@ export const isOffRoute = (progress: Progress): boolean => progress.offFixes >= 
 
 export const hasArrived = (path: Path, { match, alongM }: Progress): boolean =>
   match !== null && path.lengthM - alongM <= ARRIVAL_M;
-
-const isVague = ({ accuracyM }: Car) => (accuracyM ?? 0) > USABLE_ACCURACY_M;
 
 const turnedDeg = (car: Car, pass: Pick<Pass, 'headingDeg'>) =>
   car.headingDeg === null ? 0 : angleBetweenDeg(car.headingDeg, pass.headingDeg);
@@ -97,8 +94,11 @@ export function matchFix(path: Path, progress: Progress, before: Car, car: Car):
     return matchAt(progress, car, elsewhere.alongM, elsewhere.offsetM);
   }
 
-  const setOffM = progress.setOffM ?? sinceMatchM;
-  const isInCarPark = !progress.match && sinceMatchM <= setOffM + CAR_PARK_M;
+  const setOffAt = progress.setOffAt ?? car;
+  const isInCarPark =
+    !progress.match &&
+    sinceMatchM <= distanceBetweenM(setOffAt, pointAlong(path, 0)) + CAR_PARK_M.away &&
+    distanceBetweenM(setOffAt, car) <= CAR_PARK_M.across;
   const isOff = !isInCarPark && passes.every((pass) => isMoving(car) && goesWrongWay(car, pass));
-  return { ...progress, setOffM, strayFixes, offFixes: isOff ? progress.offFixes + 1 : 0 };
+  return { ...progress, setOffAt, strayFixes, offFixes: isOff ? progress.offFixes + 1 : 0 };
 }

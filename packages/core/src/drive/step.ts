@@ -3,12 +3,12 @@
  * clock and does no I/O, so the screen, the background task and a replay all drive alike.
  */
 import { rewordWaitingAlerts, updateAlerts } from './alerts';
-import { isOldNews, moveCar } from './car';
+import { moveCar } from './car';
 import { indexHazards, indexWarnings } from './dangers';
 import { indexItems, passItems } from './driveBy';
 import type { DriveEffect, DriveEvent, Moment } from './events';
 import { answerOffer, hushPastOffer, noteCrashes, offerIfFaster, tendDetour } from './fasterRoute';
-import type { Fix } from './fix';
+import { isFromMasts, isOldNews, type Fix } from './fix';
 import { hasArrived } from './matching';
 import { follow, reckon, type Navigation } from './navigation';
 import { rerouteIfOff, takeReroute } from './reroute';
@@ -22,6 +22,7 @@ const navigate = (state: DriveState, change: (navigation: Navigation) => Navigat
 
 function takeFix(before: DriveState, fix: Fix, isAppOpen: boolean, moment: Moment): DriveState {
   if (before.car && isOldNews(before.car, fix)) return before;
+  if (before.trip && before.car && isFromMasts(fix)) return passTime(before, moment);
   const car = moveCar(before.car, fix);
   let state = noteMovement(endTripAtRest(before, car, moment), car, isAppOpen, moment);
   if (state.navigation) {

@@ -68,6 +68,13 @@ describe('with no route', () => {
     expect(drive.alerted()).toEqual([]);
   });
 
+  test('a fix from masts neither ends an alert nor raises one across town', () => {
+    const hazards = [hazardAt(at(0, 700)), hazardAt(at(1500, 600), { id: 'across town' })];
+    const drive = startDrive({ hazards }).along(north(0, 100));
+    drive.fix({ ...at(1200, 400), accuracyM: 900 }).along(north(130, 200));
+    expect([drive.alerted(), drive.state.alerts.length]).toEqual([['hazard'], 1]);
+  });
+
   test('the question stays a little after the hazard is passed, unless the car turned away', () => {
     const passing = startDrive({ hazards: [hazardAt(at(0, 600))] }).along(north(0, 650));
     expect(passing.state.alerts).toMatchObject([{ passedAtMs: expect.any(Number) }]);

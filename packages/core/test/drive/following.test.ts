@@ -51,6 +51,11 @@ describe('leaving the route', () => {
     expect(drive.effects('reroute')).toHaveLength(1);
   });
 
+  test("is noticed in a car that sets off far from the route's start, and keeps its distance", () => {
+    const drive = startDrive({ plan: planThrough(ROAD) }).along([at(3000, -400), at(3000, 0)]);
+    expect(drive.effects('reroute')).toHaveLength(1);
+  });
+
   test('includes turning round and driving back along it', () => {
     const [{ from }] = underWay()
       .along([at(0, 500), at(0, 400)])

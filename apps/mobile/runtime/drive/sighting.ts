@@ -1,0 +1,30 @@
+import { isMoving, isVague, SECOND_MS, shownCarOf, type Sighting } from '@driver-alert/core';
+import type { Connected } from '../account';
+import { track, type Engine } from './engine';
+
+const FRESH_FIX_MS = 10 * SECOND_MS;
+
+/**
+ * Tells where a report made now would lie, or null where the car may be far from its last fix: it
+ * lost the signal on the move, or the app has been out of sight and has had no fix since.
+ */
+export function watchSighting({ clock, device, onDispose }: Connected, { store }: Engine) {
+  let placedAtMs = 0;
+  let openedAtMs = 0;
+  // In a tunnel, a route goes on placing the car.
+  track(
+    store,
+    ({ car, navigation }) => navigation?.reckonedM ?? car,
+    () => (placedAtMs = clock.steadyMs()),
+  );
+  onDispose(device.foreground.subscribe((isOpen) => isOpen && (openedAtMs = clock.steadyMs())));
+
+  return (): Sighting | null => {
+    const car = shownCarOf(store.getState());
+    if (!car || isVague(car)) return null;
+    // Some receivers fall silent in a standing car, so there the wait alone means nothing.
+    const unwatchedMs = (isMoving(car) ? clock.steadyMs() : openedAtMs) - placedAtMs;
+    const { lat, lng, headingDeg } = car;
+    return unwatchedMs <= FRESH_FIX_MS ? { lat, lng, headingDeg } : null;
+  };
+}
