@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS, SECOND_MS, toIsoTime } from '@driver-alert/core';
+import { partIn } from '@driver-alert/mobile/runtime/reports';
 import { setImmediate } from 'node:timers/promises';
 import { expect, test } from 'vitest';
-import { hazardsNear, north } from '../server/support/hazards';
+import { hazardsNear, north, report } from '../server/support/hazards';
 import { startTown } from '../server/support/town';
 import { eventually, signedInApp } from './support/app';
 
@@ -13,6 +14,7 @@ async function setUp(options?) {
   return {
     town,
     app,
+    witness,
     onServer,
     typesOnServer: async () => (await onServer()).map(({ type }) => type),
   };
@@ -156,6 +158,22 @@ test('a report that is undone while under way is taken back on the server', asyn
   await emptied(app);
   expect(writes(app)).toEqual(['POST /hazards', `DELETE /me/reports/${id}`]);
   expect([await onServer(), app.hazards().things]).toEqual([[], []]);
+});
+
+test('an undone duplicate frees the vote again, and a vote that comes too late troubles nobody', async () => {
+  const { app, witness } = await setUp();
+  const { reports } = app.account;
+  const { hazard } = await report(witness.call);
+  const part = () => partIn(reports.own.getState(), hazard.id);
+  const { id, outcome } = file(app, 'police');
+  await outcome;
+  expect(part()).toBe('reported');
+  reports.undo(id);
+  await eventually(part).toBeNull();
+
+  await witness.call('undoReport', { params: hazard });
+  reports.vote(hazard.id, 'gone');
+  await eventually(app.outbox).toEqual({ pending: [], failed: [] });
 });
 
 test('with timers asleep, fixes alone end a hung request and send it again', async () => {

@@ -9,5 +9,6 @@ export * from './hooks';
 export { noticePath } from './inbox';
 export { discardLocalPhotos, NEW_ITEM, type DraftPhoto, type ItemDraft } from './itemDrafts';
 export { WRITE_RULES, writesTo, type Write } from './outbox/writes';
+export { partIn } from './reports';
 export { startRuntime } from './runtime';
 export type { MapLayerName } from './settings';

@@ -1,4 +1,11 @@
-import { toIsoTime, type HazardType, type HazardVote, type Sighting } from '@driver-alert/core';
+import {
+  toIsoTime,
+  type HazardType,
+  type HazardVote,
+  type PartInHazard,
+  type Sighting,
+} from '@driver-alert/core';
+import { noop } from '@tanstack/react-query';
 import type { Events } from './events';
 import type { Outbox } from './outbox/outbox';
 import type { Scope } from './scope';
@@ -13,10 +20,16 @@ interface OwnHazards {
   votedIds: string[];
 }
 
+export function partIn(own: OwnHazards, hazardId: string): PartInHazard | null {
+  if (hazardId in own.reportedAtMs) return 'reported';
+  return own.votedIds.includes(hazardId) ? 'voted' : null;
+}
+
 /** What the user says about hazards: reports, their undoing, and votes. */
 export function createReports(scope: Scope, events: Events, outbox: Outbox) {
   const { device, api, clock } = scope;
   const own = scope.stored<OwnHazards>('ownHazards', 1, { reportedAtMs: {}, votedIds: [] });
+  let last: { id: string; type: HazardType; atMs: number } | undefined;
 
   const rememberVotes = (ids: string[]) =>
     own.setState(({ votedIds }) => ({
@@ -30,19 +43,37 @@ export function createReports(scope: Scope, events: Events, outbox: Outbox) {
       ),
     }));
 
-  async function learnFromServer() {
+  const forget = (hazardId: string) =>
+    own.setState(({ reportedAtMs, votedIds }) => ({
+      reportedAtMs: Object.fromEntries(
+        Object.entries(reportedAtMs).filter(([id]) => id !== hazardId),
+      ),
+      votedIds: votedIds.filter((id) => id !== hazardId),
+    }));
+
+  /** After an undo, only the server knows whether the user still has a part in that hazard. */
+  async function learnFromServer(undoneHazardId?: string) {
     const { reports, votedHazardIds } = await api('listMyReports', {});
+    if (undoneHazardId) forget(undoneHazardId);
     rememberReports(
       reports.reverse().map(({ hazard, createdAt }) => [hazard.id, Date.parse(createdAt)]),
     );
     rememberVotes(votedHazardIds);
   }
 
-  events.on('ready', () => void learnFromServer().catch(() => undefined));
+  function noLongerLast(reportId: string) {
+    if (last?.id === reportId) last = undefined;
+  }
+
+  events.on('ready', () => void learnFromServer().catch(noop));
+  outbox.onSent('undoReport', ({ hazard }) => void learnFromServer(hazard?.id).catch(noop));
   outbox.onSent('reportHazard', ({ hazard }) => rememberReports([[hazard.id, clock.nowMs()]]));
 
   return {
     own,
+
+    /** The latest report, tapped or spoken, unless it was refused or undone. */
+    last: () => last,
 
     /** `outcome` is that of `outbox.submit`. */
     file: (type: HazardType, { lat, lng, headingDeg }: Sighting) => {
@@ -50,12 +81,16 @@ export function createReports(scope: Scope, events: Events, outbox: Outbox) {
       // A new hazard takes its report's id, and its event may come before the reply.
       rememberReports([[id, clock.nowMs()]]);
       const body = { id, type, lat, lng, headingDeg, createdAt: toIsoTime(device.clock.now()) };
-      return { id, outcome: outbox.submit('reportHazard', { body }, { id }) };
+      const outcome = outbox.submit('reportHazard', { body }, { id });
+      last = { id, type, atMs: clock.nowMs() };
+      outcome.catch(() => noLongerLast(id));
+      return { id, outcome };
     },
 
     undo: (reportId: string) => {
       const queued = outbox.store.getState().pending.find(({ id }) => id === reportId);
       outbox.discard(reportId);
+      noLongerLast(reportId);
       if (queued?.wasTried !== false) outbox.enqueue('undoReport', { params: { id: reportId } });
     },
 

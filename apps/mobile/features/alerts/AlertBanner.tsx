@@ -2,7 +2,7 @@ import { DANGER_KINDS, isRoadWarning, type Alert, type HazardVote } from '@drive
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useAccount, useFormatDistance } from '../../runtime';
+import { partIn, useAccount, useFormatDistance } from '../../runtime';
 import {
   Column,
   floating,
@@ -69,12 +69,11 @@ function Next({ alert }: { alert: Alert }) {
 export function AlertBanner() {
   const { drive, reports } = useAccount();
   const alerts = useStore(drive.alerts);
-  const { reportedAtMs, votedIds } = useStore(reports.own);
+  const own = useStore(reports.own);
   const formatDistance = useFormatDistance();
   const isCramped = useIsCramped();
 
-  const mayVote = ({ id, type }: Alert) =>
-    !isRoadWarning(type) && !(id in reportedAtMs) && !votedIds.includes(id);
+  const mayVote = ({ id, type }: Alert) => !isRoadWarning(type) && !partIn(own, id);
   const ahead = alerts.filter(({ passedAtMs }) => passedAtMs === null);
   const alert =
     ahead.find(({ distanceM }) => distanceM <= PRESSING_M) ??

@@ -5,7 +5,7 @@ import IconFlag from '@tabler/icons-react-native/IconFlag';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { useAccount, useFormatDistance, useHere, useNowMs } from '../../runtime';
+import { partIn, useAccount, useFormatDistance, useHere, useNowMs } from '../../runtime';
 import {
   Banner,
   Button,
@@ -24,9 +24,9 @@ import { describeConfirms, describeExpiry } from './words';
 
 function Votes({ id }: { id: string }) {
   const { reports } = useAccount();
-  const { reportedAtMs, votedIds } = useStore(reports.own);
-  if (id in reportedAtMs) return <Banner text="You reported this" icon={IconCheck} />;
-  if (votedIds.includes(id)) return <Banner text="Thanks for your vote" icon={IconCheck} />;
+  const part = useStore(reports.own, (own) => partIn(own, id));
+  if (part === 'reported') return <Banner text="You reported this" icon={IconCheck} />;
+  if (part === 'voted') return <Banner text="Thanks for your vote" icon={IconCheck} />;
   return (
     <ButtonRow>
       <Button

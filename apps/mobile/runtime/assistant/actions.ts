@@ -2,7 +2,6 @@ import { LIMITS, MAX_POINTS_AHEAD, RefusedError, type ApiRequest } from '@driver
 import {
   isMoving,
   MAX_SPOKEN_PLACES,
-  measurePath,
   noneNearbyReply,
   notFoundReply,
   onlyPlaceNamed,
@@ -27,7 +26,7 @@ import type { Driving } from './situation';
 const STOP_LOOKOUT_M = 15_000;
 
 /** Carries out what the dialogue has decided, and words the outcome. */
-export function createActions(account: Driving, forgetReport: () => void) {
+export function createActions(account: Driving) {
   const { api, drive, reports } = account;
   const provider = serverProvider(api);
   const units = () => account.profile.getState().user.units;
@@ -38,11 +37,10 @@ export function createActions(account: Driving, forgetReport: () => void) {
   }
 
   function tripAhead(): ApiRequest<'findStops'>['body']['trip'] {
-    const { plan } = drive.trip.getState();
+    const { plan, path } = drive.trip.getState();
     const guidance = drive.guidance.getState();
-    if (!plan || !guidance) return undefined;
-    const { route, destination, avoidTolls, avoidHighways } = plan;
-    const path = measurePath(route.polyline);
+    if (!plan || !path || !guidance) return undefined;
+    const { destination, avoidTolls, avoidHighways } = plan;
     const stepM = Math.min(STOP_LOOKOUT_M, guidance.remainingM) / MAX_POINTS_AHEAD;
     const ahead = Array.from({ length: MAX_POINTS_AHEAD }, (_, at) =>
       pointAlong(path, guidance.alongM + (at + 1) * stepM),
@@ -105,14 +103,11 @@ export function createActions(account: Driving, forgetReport: () => void) {
       case 'report':
         return reports.file(decision.type, decision.sighting).outcome.then(
           (sent) => reportedReply(decision.type, sent !== null),
-          (error: unknown) => {
-            forgetReport();
-            return error instanceof RefusedError ? { text: error.message } : REPLIES.unavailable;
-          },
+          (error: unknown) =>
+            error instanceof RefusedError ? { text: error.message } : REPLIES.unavailable,
         );
       case 'undo':
         reports.undo(decision.id);
-        forgetReport();
         return undoneReply(decision.type);
       case 'vote':
         reports.vote(decision.hazardId, decision.vote);

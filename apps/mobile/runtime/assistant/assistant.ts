@@ -33,7 +33,7 @@ export function createAssistant(account: Driving) {
   const { device, drive, clock } = account;
   const store = createStore(() => CLOSED);
   const situation = watchSituation(account);
-  const carryOut = createActions(account, situation.forgetReport);
+  const carryOut = createActions(account);
   let exchanges = 0;
   let closeAtMs = Infinity;
 

@@ -1,36 +1,27 @@
 import type { Question, Reply, Sighting, Situation } from '@driver-alert/core';
 import type { Connected } from '../account';
 import type { createDrive } from '../drive/drive';
+import { partIn } from '../reports';
 
 export type Driving = Connected & { drive: ReturnType<typeof createDrive> };
 
-/** Gathers what the dialogue needs to know, and remembers what "undo" and "repeat" refer to. */
+/** Gathers what the dialogue needs to know, and remembers what "repeat" refers to. */
 export function watchSituation(account: Driving) {
-  const { drive, outbox, clock } = account;
-  let lastReport: Situation['lastReport'];
+  const { drive, reports, clock } = account;
   let lastAnswer: { reply: Reply; afterPrompt: string | null } | undefined;
 
-  // Every report passes through the outbox, so one that was tapped can be undone by voice too.
-  outbox.store.subscribe(({ pending }, before) => {
-    const write = pending.at(-1);
-    if (!write || before.pending.includes(write)) return;
-    if (write.name === 'undoReport') lastReport = undefined;
-    if (write.name === 'reportHazard') lastReport = { ...write.request.body, atMs: clock.nowMs() };
-  });
-
   function lastSaid(question: Question | undefined): Reply | undefined {
-    const prompt = drive.lastPrompt();
+    const prompt = drive.voice.lastPrompt();
     const isPromptNewer = prompt !== null && prompt !== lastAnswer?.afterPrompt;
     return isPromptNewer && !question ? { text: prompt } : lastAnswer?.reply;
   }
 
   return {
-    noteAnswer: (reply: Reply) => void (lastAnswer = { reply, afterPrompt: drive.lastPrompt() }),
-    forgetReport: () => (lastReport = undefined),
+    noteAnswer: (reply: Reply) =>
+      void (lastAnswer = { reply, afterPrompt: drive.voice.lastPrompt() }),
 
     read(question: Question | undefined, sighting?: Sighting | null): Situation {
       const { user, town } = account.profile.getState();
-      const alert = drive.lastAlert();
       return {
         nowMs: clock.nowMs(),
         units: user.units,
@@ -46,11 +37,10 @@ export function watchSituation(account: Driving) {
           isStale:
             account.nearby.hazards.getState().isStale || !account.device.network.online.get(),
         }),
-        lastAlert: alert && {
-          ...alert,
-          hasVoted: account.reports.own.getState().votedIds.includes(alert.id),
-        },
-        lastReport,
+        alerted: drive
+          .alertedNearby()
+          .map(({ id, type }) => ({ id, type, part: partIn(reports.own.getState(), id) })),
+        lastReport: reports.last(),
         lastSaid: lastSaid(question),
         question,
       };

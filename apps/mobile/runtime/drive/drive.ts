@@ -1,4 +1,11 @@
-import { guidanceOf, hazardsAhead, shownCarOf, snapshotOf, type Plan } from '@driver-alert/core';
+import {
+  alertedNearby,
+  guidanceOf,
+  hazardsAhead,
+  shownCarOf,
+  snapshotOf,
+  type Plan,
+} from '@driver-alert/core';
 import type { Connected } from '../account';
 import { createDriveBy } from './driveBy';
 import { createEngine, type Engine } from './engine';
@@ -21,6 +28,7 @@ const sliceUp = ({ slice }: Engine) => ({
   trip: slice(({ trip, navigation, pause }) => ({
     isOn: trip !== null,
     plan: navigation?.course.plan ?? null,
+    path: navigation?.course.path ?? null,
     /** A faster route that waits for the driver's answer. */
     offer: navigation?.detour?.stage === 'offered' ? navigation.detour : null,
     arrivedAt: pause?.arrivedAt ?? null,
@@ -35,13 +43,8 @@ export function createDrive(account: Connected) {
   const engine = createEngine(readPrefs(account), account.clock.nowMs);
   const { send } = engine;
   const { places, remember } = createPlaces(account);
-  const { lastPrompt, ...voice } = createVoice(account, engine);
+  const voice = createVoice(account, engine);
   const driveBy = createDriveBy(account, engine);
-
-  let lastAlertId: string | null = null;
-  engine.onEffect((effect) => {
-    if (effect.kind === 'hazardAlert') lastAlertId = effect.id;
-  });
 
   function setOff(plan: Plan, opening?: string) {
     if (account.isDisposed()) return;
@@ -67,7 +70,6 @@ export function createDrive(account: Connected) {
     places,
     driveBy,
     voice,
-    lastPrompt,
     startAlerts: () => send({ kind: 'startTrip', plan: null }),
     endTrip,
     /** Returns the way back into the trip as it now is, which needs no network. */
@@ -82,7 +84,6 @@ export function createDrive(account: Connected) {
     dismissAlert: (id: string) => send({ kind: 'dismissAlert', id }),
     dismissArrival: () => send({ kind: 'dismissArrival' }),
     hazardsAhead: () => hazardsAhead(engine.store.getState(), LOOKOUT_M, account.clock.nowMs()),
-    /** The hazard that alerted last, while it is still active. */
-    lastAlert: () => account.nearby.hazards.getState().things.find(({ id }) => id === lastAlertId),
+    alertedNearby: () => alertedNearby(engine.store.getState()),
   };
 }

@@ -5,7 +5,6 @@
 import { isRefusal, RefusedError, type ApiReply, type ApiRequest } from '@driver-alert/contract';
 import { MINUTE_MS, toIsoTime } from '@driver-alert/core';
 import mitt from 'mitt';
-import type { Unsubscribe } from '../../device';
 import { createBackoff } from '../backoff';
 import type { Events } from '../events';
 import type { Scope } from '../scope';
@@ -69,9 +68,10 @@ export function createOutbox(scope: Scope, events: Events) {
 
   function giveUp(write: Write, error: Error) {
     const isWanted = store.getState().pending.includes(write);
+    const { failure, harmless = [] } = WRITE_RULES[write.name];
     const waiter = takeOut(write);
     if (waiter) waiter.reject(error);
-    else if (isWanted && WRITE_RULES[write.name].failure !== null) {
+    else if (isWanted && failure !== null && !harmless.some((code) => isRefusal(error, code))) {
       store.setState(({ failed }) => ({
         failed: [...failed, { ...write, reason: error.message }],
       }));
@@ -188,11 +188,9 @@ export function createOutbox(scope: Scope, events: Events) {
     onSent: <Name extends WriteName>(
       name: Name,
       listener: (reply: ApiReply<Name>, request: ApiRequest<Name>) => void,
-    ): Unsubscribe => {
-      const handler = ({ reply, request }: { reply: unknown; request: unknown }) =>
-        listener(reply as ApiReply<Name>, request as ApiRequest<Name>);
-      sent.on(name, handler);
-      return () => sent.off(name, handler);
-    },
+    ): void =>
+      sent.on(name, ({ reply, request }) =>
+        listener(reply as ApiReply<Name>, request as ApiRequest<Name>),
+      ),
   };
 }

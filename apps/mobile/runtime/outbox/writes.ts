@@ -1,4 +1,4 @@
-import type { ApiRequest, EndpointName } from '@driver-alert/contract';
+import type { ApiRequest, EndpointName, RefusalCode } from '@driver-alert/contract';
 import { MAX_REPORT_AGE_MS, MINUTE_MS } from '@driver-alert/core';
 
 interface WriteRule {
@@ -8,6 +8,8 @@ interface WriteRule {
   outdates: EndpointName[];
   /** How long it may wait. */
   maxAgeMs?: number;
+  /** Refusals by which the user loses nothing, and is not to be troubled with. */
+  harmless?: RefusalCode[];
 }
 
 const ITEMS: EndpointName[] = ['browseItems', 'listMyItems', 'getItem'];
@@ -21,7 +23,11 @@ const RULES = {
     maxAgeMs: MAX_REPORT_AGE_MS,
   },
   undoReport: { failure: "Your report wasn't taken back", outdates: ['listMyReports'] },
-  voteOnHazard: { failure: "Your vote wasn't counted", outdates: [] },
+  voteOnHazard: {
+    failure: "Your vote wasn't counted",
+    outdates: [],
+    harmless: ['hazard_ended', 'already_voted'],
+  },
   updateMe: { failure: "Your settings weren't saved", outdates: [] },
   createItem: { failure: "Your item wasn't published", outdates: ITEMS },
   updateItem: { failure: "Your item wasn't changed", outdates: ITEMS },

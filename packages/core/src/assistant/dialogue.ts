@@ -1,6 +1,6 @@
 /** What to do about an utterance, given what was asked last and how the drive stands. */
 import type { DangerAhead, Destination, Guidance, VoiceMode } from '../drive';
-import type { HazardType, HazardVote, Sighting } from '../hazards';
+import type { HazardType, HazardVote, PartInHazard, Sighting } from '../hazards';
 import { MINUTE_MS, type Units } from '../units';
 import type { Intent } from './intent';
 import { parseIntent } from './parse/parseIntent';
@@ -36,7 +36,8 @@ export interface Situation {
   hasOffer: boolean;
   saved: Record<'home' | 'work', Destination | null>;
   ahead: () => { hazards: DangerAhead[]; isStale: boolean };
-  lastAlert: { id: string; type: HazardType; hasVoted: boolean } | undefined;
+  /** The hazards that a vote may mean, nearest first. */
+  alerted: { id: string; type: string; part: PartInHazard | null }[];
   lastReport: { id: string; type: HazardType; atMs: number } | undefined;
   /** The last thing that the app said, as the assistant or as the guide. */
   lastSaid: Reply | undefined;
@@ -84,6 +85,17 @@ function decideUndo({ lastReport, nowMs }: Situation): Decision {
   return { kind: 'undo', id: lastReport.id, type: lastReport.type };
 }
 
+function decideVote(
+  { vote, about }: Extract<Intent, { kind: 'vote' }>,
+  { alerted }: Situation,
+): Decision {
+  // "The cop is gone" answers an alert of hidden police too.
+  const meant = alerted.find(({ type }) => type.endsWith(about ?? ''));
+  if (!meant) return say(REPLIES.noAlert);
+  if (!meant.part) return { kind: 'vote', hazardId: meant.id, vote };
+  return say(meant.part === 'voted' ? REPLIES.alreadyVoted : REPLIES.ownReport);
+}
+
 /** Undefined where the driver ignores the question and wants something else. */
 function takeAnswer(
   question: Question,
@@ -117,7 +129,7 @@ function takeAnswer(
 }
 
 function act(intent: Intent, situation: Situation): Decision {
-  const { units, destination, guidance, lastAlert } = situation;
+  const { units, destination, guidance } = situation;
   switch (intent.kind) {
     case 'nearest':
     case 'question':
@@ -136,11 +148,7 @@ function act(intent: Intent, situation: Situation): Decision {
     case 'undo':
       return decideUndo(situation);
     case 'vote':
-      // "The cop is gone" answers an alert of hidden police too.
-      if (!lastAlert?.type.endsWith(intent.about ?? '')) return say(REPLIES.noAlert);
-      return lastAlert.hasVoted
-        ? say(REPLIES.alreadyVoted)
-        : { kind: 'vote', hazardId: lastAlert.id, vote: intent.vote };
+      return decideVote(intent, situation);
     case 'ahead': {
       const { hazards, isStale } = situation.ahead();
       return say(aheadReply(hazards, isStale, units));

@@ -58,6 +58,7 @@ export const REPLIES = {
   nothingToUndo: { text: "There's no recent report to undo." },
   noAlert: { text: "There's no recent alert about that." },
   alreadyVoted: { text: "You've already answered that one." },
+  ownReport: { text: "You can't vote on your own report." },
   still_there: { text: 'Thanks. Marked as still there.' },
   gone: { text: 'Thanks. Marked as gone.' },
 } satisfies Record<string, Reply>;

@@ -26,6 +26,8 @@ const RECEDING_M = 100;
 const JUST_FILED_MS = 10 * MINUTE_MS;
 /** A hazard may lie beside the route, and the car too. */
 const SEARCH_MARGIN_M = 100;
+/** What a fast car covers while its driver opens the assistant and speaks. */
+const SPEAKING_UP_M = 1000;
 
 export interface Alert extends DangerAhead {
   passedAtMs: number | null;
@@ -125,4 +127,15 @@ export function rewordWaitingAlerts(
     .filter(({ id }) => isWaiting(speech, id))
     .map((alert) => lineOf(alert, prefs.units));
   return { ...speech, waiting: [...others, ...lines] };
+}
+
+/** What a spoken vote may mean: the hazards that have alerted and are still near, nearest first. */
+export function alertedNearby({ car, trip, hazards, prefs }: DriveState): Danger[] {
+  if (!car || !trip) return [];
+  const distanceM = ({ sightings }: Danger) =>
+    Math.min(...sightings.map((sighting) => distanceBetweenM(car, sighting)));
+  return hazards
+    .near(car, prefs.alertPrefs.distanceM + SPEAKING_UP_M)
+    .filter(({ id }) => trip.alertedIds.has(id))
+    .sort((a, b) => distanceM(a) - distanceM(b));
 }

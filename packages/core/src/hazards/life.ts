@@ -10,6 +10,9 @@ const TRUST_FOR_DISPROVED = -1;
 export const HAZARD_VOTES = ['still_there', 'gone'] as const;
 export type HazardVote = (typeof HAZARD_VOTES)[number];
 
+/** What a user has had to do with a hazard. Either rules out a vote. */
+export type PartInHazard = 'reported' | 'voted';
+
 export interface VoteCounts {
   confirmCount: number;
   goneCount: number;

@@ -130,18 +130,20 @@ describe('a report', () => {
   });
 });
 
-test('a vote goes to the last alert, once, unless it names another hazard', () => {
-  const lastAlert = { id: 'h', type: 'hidden_police', hasVoted: false };
-  expect(heard('the cop is gone', { lastAlert })).toEqual({
+test("a vote goes to the nearest alert that it may mean, once, and not to the driver's own", () => {
+  const police = { id: 'h', type: 'hidden_police', part: null };
+  const alerted = [{ id: 'c', type: 'crash', part: null }, police];
+  expect(heard('the cop is gone', { alerted })).toEqual({
     kind: 'vote',
     hazardId: 'h',
     vote: 'gone',
   });
-  expect(said('the pothole is gone', { lastAlert })).toBe(REPLIES.noAlert.text);
-  expect(said('still there')).toBe(REPLIES.noAlert.text);
-  expect(said('gone', { lastAlert: { ...lastAlert, hasVoted: true } })).toBe(
-    REPLIES.alreadyVoted.text,
-  );
+  expect(heard('gone', { alerted }).hazardId).toBe('c');
+  expect(said('the pothole is gone', { alerted })).toBe(REPLIES.noAlert.text);
+  expect(said('still there', { alerted: [] })).toBe(REPLIES.noAlert.text);
+  expect(
+    ['voted', 'reported'].map((part) => said('gone', { alerted: [{ ...police, part }] })),
+  ).toEqual([REPLIES.alreadyVoted.text, REPLIES.ownReport.text]);
 });
 
 test('questions about the drive are answered from it, and no limit is guessed', () => {

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { angleBetweenDeg, distanceBetweenM, hazardsAhead, snapshotOf } from '../../src';
+import {
+  alertedNearby,
+  angleBetweenDeg,
+  distanceBetweenM,
+  hazardsAhead,
+  snapshotOf,
+} from '../../src';
 import { at, hazardAt, planThrough, startDrive } from './support';
 
 const north = (fromM, toM) => [at(0, fromM), at(0, toM)];
@@ -73,6 +79,13 @@ describe('with no route', () => {
     const drive = startDrive({ hazards }).along(north(0, 100));
     drive.fix({ ...at(1200, 400), accuracyM: 900 }).along(north(130, 200));
     expect([drive.alerted(), drive.state.alerts.length]).toEqual([['hazard'], 1]);
+  });
+
+  test('a spoken vote means the hazard just passed, not the one that alerted last', () => {
+    const hazards = [500, 1200, 1600].map((northM) => hazardAt(at(0, northM), { id: northM }));
+    const drive = startDrive({ hazards });
+    const meantAfter = (road) => alertedNearby(drive.along(road).state).map(({ id }) => id);
+    expect([north(0, 600), north(600, 3600)].map(meantAfter)).toEqual([[500, 1200], []]);
   });
 
   test('the question stays a little after the hazard is passed, unless the car turned away', () => {
