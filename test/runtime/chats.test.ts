@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { PER_REPLY } from '@driver-alert/server/limits';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { isSameTurn } from '../../apps/mobile/runtime/chats/thread';
 import { askAbout, say, sell } from '../server/support/market';
 import { startTown } from '../server/support/town';
@@ -90,6 +91,43 @@ test("a deleted account's messages go from the other side's phone too", async ()
   );
   await load();
   expect(texts()).toEqual(['0']);
+});
+
+test('the list pages back to the oldest conversation, and keeps its length when it is refreshed', async () => {
+  const pageSize = vi.spyOn(PER_REPLY, 'conversations', 'get').mockReturnValue(2);
+  onTestFinished(() => pageSize.mockRestore());
+  const town = await startTown();
+  const [ana, carla] = [await town.signIn('ana'), await town.signIn('Carla')];
+  for (let count = 0; count < 5; count++) await say(ana, await askAbout(ana, await sell(carla)));
+  const { chats, queries } = (await signedInApp(town)).account;
+  const countAfter = async (...loads) => {
+    await Promise.all(loads);
+    return Object.keys(chats.conversations.getState().byId).length;
+  };
+
+  expect(await countAfter()).toBe(2);
+  expect(await countAfter(chats.loadMore(), chats.loadMore())).toBe(4);
+  expect(await countAfter(queries.query(chats.listQuery))).toBe(4);
+  expect(await countAfter(chats.loadMore())).toBe(5);
+  expect(chats.conversations.getState().nextCursor).toBeNull();
+});
+
+test('a message costs one receipt in view and one out of view, and a restart none', async () => {
+  const { app, chats, id, write, carlasView } = await openThread();
+  const receiptsOf = ({ wire }) =>
+    wire.requests.filter((request) => /^P\w+ \/conversations\/.*\/(?!messages)/.test(request));
+  const leave = chats.view(id);
+  await write(1);
+  await eventually(carlasView).toMatchObject({ counterpartReadSeq: 2 });
+  leave();
+  await write(1);
+  await eventually(carlasView).toMatchObject({ counterpartDeliveredSeq: 3 });
+  await app.settle();
+
+  const restarted = await app.restart();
+  await restarted.next('pong');
+  await restarted.settle();
+  expect([app, restarted].map((each) => receiptsOf(each).length)).toEqual([2, 0]);
 });
 
 test('messages share a caption only while its sender, time and delivery state hold for each', () => {

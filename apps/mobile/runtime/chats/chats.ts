@@ -3,6 +3,7 @@ import type { ApiRequest, Conversation } from '@driver-alert/contract';
 import { noop, queryOptions } from '@tanstack/react-query';
 import type { Unsubscribe } from '../../device';
 import type { Connected } from '../account';
+import { createConversations } from './conversations';
 import { counterpartOf, lastSeqOf } from './thread';
 import { createThreads } from './threads';
 
@@ -10,65 +11,42 @@ export type Chats = ReturnType<typeof createChats>;
 
 export const threadPath = (conversationId: string) => `/chats/${conversationId}`;
 
-interface Conversations {
-  byId: Record<string, Conversation>;
-  isListed: boolean;
-}
-
 export function createChats(account: Connected) {
   const { api, device, events, outbox, queries } = account;
   const userId = account.profile.getState().user.id;
-  const conversations = account.stored<Conversations>('conversations', 1, {
-    byId: {},
-    isListed: false,
-  });
+  const conversations = createConversations(account, (id) => id === openId);
+  const { held, take } = conversations;
   const threads = createThreads(account);
-  const acknowledgedSeqs = new Map<string, number>();
+  const readSeqs = new Map<string, number>();
   let openId: string | undefined;
 
-  const held = () => conversations.getState().byId;
   const isInView = (id: string) => id === openId && device.foreground.get();
 
   function acknowledge(id: string, state: 'delivered' | 'read', seq: number) {
-    const key = `${state} ${id}`;
-    if (seq <= (acknowledgedSeqs.get(key) ?? 0)) return;
-    acknowledgedSeqs.set(key, seq);
-    outbox.enqueue('acknowledgeMessages', { params: { id }, body: { state, seq } }, { id: key });
+    const request = { params: { id }, body: { state, seq } };
+    outbox.enqueue('acknowledgeMessages', request, { id: `${state} ${id}` });
   }
 
   function readWhatIsInView() {
     if (openId === undefined || !isInView(openId)) return;
     const thread = threads.store.getState()[openId];
-    if (thread && held()[openId]?.unreadCount) acknowledge(openId, 'read', lastSeqOf(thread));
+    const seq = thread && held()[openId]?.unreadCount ? lastSeqOf(thread) : 0;
+    if (seq <= (readSeqs.get(openId) ?? 0)) return;
+    readSeqs.set(openId, seq);
+    acknowledge(openId, 'read', seq);
   }
 
-  function replaceAll(byId: Conversations['byId']) {
-    const before = held();
-    conversations.setState({ byId });
-    for (const conversation of Object.values(byId)) {
-      const { id, unreadCount, lastMessage } = conversation;
-      if (unreadCount > 0 && lastMessage) acknowledge(id, 'delivered', lastMessage.seq);
-      // The messages of a deleted account go from this phone too.
-      if (before[id] && counterpartOf(before[id], userId) !== counterpartOf(conversation, userId)) {
-        threads.forget(id);
-        void queries.invalidateQueries({ queryKey: threadQuery(id).queryKey });
-      }
+  function noteChange(conversation: Conversation, before: Conversation | undefined) {
+    const { id, unreadCount, lastMessage } = conversation;
+    const seq = lastMessage?.seq ?? 0;
+    // The outbox outlasts a restart, so a message that is held has had its receipt.
+    const knownSeq = Math.max(before?.lastMessage?.seq ?? 0, readSeqs.get(id) ?? 0);
+    if (unreadCount > 0 && seq > knownSeq) acknowledge(id, 'delivered', seq);
+    // The messages of a deleted account go from this phone too.
+    if (before && counterpartOf(before, userId) !== counterpartOf(conversation, userId)) {
+      threads.forget(id);
+      void queries.invalidateQueries({ queryKey: threadQuery(id).queryKey });
     }
-    readWhatIsInView();
-  }
-
-  const take = ({ conversation }: { conversation: Conversation }) =>
-    replaceAll({ ...held(), [conversation.id]: conversation });
-
-  /** What was pushed while the list was on its way is newer than the list. */
-  async function fetchList() {
-    const before = held();
-    const { conversations: listed } = await api('listConversations', { query: {} });
-    const pushed = Object.values(held()).filter((each) => each !== before[each.id]);
-    const open = Object.values(held()).filter(({ id }) => id === openId);
-    replaceAll(Object.fromEntries([...open, ...listed, ...pushed].map((each) => [each.id, each])));
-    conversations.setState({ isListed: true });
-    return null;
   }
 
   async function fetchThread(id: string) {
@@ -82,20 +60,27 @@ export function createChats(account: Connected) {
   }
 
   // The stores hold the data. The queries say how fetching goes, and run again when outdated.
-  const listQuery = queryOptions({ queryKey: ['listConversations'], queryFn: fetchList });
+  const listQuery = queryOptions({
+    queryKey: ['listConversations'],
+    queryFn: conversations.refresh,
+  });
   const threadQuery = (id: string) =>
     queryOptions({ queryKey: ['getConversation', id], queryFn: () => fetchThread(id) });
 
   events.on('ready', () => void queries.query(listQuery).catch(noop));
-  events.on('conversationChanged', take);
   outbox.onSent('acknowledgeMessages', (reply) => {
     if (!events.isLive()) take(reply);
+  });
+  conversations.store.subscribe(({ byId }, before) => {
+    readWhatIsInView();
+    for (const each of Object.values(byId)) noteChange(each, before.byId[each.id]);
   });
   threads.store.subscribe(readWhatIsInView);
   account.onDispose(device.foreground.subscribe(readWhatIsInView));
 
   return {
-    conversations,
+    conversations: conversations.store,
+    loadMore: conversations.loadMore,
     threads: threads.store,
     /** What is typed and not yet sent, by conversation. */
     drafts: account.stored<Record<string, string | undefined>>('messageDrafts', 1, {}),

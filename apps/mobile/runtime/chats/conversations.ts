@@ -1,0 +1,67 @@
+import type { Conversation } from '@driver-alert/contract';
+import type { Connected } from '../account';
+
+interface Conversations {
+  byId: Record<string, Conversation>;
+  isListed: boolean;
+  /** Null once the oldest is held. */
+  nextCursor: string | null;
+}
+
+/** The list of the user's conversations, as far back as they have paged. */
+export function createConversations(
+  { api, stored, events }: Connected,
+  isOpen: (id: string) => boolean,
+) {
+  const store = stored<Conversations>('conversations', 1, {
+    byId: {},
+    isListed: false,
+    nextCursor: null,
+  });
+  const held = () => store.getState().byId;
+  const indexed = (all: Conversation[]) => Object.fromEntries(all.map((each) => [each.id, each]));
+  let pageCount = 1;
+
+  const take = ({ conversation }: { conversation: Conversation }) =>
+    store.setState({ byId: { ...held(), [conversation.id]: conversation } });
+
+  async function fetchPages(count: number, from: string | null) {
+    const before = held();
+    const listed: Conversation[] = [];
+    let nextCursor = from;
+    do {
+      const page = await api('listConversations', { query: { cursor: nextCursor ?? undefined } });
+      listed.push(...page.conversations);
+      nextCursor = page.nextCursor;
+    } while (nextCursor !== null && --count > 0);
+    // What was pushed while the pages were on their way is newer than they are.
+    const pushed = Object.values(held()).filter((each) => each !== before[each.id]);
+    return { fresh: [...listed, ...pushed], nextCursor };
+  }
+
+  events.on('conversationChanged', take);
+
+  return {
+    store,
+    held,
+    take,
+
+    refresh: async () => {
+      const { fresh, nextCursor } = await fetchPages(pageCount, null);
+      // The list leaves out a conversation in which nothing is written yet.
+      const open = Object.values(held()).filter(({ id }) => isOpen(id));
+      store.setState({ byId: indexed([...open, ...fresh]), isListed: true, nextCursor });
+      return null;
+    },
+
+    loadMore: async () => {
+      const cursor = store.getState().nextCursor;
+      if (cursor === null) return;
+      const { fresh, nextCursor } = await fetchPages(1, cursor);
+      // A page fits only the end that it was asked for.
+      if (store.getState().nextCursor !== cursor) return;
+      pageCount++;
+      store.setState({ byId: { ...held(), ...indexed(fresh) }, nextCursor });
+    },
+  };
+}
