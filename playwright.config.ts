@@ -2,9 +2,6 @@ import { defineConfig } from '@playwright/test';
 import { look } from './test/browser/support/look';
 import { CHROMIUM } from './test/support/chromium';
 
-// Playwright's own TypeScript loader does not reach the server's threads.
-process.env.NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} --import tsx`;
-
 export default defineConfig({
   testDir: 'test/browser',
   globalSetup: './test/browser/support/prepare.ts',

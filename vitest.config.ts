@@ -8,8 +8,6 @@ const serverTests = (database) => ({
     setupFiles: ['test/support/seedProperties.ts'],
     // Each test has a server of its own, so the files can share the loading of its modules.
     isolate: false,
-    // The region's threads load TypeScript by themselves.
-    execArgv: ['--import', 'tsx'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000 } },
@@ -39,7 +37,6 @@ export default defineConfig({
         test: {
           name: 'builds',
           include: ['test/builds/*.test.ts'],
-          execArgv: ['--import', 'tsx'],
           fileParallelism: false,
           hookTimeout: 1_200_000,
           testTimeout: 60_000,

@@ -5,7 +5,6 @@ import { networkInterfaces } from 'node:os';
 import { join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { readManifest, RegionError } from '@driver-alert/maps';
-import { openRegion } from '@driver-alert/server/region/openRegion';
 import { SetupError } from '@driver-alert/server/settings';
 import type { HTTPMethods } from 'fastify';
 import { createMovableClock } from './clock';
@@ -13,6 +12,7 @@ import { placeDemo } from './demo/content';
 import { DEMO_REGION_DIR, DEMO_START, prepareDemoRegion } from './demo/region';
 import { openGateway } from './gateway';
 import { PHONE_METRO_PORT, startPhoneMetro, startWebMetro } from './metro';
+import { openRegionFromSource } from './openRegion';
 import { createPanelServer, isForPanel } from './panelServer';
 import { openDevTown } from './town';
 
@@ -99,7 +99,7 @@ async function main(): Promise<void> {
   const { name, locality } = readManifest(regionDir);
   console.log(`Starting the server for ${name}`);
   const { databaseFile, clock, saveClock } = openDataFolder(name, fresh);
-  const region = await openRegion(regionDir);
+  const region = await openRegionFromSource(regionDir);
   const town = await openDevTown({ url, databaseFile, clock, region });
   const isForServer = ({ method, url = '' }: IncomingMessage) =>
     Boolean(town.app.findRoute({ method: method as HTTPMethods, url }));

@@ -1,7 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
-import { endpoints, MAP_PATHS } from '@driver-alert/contract';
+import { endpoints, MAP_FONT, MAP_PATHS } from '@driver-alert/contract';
 import { describe, expect, test, vi } from 'vitest';
 import { report } from './support/hazards';
 import { tempDir } from './support/processes';
@@ -142,6 +142,16 @@ describe('the map', () => {
     expect((await get(MAP_PATHS.tile('last', 14, 1, 2))).headers['cache-control']).toBe('no-cache');
     expect((await get(MAP_PATHS.tile('fixed', 0, 0, 0))).statusCode).toBe(204);
     expect((await get(MAP_PATHS.tile('fixed', 1, 2, 0))).statusCode).toBe(400);
+  });
+
+  test('answers for each range of its font, as an offline pack asks for all', async () => {
+    const { get } = await startApp();
+    const ask = (range) => get(MAP_PATHS.glyphs(MAP_FONT, range));
+    expect((await ask('1024-1279')).rawPayload.length).toBeGreaterThan(10_000);
+    expect(await ask('57344-57599')).toMatchObject({ statusCode: 200, body: '' });
+    for (const range of ['1-256', '0-511', '00-255', '..%2F0-255']) {
+      expect((await ask(range)).statusCode, range).toBe(400);
+    }
   });
 
   test('has a style that points to the public address, and is not sent twice', async () => {

@@ -1,7 +1,7 @@
 import { bboxAround } from '@driver-alert/core';
 import { createAssistantProvider } from '@driver-alert/server/features/assistant/providers/index';
-import { openRegion } from '@driver-alert/server/region/openRegion';
 import { afterAll, expect, test } from 'vitest';
+import { openRegionFromSource } from '../../dev/openRegion';
 import { drawMap } from '../../packages/maps/test/support/drawMap';
 import { listBusiness, on } from './support/market';
 import { startTown } from './support/town';
@@ -25,7 +25,7 @@ const { dir, at } = await drawMap({
     C: { 'addr:street': 'Main Street', 'addr:housenumber': '9', 'addr:postcode': '97450' },
   },
 });
-const region = await openRegion(dir);
+const region = await openRegionFromSource(dir);
 afterAll(region.close);
 
 const signIn = async (parts?) => (await startTown({ parts: { region, ...parts } })).signIn();

@@ -13,7 +13,7 @@ import {
 import { request } from 'node:http';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
-import { createClient, MAP_PATHS } from '@driver-alert/contract';
+import { createClient, MAP_FONT, MAP_PATHS } from '@driver-alert/contract';
 import { CRASH_DELAY_S } from '@driver-alert/core';
 import { importRegion } from '@driver-alert/maps';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -109,7 +109,7 @@ test('it serves a town, stops cleanly, and keeps all data under a new region', a
 
   const page = await fetch(`${serverUrl}/sign-in`, { headers: { 'accept-encoding': 'br' } });
   expect([page.headers.get('content-encoding'), await page.text()]).toEqual(['br', PAGE]);
-  for (const path of [MAP_PATHS.font, `${MAP_PATHS.sprite}@2x.png`]) {
+  for (const path of [MAP_PATHS.glyphs(MAP_FONT, '0-255'), `${MAP_PATHS.sprite(2)}.png`]) {
     expect((await (await fetch(serverUrl + path)).blob()).size).toBeGreaterThan(10_000);
   }
   const { regionId } = (await as(ana)('getTown', {})).town;

@@ -6,8 +6,8 @@ export const BUNDLE_OPTIONS: BuildOptions = {
   platform: 'node',
   target: 'node20',
   format: 'esm',
-  // These load native code or a thread's script from their own folders.
-  external: ['better-sqlite3', 'sharp', 'piscina'],
+  // These load native code, a thread's script or data from their own folders.
+  external: ['better-sqlite3', 'sharp', 'piscina', 'smp-noto-glyphs'],
   // The bundled CommonJS packages need `require` for Node's own modules.
   banner: {
     js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);",

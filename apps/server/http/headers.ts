@@ -19,7 +19,6 @@ export async function addHeaders(app: FastifyInstance, settings: Settings): Prom
       directives: {
         connectSrc: [...anyServer, 'wss:', 'ws:'],
         imgSrc: anyServer,
-        fontSrc: anyServer,
         mediaSrc: ["'self'", 'blob:', 'data:'],
         workerSrc: ["'self'", 'blob:'],
         upgradeInsecureRequests: null,

@@ -13,8 +13,6 @@ export interface Region {
   manifest: Manifest;
   town: Omit<Town, 'hazardTypes'>;
   places: Remote<Omit<Places, 'close'>>;
-  /** The font and sprites that the map's style names. */
-  mapFiles: { path: string; contentType: string; body: Buffer }[];
   /** A gzipped vector tile, or no bytes where the map has nothing. */
   tile(z: number, x: number, y: number): Promise<Uint8Array>;
   /** Null for a trip that has no route. */

@@ -1,4 +1,3 @@
-import { extname } from 'node:path';
 import { Piscina } from 'piscina';
 import { MAX_WAITING_REGION_CALLS } from '../limits';
 import { Refusal } from '../refusal';
@@ -11,9 +10,6 @@ export type Remote<Part> = {
     : never;
 };
 
-/** It lies beside this code, as TypeScript in the source and as JavaScript in the build. */
-const WORKER_URL = new URL(`./worker${extname(import.meta.url)}`, import.meta.url);
-
 /**
  * On a busy machine the thread that sends the alerts goes first, though not so far that other
  * programs could starve a route. Only Linux ranks threads.
@@ -21,12 +17,15 @@ const WORKER_URL = new URL(`./worker${extname(import.meta.url)}`, import.meta.ur
 const NICENESS = process.platform === 'linux' ? 5 : 0;
 
 export function startPart<Name extends keyof Parts>(
+  filename: string,
   workerData: WorkerData & { part: Name },
   threads: number,
 ) {
   const pool = new Piscina<Call, unknown>({
-    filename: WORKER_URL.href,
+    filename,
     workerData,
+    // A thread would inherit the loader of a process that runs from source, and needs none.
+    execArgv: [],
     minThreads: threads,
     maxThreads: threads,
     niceIncrement: NICENESS,

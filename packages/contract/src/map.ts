@@ -14,16 +14,17 @@ export const MAP_PATHS = {
   /** Holds the region's id, so that a tile can be cached for good. */
   tile: (regionId: string, z: number | string, x: number | string, y: number | string) =>
     `/map/tiles/${regionId}/${z}/${x}/${y}`,
-  /** MapLibre adds `.json` or `.png`, after `@2x` on a dense screen. */
-  sprite: '/map/sprite',
-  font: '/map/font.ttf',
+  /** Its two files end in `.json` and `.png`. */
+  sprite: (pixelRatio: number) => `/map/sprite${pixelRatio > 1 ? '@2x' : ''}`,
+  /** A range holds 256 code points, as in `0-255`. */
+  glyphs: (font: string, range: string) => `/map/glyphs/${font}/${range}`,
 };
 
 /** Tiles of this zoom hold every detail, and closer views are drawn from them. */
 export const MAX_TILE_ZOOM = 14;
 
 /** The `text-font` of every label. */
-export const MAP_FONT = 'Inter Medium';
+export const MAP_FONT = 'NotoSans';
 
 export const MAP_LAYERS = {
   /** A route goes just below this one: under the labels, and where no building can hide it. */
@@ -42,8 +43,11 @@ export const MAP_IMAGES = {
     `business-${category}-${status}`,
   /** A white pill for dark text, which stretches with `icon-text-fit: both`. */
   priceTag: 'price-tag',
-  /** Points north. */
+  /** The same in the route's blue, for white text. */
+  chosenTag: 'chosen-tag',
+  /** These two point north. */
   car: 'car',
+  arrowHead: 'arrow-head',
   position: 'position',
   /** A pin: anchor it at the bottom. */
   destination: 'destination',

@@ -9,6 +9,6 @@ export { readManifest, type Manifest } from './region/manifest';
 export { isOfKind } from './search/categories';
 export { listedCategoriesOf, listedFilterOf, type ListedPlace } from './search/listed';
 export { openPlaces, type FoundPlace, type Places } from './search/places';
-export { mapAssets } from './style/mapAssets';
+export { glyphRange, mapSprite } from './style/mapFiles';
 export { mapStyle } from './style/mapStyle';
 export { openTiles, type Tiles } from './tiles/tiles';

@@ -2,8 +2,8 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { importRegion, readManifest } from '@driver-alert/maps';
-import { openRegion } from '@driver-alert/server/region/openRegion';
 import { DEMO_REGION_DIR, DEMO_START } from '../../../dev/demo/region';
+import { openRegionFromSource } from '../../../dev/openRegion';
 import { sketchToOsm, type Sketch } from '../../../packages/maps/test/support/sketch';
 
 export type TestMap = Sketch | 'montevideo';
@@ -33,7 +33,7 @@ export const SMALL_TOWN: Sketch = {
 };
 
 const openFolder = async (dir: string) => ({
-  region: await openRegion(dir),
+  region: await openRegionFromSource(dir),
   timeZone: readManifest(dir).locality.timeZone,
 });
 

@@ -31,7 +31,6 @@ export const fixedRegion: Region = {
     warningsIn: none,
     at: async () => null,
   },
-  mapFiles: [],
   tile: async () => new Uint8Array(),
   travelTimesS: async (trips) => trips.map(({ from, to }) => distanceBetweenM(from, to) / 10),
   setCrashes: () => undefined,

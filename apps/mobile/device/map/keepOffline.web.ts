@@ -1,4 +1,4 @@
-import { MAP_PATHS, MAP_THEMES, MAX_TILE_ZOOM } from '@driver-alert/contract';
+import { MAP_FONT, MAP_PATHS, MAP_THEMES, MAX_TILE_ZOOM } from '@driver-alert/contract';
 import { cellBBox } from '@driver-alert/core';
 import { MercatorCoordinate } from 'maplibre-gl';
 import { MIN_OFFLINE_ZOOM } from './coordinates';
@@ -6,8 +6,10 @@ import type { OfflineArea } from './types';
 
 /** Everything that the map needs to draw one cell. */
 function* pathsFor(regionId: string, cell: number) {
-  const sprite = MAP_PATHS.sprite + (devicePixelRatio > 1 ? '@2x' : '');
-  yield* [...MAP_THEMES.map(MAP_PATHS.style), `${sprite}.json`, `${sprite}.png`, MAP_PATHS.font];
+  const sprite = MAP_PATHS.sprite(devicePixelRatio);
+  yield* [...MAP_THEMES.map(MAP_PATHS.style), `${sprite}.json`, `${sprite}.png`];
+  // A letter whose range can't be had is drawn in the browser's own font.
+  yield MAP_PATHS.glyphs(MAP_FONT, '0-255');
 
   const { west, south, east, north } = cellBBox(cell);
   const from = MercatorCoordinate.fromLngLat([west, north]);

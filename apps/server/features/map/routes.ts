@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
-import { MAP_PATHS, MAP_THEMES, MAX_TILE_ZOOM } from '@driver-alert/contract';
-import { mapStyle } from '@driver-alert/maps';
+import { MAP_FONT, MAP_PATHS, MAP_THEMES, MAX_TILE_ZOOM } from '@driver-alert/contract';
+import { glyphRange, mapSprite, mapStyle } from '@driver-alert/maps';
 import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
@@ -13,71 +13,88 @@ import { scaledLimit, TILES_PER_MINUTE } from '../../limits';
 
 const [gzip, gunzip] = [promisify(zlib.gzip), promisify(zlib.gunzip)];
 
-const KEPT_TILE_BYTES = 128 * 1024 * 1024;
-/** What keeping a tile takes besides its bytes, of which an empty one has none. */
-const TILE_OVERHEAD_BYTES = 500;
+const KEPT_BYTES = 128 * 1024 * 1024;
+/** What keeping a file takes besides its bytes, of which an empty tile has none. */
+const OVERHEAD_BYTES = 500;
+const GLYPHS_PER_RANGE = 256;
 
 const index = z
   .string()
   .regex(/^\d{1,5}$/, 'Expected a whole number')
   .transform(Number);
-const tileSchema = z
+const tileParams = z
   .object({ regionId: z.string(), z: index, x: index, y: index })
   .refine(
     (tile) => tile.z <= MAX_TILE_ZOOM && Math.max(tile.x, tile.y) < 2 ** tile.z,
     'There is no such tile',
   );
-type Tile = z.infer<typeof tileSchema>;
+
+function isGlyphRange(range: string): boolean {
+  const first = Number(/^\d{1,6}/.exec(range)?.[0]);
+  return first % GLYPHS_PER_RANGE === 0 && range === `${first}-${first + GLYPHS_PER_RANGE - 1}`;
+}
+const glyphParams = z.object({ range: z.string().refine(isGlyphRange, 'There is no such range') });
 
 /** Nearly every client takes gzip, so that is the form in which the map's files are kept. */
 const encodeFor = (reply: FastifyReply, gzipped: Uint8Array) =>
   agreeOnGzip(reply) ? gzipped : gunzip(gzipped);
 
-function tileRoute({ app, region, settings }: Setup): void {
-  const tiles = new LRUCache<string, Uint8Array, Tile>({
-    maxSize: KEPT_TILE_BYTES,
-    sizeCalculation: (tile) => tile.length + TILE_OVERHEAD_BYTES,
+type MakeFile = () => string | Promise<string | Uint8Array>;
+
+export function mapRoutes({ app, region, settings }: Setup): void {
+  const kept = new LRUCache<string, Uint8Array, () => Promise<Uint8Array>>({
+    maxSize: KEPT_BYTES,
+    sizeCalculation: (file) => file.length + OVERHEAD_BYTES,
     ignoreFetchAbort: true,
-    fetchMethod: (_key, _stale, { context: tile }) => region.tile(tile.z, tile.x, tile.y),
+    fetchMethod: (_key, _stale, { context: make }) => make(),
   });
 
-  app.get<{ Params: Tile }>(
+  async function sendFile(reply: FastifyReply, key: string, type: string, make: MakeFile) {
+    const gzipped = await kept.forceFetch(key, { context: async () => gzip(await make()) });
+    const etag = `W/"${hash('sha1', gzipped)}"`;
+    reply.headers({ etag, 'cache-control': 'public, max-age=3600' });
+    if (reply.request.headers['if-none-match'] === etag) return reply.code(304).send();
+    return encodeFor(reply.type(type), gzipped);
+  }
+
+  const fileRoute = (path: string, type: string, make: MakeFile) =>
+    app.get(path, { schema: { summary: 'Read a file of the map' } }, (_request, reply) =>
+      sendFile(reply, path, type, make),
+    );
+
+  for (const theme of MAP_THEMES) {
+    fileRoute(MAP_PATHS.style(theme), 'application/json', () =>
+      JSON.stringify(mapStyle({ baseUrl: settings.PUBLIC_URL, theme, region: region.manifest })),
+    );
+  }
+
+  for (const pixelRatio of [1, 2]) {
+    const stem = MAP_PATHS.sprite(pixelRatio);
+    fileRoute(`${stem}.png`, 'image/png', async () => (await mapSprite(pixelRatio)).png);
+    fileRoute(`${stem}.json`, 'application/json', async () =>
+      JSON.stringify((await mapSprite(pixelRatio)).index),
+    );
+  }
+
+  // A phone that keeps an area offline asks for all of its tiles, and for every range, at once.
+  const config = { rateLimit: { max: scaledLimit(TILES_PER_MINUTE, settings) } };
+
+  app.get<{ Params: z.infer<typeof glyphParams> }>(
+    MAP_PATHS.glyphs(MAP_FONT, ':range'),
+    { schema: { summary: "Read a range of the map's font", params: glyphParams }, config },
+    ({ params: { range } }, reply) =>
+      sendFile(reply, range, 'application/x-protobuf', () => glyphRange(range)),
+  );
+
+  app.get<{ Params: z.infer<typeof tileParams> }>(
     MAP_PATHS.tile(':regionId', ':z', ':x', ':y'),
-    {
-      schema: { summary: 'Read a vector tile', params: tileSchema },
-      config: { rateLimit: { max: scaledLimit(TILES_PER_MINUTE, settings) } },
-    },
-    async ({ params }, reply) => {
-      const tile = await tiles.forceFetch(`${params.z}/${params.x}/${params.y}`, {
-        context: params,
-      });
+    { schema: { summary: 'Read a vector tile', params: tileParams }, config },
+    async ({ params: { regionId, z, x, y } }, reply) => {
+      const tile = await kept.forceFetch(`${z}/${x}/${y}`, { context: () => region.tile(z, x, y) });
       // A phone that still has the last region's style gets a map too, but is not to keep it.
-      const isCurrent = params.regionId === region.manifest.id;
-      reply.header('cache-control', isCurrent ? CACHE_FOR_GOOD : 'no-cache');
+      reply.header('cache-control', regionId === region.manifest.id ? CACHE_FOR_GOOD : 'no-cache');
       if (tile.length === 0) return reply.code(204).send();
       return encodeFor(reply.type('application/vnd.mapbox-vector-tile'), tile);
     },
   );
-}
-
-export function mapRoutes(setup: Setup): void {
-  const { app, region, settings } = setup;
-  const styles = MAP_THEMES.map((theme) => ({
-    path: MAP_PATHS.style(theme),
-    contentType: 'application/json',
-    body: JSON.stringify(
-      mapStyle({ baseUrl: settings.PUBLIC_URL, theme, region: region.manifest }),
-    ),
-  }));
-
-  for (const { path, contentType, body } of [...styles, ...region.mapFiles]) {
-    const etag = `W/"${hash('sha1', body)}"`;
-    let gzipped: Promise<Buffer> | undefined;
-    app.get(path, { schema: { summary: 'Read a file of the map' } }, async (request, reply) => {
-      reply.headers({ etag, 'cache-control': 'public, max-age=3600' });
-      if (request.headers['if-none-match'] === etag) return reply.code(304).send();
-      return encodeFor(reply.type(contentType), await (gzipped ??= gzip(body)));
-    });
-  }
-  tileRoute(setup);
 }

@@ -78,6 +78,8 @@ export function labelLayers(theme: MapTheme): SymbolLayer[] {
           [18, byKind({ service: 12, street: 14, primary: 15 })],
         ]),
       },
+      // Wide enough to part a name from the route under it.
+      paint: { 'text-halo-width': 2 },
     }),
     label(text.strong, {
       id: 'road-shields',

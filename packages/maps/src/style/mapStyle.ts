@@ -1,4 +1,4 @@
-import { MAP_FONT, MAP_PATHS, MAX_TILE_ZOOM, type MapTheme } from '@driver-alert/contract';
+import { MAP_PATHS, MAX_TILE_ZOOM, type MapTheme } from '@driver-alert/contract';
 import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { Manifest } from '../region/manifest';
 import { mapBounds } from '../tiles/plane';
@@ -23,8 +23,9 @@ export function mapStyle({ baseUrl, theme, region }: StyleOptions): StyleSpecifi
   return {
     version: 8,
     name: theme,
-    sprite: urlOf(MAP_PATHS.sprite),
-    'font-faces': { [MAP_FONT]: urlOf(MAP_PATHS.font) },
+    sprite: urlOf(MAP_PATHS.sprite(1)),
+    // MapLibre Native would leave a font file out of its offline packs, and wrap no label in it.
+    glyphs: urlOf(MAP_PATHS.glyphs('{fontstack}', '{range}')),
     light: { anchor: 'viewport', position: [1.15, 225, 35], intensity: palette.lightIntensity },
     sources: {
       [SOURCE]: {

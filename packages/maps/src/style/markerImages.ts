@@ -15,6 +15,8 @@ import { icon, SHADOW, type SpriteImage } from './sprite';
 
 const WHITE = '#FFFFFF';
 const BLUE = '#0A6CFF';
+const DEEP_BLUE = '#0A5BD8';
+const NAVY = '#0A3A8C';
 const GREEN = '#17924A';
 const GREY = '#858C98';
 const INK = '#1C2028';
@@ -76,6 +78,11 @@ const PRICE_TAG: SpriteImage = {
   fit: { content: [12, 8], stretch: [15, 15] },
 };
 
+const CHOSEN_TAG: SpriteImage = {
+  ...PRICE_TAG,
+  svg: `${PRICE_TAG.svg}<rect x="5.5" y="5.5" width="29" height="21" rx="9.5" fill="${DEEP_BLUE}"/>`,
+};
+
 /** A white disc in a blue glow. */
 const puck = (centre: number, radius: number, face: string): SpriteImage => ({
   width: 2 * centre,
@@ -88,10 +95,18 @@ const puck = (centre: number, radius: number, face: string): SpriteImage => ({
 
 const ARROW = `<path d="M30 17l10 23-10-5-10 5z" fill="${BLUE}" stroke="${BLUE}" stroke-width="3" stroke-linejoin="round"/>`;
 
+const ARROW_HEAD: SpriteImage = {
+  width: 40,
+  height: 40,
+  svg: `<path d="M20 3L34 23H6z" fill="${WHITE}" stroke="${NAVY}" stroke-width="2" stroke-linejoin="round"/>`,
+};
+
 export function markerImages(): Record<string, SpriteImage> {
   const images: Record<string, SpriteImage> = {
     [MAP_IMAGES.priceTag]: PRICE_TAG,
+    [MAP_IMAGES.chosenTag]: CHOSEN_TAG,
     [MAP_IMAGES.car]: puck(30, 21, ARROW),
+    [MAP_IMAGES.arrowHead]: ARROW_HEAD,
     [MAP_IMAGES.position]: puck(22, 11, disc(22, 22, 8, BLUE)),
     [MAP_IMAGES.destination]: pin(INK, CHEQUERED_FLAG),
   };

@@ -1,17 +1,16 @@
 import { readFileSync } from 'node:fs';
-import { MAP_IMAGES, MAP_LAYERS, MAP_PATHS, MAP_THEMES } from '@driver-alert/contract';
+import { MAP_IMAGES, MAP_LAYERS, MAP_THEMES } from '@driver-alert/contract';
 import { BUSINESS_CATEGORIES, HAZARD_TYPES, ROAD_WARNING_TYPES } from '@driver-alert/core';
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
+import { PbfReader } from 'pbf';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
-import { mapAssets } from '../../src/style/mapAssets';
+import { glyphRange, mapSprite } from '../../src/style/mapFiles';
 import { mapStyle } from '../../src/style/mapStyle';
 import { LAYER_GEOMETRY } from '../../src/tiles/schema';
 
 const BASE_URL = 'https://town.example';
 const region = { id: 'r1', locality: { bounds: { west: 10, south: 50, east: 11, north: 51 } } };
-const assets = await mapAssets();
-const bodyOf = (path) => assets.find((asset) => asset.path === path).body;
 
 /** The reference as its source has it, with the release of each SDK that first drew a thing. */
 const reference = JSON.parse(
@@ -50,12 +49,10 @@ describe.each(MAP_THEMES)('the %s style', (theme) => {
   });
 
   test("takes every file from the town's own server", () => {
-    expect([
-      style.sprite,
-      ...Object.values(style['font-faces']),
-      ...style.sources.region.tiles,
-    ]).toEqual(
-      ['/map/sprite', '/map/font.ttf', '/map/tiles/r1/{z}/{x}/{y}'].map((path) => BASE_URL + path),
+    expect([style.sprite, style.glyphs, ...style.sources.region.tiles]).toEqual(
+      ['/map/sprite', '/map/glyphs/{fontstack}/{range}', '/map/tiles/r1/{z}/{x}/{y}'].map(
+        (path) => BASE_URL + path,
+      ),
     );
   });
 
@@ -72,9 +69,9 @@ describe.each(MAP_THEMES)('the %s style', (theme) => {
   });
 });
 
-test.each(['', '@2x'])(
-  'each marker in sprite%s differs from all others without its colour',
-  async (density) => {
+test.each([1, 2])(
+  'each marker in the %dx sprite differs from all others without its colour',
+  async (pixelRatio) => {
     const { hazard, warning, business, ...plain } = MAP_IMAGES;
     const names = [
       ...Object.values(plain),
@@ -84,8 +81,8 @@ test.each(['', '@2x'])(
         ['serving', 'open', 'closed', 'stale'].map((status) => business(category, status)),
       ),
     ];
-    const index = JSON.parse(bodyOf(`${MAP_PATHS.sprite}${density}.json`));
-    const sheet = sharp(bodyOf(`${MAP_PATHS.sprite}${density}.png`));
+    const { index, png } = await mapSprite(pixelRatio);
+    const sheet = sharp(png);
     const shapes = await Promise.all(
       names.map((name) => {
         const { x: left, y: top, width, height } = index[name];
@@ -96,6 +93,16 @@ test.each(['', '@2x'])(
   },
 );
 
-test('the font is TrueType, which is what MapLibre Native reads', () => {
-  expect(bodyOf(MAP_PATHS.font).readUInt32BE()).toBe(0x00010000);
+/** A range is a list of fonts (field 1), each with its glyphs (3), each with its code point (1). */
+function codePointsIn(bytes) {
+  const within = (field, read) => (tag, found, pbf) => tag === field && read(found, pbf);
+  const message = (field, read) => within(field, (found, pbf) => pbf.readMessage(read, found));
+  const codePoint = within(1, (found, pbf) => found.push(pbf.readVarint()));
+  return new PbfReader(bytes).readFields(message(1, message(3, codePoint)), []);
+}
+
+test.each([...'añłğệωжשعकกაሀ’–€₹'])('the font has %s', async (letter) => {
+  const first = letter.codePointAt(0) & ~255;
+  const range = await glyphRange(`${first}-${first + 255}`);
+  expect(codePointsIn(range)).toContain(letter.codePointAt(0));
 });
