@@ -1,9 +1,12 @@
 import { PER_REPLY } from '@driver-alert/server/limits';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { isSameTurn } from '../../apps/mobile/runtime/chats/thread';
+import { lowerLimits } from '../server/support/limits';
 import { askAbout, say, sell } from '../server/support/market';
 import { startTown } from '../server/support/town';
 import { eventually, signedInApp } from './support/app';
+
+lowerLimits(PER_REPLY, { conversations: 2, messages: 4 });
 
 /** Ana, on the app, has a thread open with Carla, who sells. */
 async function openThread(earlierCount = 0) {
@@ -33,20 +36,20 @@ const upTo = (last) => Array.from({ length: last + 1 }, (_, index) => String(ind
 test('a thread that missed pushes catches up with no gap, repeat or change of order', async () => {
   const { app, write, load, texts } = await openThread();
   app.wire.isDeaf = true;
-  await write(60);
+  await write(10);
   app.wire.isDeaf = false;
   await Promise.all([write(5), load()]);
-  await eventually(texts).toEqual(upTo(65));
+  await eventually(texts).toEqual(upTo(15));
 });
 
 test('a long thread opens at its end and pages back to its start', async () => {
-  const { chats, id, texts } = await openThread(60);
-  expect(texts().at(-1)).toBe('60');
+  const { chats, id, texts } = await openThread(10);
+  expect(texts().at(-1)).toBe('10');
   expect(texts()).not.toContain('0');
   while (chats.threads.getState()[id].hasEarlier) {
     await Promise.all([chats.loadEarlier(id), chats.loadEarlier(id)]);
   }
-  expect(texts()).toEqual(upTo(60));
+  expect(texts()).toEqual(upTo(10));
 });
 
 test('a message is delivered to a locked phone, and read only once its thread is in view', async () => {
@@ -94,8 +97,6 @@ test("a deleted account's messages go from the other side's phone too", async ()
 });
 
 test('the list pages back to the oldest conversation, and keeps its length when it is refreshed', async () => {
-  const pageSize = vi.spyOn(PER_REPLY, 'conversations', 'get').mockReturnValue(2);
-  onTestFinished(() => pageSize.mockRestore());
   const town = await startTown();
   const [ana, carla] = [await town.signIn('ana'), await town.signIn('Carla')];
   for (let count = 0; count < 5; count++) await say(ana, await askAbout(ana, await sell(carla)));

@@ -1,7 +1,9 @@
+import { bboxAround, SECOND_MS } from '@driver-alert/core';
 import { PER_REPLY } from '@driver-alert/server/limits';
 import { QueryObserver } from '@tanstack/react-query';
 import { expect, onTestFinished, test } from 'vitest';
 import { endpointQuery } from '../../apps/mobile/runtime/queries';
+import { north } from '../server/support/hazards';
 import { lowerLimits } from '../server/support/limits';
 import { on, sell } from '../server/support/market';
 import { startTown } from '../server/support/town';
@@ -24,7 +26,11 @@ test("a blocked user's items leave the map and its drive-by alerts until the blo
   await eventually(items).toEqual([]);
 
   await Promise.all([app.next('itemChanged'), sell(carla)]);
+  const polls = app.recordPolls();
+  app.pass(30 * SECOND_MS);
+  await app.settle();
   expect(items()).toEqual([]);
+  expect(polls.find((reply) => 'items' in reply)).toMatchObject({ unchanged: true });
   await app.account.outbox.submit('unblockUser', on(carla));
   await eventually(items).toHaveLength(2);
 });
@@ -35,6 +41,17 @@ test('the drive has every item of a cell that holds more than one reply', async 
   await Promise.all([1, 2, 3, 4, 5].map(() => sell(carla)));
   const app = await signedInApp(town);
   await eventually(() => app.account.nearby.items.getState().things).toHaveLength(5);
+});
+
+test('a wide view has a sample of a crowded cell, and a close one all of it at once', async () => {
+  const { carla, app } = await meet();
+  const centre = north(20_000);
+  await Promise.all([1, 2, 3, 4, 5].map(() => sell(carla, centre)));
+  const { area, nearby } = app.account;
+  area.view({ centre, bounds: bboxAround(centre, 8000) });
+  await eventually(() => nearby.items.getState().things).toHaveLength(1 + 2);
+  area.view({ centre, bounds: bboxAround(centre, 300) });
+  await eventually(() => nearby.items.getState().things).toHaveLength(1 + 5);
 });
 
 test('an item that a buyer is looking at follows its sale and its deletion', async () => {

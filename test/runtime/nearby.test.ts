@@ -61,12 +61,7 @@ test('a poll brings no list while pushes keep the phone current, and brings what
   ];
   await eventually(() => held().map(({ length }) => length)).toEqual([2, 1, 1]);
 
-  const replies = [];
-  app.wire.fetch = async (url, init) => {
-    const response = await fetch(url, init);
-    if (url.includes('checksum')) replies.push(await response.clone().json());
-    return response;
-  };
+  const replies = app.recordPolls();
   const before = held();
   app.pass(30 * SECOND_MS);
   await app.settle();
@@ -131,6 +126,16 @@ test('a poll that fails keeps the last hazards and marks them stale, until one s
   app.pass(10 * SECOND_MS);
   await eventually(() => app.hazards().isStale).toBe(false);
   expect(app.hazards().things).toBe(things);
+});
+
+test("an answer for the map's view does not make the car's cells count as current", async () => {
+  const { app } = await setUp();
+  app.wire.fetch = () => Promise.reject();
+  app.pass(30 * SECOND_MS);
+  await eventually(() => app.hazards().isStale).toBe(true);
+  app.wire.fetch = fetch;
+  app.account.area.view({ centre: north(20_000), bounds: bboxAround(north(20_000), 300) });
+  await eventually(app.hazards).toMatchObject({ isLoaded: true, isStale: true });
 });
 
 test('the last hazards outlast a restart offline, and still expire on time', async () => {

@@ -91,6 +91,17 @@ export async function startApp(town, { skewMs = 0, ...parts } = {}) {
       return app;
     },
 
+    /** Returns a list that gathers the replies to the map's polls. */
+    recordPolls() {
+      const replies = [];
+      wire.fetch = async (url, init) => {
+        const response = await fetch(url, init);
+        if (url.includes('checksum')) replies.push(await response.clone().json());
+        return response;
+      };
+      return replies;
+    },
+
     pass(durationMs) {
       town.clock.advance(durationMs);
       phone.clock.advance(durationMs);

@@ -6,8 +6,7 @@ import { createNearby, type NearbyContext } from './nearby';
 
 const whileActive = ({ state }: { state: string }) => (state === 'active' ? Infinity : 0);
 
-const whileListed = (listing: Item | Business, ownerId: string, blocks: Blocks) =>
-  blocks.getState().userIds.includes(ownerId) ? 0 : whileActive(listing);
+const isBlocked = (blocks: Blocks, userId: string) => blocks.getState().userIds.includes(userId);
 
 function createHazards(context: NearbyContext, outbox: Outbox) {
   const { store, put } = createNearby<Hazard>(context, {
@@ -48,7 +47,8 @@ function createItems(context: NearbyContext, outbox: Outbox, blocks: Blocks) {
       return { ...reply, things: items };
     },
     revisionOf: (item) => Date.parse(item.updatedAt),
-    endsAtMs: (item) => whileListed(item, item.sellerId, blocks),
+    endsAtMs: whileActive,
+    isShown: (item) => !isBlocked(blocks, item.sellerId),
   });
   blocks.subscribe(review);
   const take = ({ item }: { item: Item }) => put(item);
@@ -67,7 +67,8 @@ function createBusinesses(context: NearbyContext, outbox: Outbox, blocks: Blocks
       const { businesses, ...reply } = await context.api('listBusinesses', { query });
       return { ...reply, things: businesses };
     },
-    endsAtMs: (business) => whileListed(business, business.ownerId, blocks),
+    endsAtMs: whileActive,
+    isShown: (business) => !isBlocked(blocks, business.ownerId),
   });
   blocks.subscribe(review);
   const take = ({ business }: { business: Business }) => put(business);

@@ -14,7 +14,13 @@ interface WriteRule {
 
 const ITEMS: EndpointName[] = ['browseItems', 'listMyItems', 'getItem'];
 const BUSINESSES: EndpointName[] = ['getMyBusiness', 'getBusiness'];
-const BLOCKS: EndpointName[] = ['listBlocks', 'listConversations', 'getConversation'];
+const BLOCKS: EndpointName[] = [
+  'listBlocks',
+  'listConversations',
+  'getConversation',
+  'browseItems',
+  'searchPlaces',
+];
 
 const RULES = {
   reportHazard: {
