@@ -45,13 +45,20 @@ test('the screen and background location are held for a trip, and no longer', as
   expect(held()).toEqual([0, false]);
 });
 
-test('with the screen locked, an alert is spoken and shown as a notification', async () => {
-  const { app, drive } = await setUp(({ call }) => report(call, north(1000)));
+test('with the screen locked, an alert is spoken and is a notification until it is passed', async () => {
+  const { app, drive } = await setUp(async ({ call }) => {
+    await report(call, north(1000));
+    await report(call, { type: 'crash', ...north(1700), headingDeg: 180 });
+  });
   drive.startAlerts();
   app.phone.setForeground(false);
   await passBy(app, north(100), north(300));
   expect(phoneOf(app).spoken).toEqual(['Police ahead, in half a mile.']);
   expect(phoneOf(app).notifications).toMatchObject([{ title: 'Police', body: '0.4 mi ahead' }]);
+  await passBy(app, north(900), north(1050));
+  expect(phoneOf(app).notifications).toMatchObject([
+    { title: 'Crash', body: '0.4 mi on the other side' },
+  ]);
 });
 
 test('an app that is killed mid-trip resumes its route offline, and alerts nothing twice', async () => {

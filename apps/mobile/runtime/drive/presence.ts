@@ -1,4 +1,4 @@
-import { DANGER_KINDS, formatDistance } from '@driver-alert/core';
+import { DANGER_KINDS, describeSide, formatDistance } from '@driver-alert/core';
 import type { Unsubscribe } from '../../device';
 import type { Connected } from '../account';
 import { track, type Engine } from './engine';
@@ -17,6 +17,8 @@ export function stayAwakeOnTrips({ device, onDispose }: Connected, engine: Engin
 
 /** An alert is felt as well as heard. Out of sight, a notification stands in for its banner. */
 export function signalAlerts({ device, profile }: Connected, engine: Engine): void {
+  const notifiedIds = new Set<string>();
+
   engine.onEffect((effect) => {
     if (effect.kind !== 'hazardAlert' && effect.kind !== 'warningAlert') return;
     if (device.foreground.get()) {
@@ -24,7 +26,20 @@ export function signalAlerts({ device, profile }: Connected, engine: Engine): vo
       return;
     }
     const distance = formatDistance(effect.distanceM, profile.getState().user.units, device.locale);
-    const title = DANGER_KINDS[effect.type].label;
-    device.notifications.show({ id: 'alert', title, body: `${distance} ahead`, path: '/' });
+    notifiedIds.add(effect.id);
+    device.notifications.show({
+      id: effect.id,
+      title: DANGER_KINDS[effect.type].label,
+      body: `${distance} ${describeSide(effect)}`,
+      path: '/',
+    });
+  });
+
+  engine.store.subscribe(({ alerts }) => {
+    for (const id of notifiedIds) {
+      if (alerts.some((alert) => alert.id === id && alert.passedAtMs === null)) continue;
+      notifiedIds.delete(id);
+      device.notifications.dismiss(id);
+    }
   });
 }

@@ -34,10 +34,12 @@ export interface Alert extends DangerAhead {
   isDismissed: boolean;
 }
 
+export const describeSide = ({ isOtherSide }: DangerAhead): string =>
+  isOtherSide ? 'on the other side' : 'ahead';
+
 export function describeDanger(danger: DangerAhead, units: Units): string {
-  const side = danger.isOtherSide ? 'on the other side' : 'ahead';
   const distance = speakRoughDistance(danger.distanceM, units);
-  return `${DANGER_KINDS[danger.type].label} ${side}, in ${distance}.`;
+  return `${DANGER_KINDS[danger.type].label} ${describeSide(danger)}, in ${distance}.`;
 }
 
 const lineOf = (danger: DangerAhead, units: Units): Line => ({
@@ -103,9 +105,9 @@ export function updateAlerts(state: DriveState, moment: Moment): DriveState {
   if (state.alerts.length + raised.length === 0) return state;
   for (const alert of raised) {
     if (alerts.some((other) => isTwin(alert, other))) continue;
-    const { id, type, distanceM } = alert;
+    const { id, type, distanceM, isOtherSide } = alert;
     const kind = isRoadWarning(type) ? 'warningAlert' : 'hazardAlert';
-    moment.emit({ kind, id, type, distanceM: Math.round(distanceM) });
+    moment.emit({ kind, id, type, distanceM: Math.round(distanceM), isOtherSide });
     moment.say(lineOf(alert, state.prefs.units));
     alerts.push(alert);
   }

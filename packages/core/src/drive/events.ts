@@ -1,8 +1,9 @@
 /** What goes into the drive engine, and what it asks of the world in return. */
 import type { RoadWarning } from '../hazards';
 import type { Route, RouteOrigin } from '../route';
+import type { DangerAhead } from './ahead';
 import type { Plan } from './course';
-import type { DangerType, DriveHazard } from './dangers';
+import type { DriveHazard } from './dangers';
 import type { DriveItem } from './driveBy';
 import type { Fix } from './fix';
 import type { TripSnapshot } from './snapshot';
@@ -42,7 +43,7 @@ export type DriveEvent = DriveInput & { nowMs: number };
 
 export type DriveEffect =
   | { kind: 'tripStarted' | 'tripEnded' | 'arrived' }
-  | { kind: 'hazardAlert' | 'warningAlert'; id: string; type: DangerType; distanceM: number }
+  | ({ kind: 'hazardAlert' | 'warningAlert' } & DangerAhead)
   | { kind: 'itemAlert'; id: string }
   | { kind: 'reroute' | 'seekFasterRoute'; ticket: number; from: RouteOrigin }
   | { kind: 'speak'; ticket: number; channel: Channel; text: string }

@@ -1,5 +1,5 @@
 export { hazardsAhead, type DangerAhead } from './ahead';
-export { alertedNearby, describeDanger, type Alert } from './alerts';
+export { alertedNearby, describeDanger, describeSide, type Alert } from './alerts';
 export { isMoving, type Car } from './car';
 export { isSpeeding, type Destination, type Plan } from './course';
 export { DANGER_KINDS, hazardsOnPath, isRoadWarning, type DriveHazard } from './dangers';
