@@ -24,7 +24,7 @@ export const DEFAULT_PREFS: DrivePrefs = {
   units: 'metric',
   voice: 'all',
   roadWarnings: true,
-  itemAlerts: true,
+  driveByAlerts: true,
   userId: null,
 };
 

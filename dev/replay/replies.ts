@@ -32,7 +32,8 @@ const hazard = hazardSchema
 
 const item = itemSchema
   .pick({ title: true, priceCents: true, lat: true, lng: true, state: true })
-  .extend({ id: anyId, sellerId: anyId, currency: itemFieldsSchema.shape.currency });
+  .extend({ id: anyId, sellerId: anyId, currency: itemFieldsSchema.shape.currency })
+  .transform((fields) => ({ ...fields, photoUrls: [] }));
 
 const routeStep = routeStepSchema
   .partial({ durationS: true, pointIndex: true, roadName: true })

@@ -9,7 +9,7 @@ import {
 } from '@driver-alert/contract';
 import { SECOND_MS } from '@driver-alert/core';
 import mitt from 'mitt';
-import type { Socket, Unsubscribe } from '../device';
+import type { Socket } from '../device';
 import { createBackoff } from './backoff';
 import type { Scope } from './scope';
 
@@ -105,13 +105,7 @@ export function createEvents(scope: Scope) {
 
   return {
     /** `ready` comes with each new connection: whatever was pushed before it may have been missed. */
-    on: <Type extends keyof EventsByType>(
-      type: Type,
-      listener: (event: EventsByType[Type]) => void,
-    ): Unsubscribe => {
-      emitter.on(type, listener);
-      return () => emitter.off(type, listener);
-    },
+    on: emitter.on.bind(emitter),
     isLive: () => isLive,
     watch: (watched: number[]) => {
       cells = watched;

@@ -1,5 +1,5 @@
 import type { ApiRequest, User } from '@driver-alert/contract';
-import { replaceEqualDeep } from '@tanstack/react-query';
+import { noop, replaceEqualDeep } from '@tanstack/react-query';
 import type { Events } from './events';
 import type { Outbox } from './outbox/outbox';
 import { writesTo } from './outbox/writes';
@@ -25,7 +25,7 @@ export function createPreferences({ api, profile }: Scope, events: Events, outbo
   }
 
   // A refresh that fails is made up for at the next connection.
-  events.on('ready', () => void refresh().catch(() => undefined));
+  events.on('ready', () => void refresh().catch(noop));
   outbox.onSent('updateMe', ({ user }) => {
     changeCount++;
     showUser(user);

@@ -1,4 +1,5 @@
 import { createClient, type ApiReply, type Client } from '@driver-alert/contract';
+import { noop } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 import { openAccount, type Account } from './account';
 import { createScope, shelfOf, type Phone, type SignIn } from './scope';
@@ -119,10 +120,7 @@ export function createSession(phone: Phone, stored: OpenStored) {
 
     signOut: async () => {
       // Offline, the session lapses on the server by itself: its only token is erased here.
-      store
-        .getState()
-        .account?.api('signOut', {})
-        .catch(() => undefined);
+      store.getState().account?.api('signOut', {}).catch(noop);
       await close(null);
     },
 

@@ -1,10 +1,11 @@
+import type { VoiceMode } from '@driver-alert/core';
 import type { PermissionName } from '../device';
 
 export type MapLayerName = 'hazards' | 'food' | 'businesses' | 'market';
 
 /** What belongs to this phone. What follows the user from phone to phone is in `User`. */
 export interface Settings {
-  voice: 'all' | 'alerts' | 'off';
+  voice: VoiceMode;
   theme: 'auto' | 'day' | 'night';
   layers: Record<MapLayerName, boolean>;
   /** Whether fixed speed cameras and level crossings alert. */

@@ -4,13 +4,13 @@ import type { KeyValueStorage } from '../device';
 
 /**
  * Opens a store that outlives the process. A field added to `initial` needs no new version. Any
- * other change does, with a `migrate` that reads what the earlier versions wrote.
+ * other change does, and `persist` drops what an earlier version wrote unless it is given a
+ * `migrate`.
  */
 export type OpenStored = <State extends object>(
   name: string,
   version: number,
   initial: State,
-  migrate?: (old: unknown, oldVersion: number) => State,
 ) => StoreApi<State>;
 
 /** The stores whose keys start with `prefix`. With no room left they go on in memory. */
@@ -28,12 +28,11 @@ export function createShelf(storage: KeyValueStorage, prefix: string, onFull: ()
     },
   };
 
-  const open: OpenStored = (name, version, initial, migrate) =>
+  const open: OpenStored = (name, version, initial) =>
     createStore<typeof initial>()(
       persist(() => initial, {
         name: prefix + name,
         version,
-        migrate,
         storage: createJSONStorage(() => guarded),
       }),
     );

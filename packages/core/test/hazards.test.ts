@@ -7,7 +7,6 @@ import {
   HAZARD_TYPES,
   HAZARD_VOTES,
   hazardExpiryMs,
-  MAX_OTHER_SIGHTINGS,
   MINUTE_MS,
   movePoint,
   trustEarned,
@@ -86,7 +85,7 @@ test('the one sighting from another road outlasts any number from the busy one',
   fc.assert(
     fc.property(rare, busy, fc.nat(40), (lone, distancesM, turn) => {
       const kept = distancesM.map(onBusyRoad).toSpliced(turn, 0, lone).reduce(withSighting, []);
-      expect(kept).toHaveLength(MAX_OTHER_SIGHTINGS);
+      expect(kept).toHaveLength(16);
       expect(kept).toContain(lone);
       expect(withoutSighting(kept, { ...lone })).toEqual(kept.filter((each) => each !== lone));
     }),

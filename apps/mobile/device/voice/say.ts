@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@driver-alert/core';
+import { SECOND_MS, speakingTimeMs } from '@driver-alert/core';
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 import { bestEffort } from '../bestEffort';
@@ -10,7 +10,7 @@ import type { Voice } from './takeTurns';
 const LANGUAGE = Platform.OS === 'android' ? 'en' : 'en-US';
 
 /** Time for an engine to start, and to speak at less than half the usual pace. */
-const limitMs = (text: string) => 5 * SECOND_MS + text.length * 150;
+const limitMs = (text: string) => 5 * SECOND_MS + 2.5 * speakingTimeMs(text);
 
 export const say: Voice['say'] = async (text, signal) => {
   await bestEffort(takeAudio(signal));

@@ -7,8 +7,8 @@ let hasHadWindow = false;
 
 /**
  * For the root component. On Android, expo-speech shuts its engine down for good when the app's
- * window goes, and during a trip the process outlives a window that is swiped away. Only a reload
- * makes a new engine. The trip resumes after it, as after any start.
+ * window goes, and the process may outlive that window. Only a reload makes a new engine.
+ * The trip resumes after it, as after any start.
  */
 export function useReloadIfMute(): void {
   useEffect(() => {

@@ -1,4 +1,5 @@
 import type { Message } from '@driver-alert/contract';
+import { noop } from '@tanstack/react-query';
 import type { Connected } from '../account';
 import { keepLatest, lastSeqOf, withLater, type Thread } from './thread';
 
@@ -47,7 +48,7 @@ export function createThreads({ api, stored, events, outbox }: Connected) {
     if (!thread) return;
     if (message.seq <= lastSeqOf(thread) + 1) put(id, withLater(thread, [message]));
     // If this fails, the thread is caught up when it is opened or the socket is back.
-    else catchUp(id).catch(() => undefined);
+    else catchUp(id).catch(noop);
   }
 
   events.on('messageAdded', receive);

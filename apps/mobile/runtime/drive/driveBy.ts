@@ -1,13 +1,12 @@
-import type { Item } from '@driver-alert/contract';
-import { formatPrice } from '@driver-alert/core';
+import { formatPrice, type DriveItem } from '@driver-alert/core';
 import type { Connected } from '../account';
 import type { Engine } from './engine';
 
 const MOST_NOTICES = 50;
 
 /** An item that the driver passed, as it was then. */
-export interface DriveByNotice {
-  item: Pick<Item, 'id' | 'title' | 'priceCents' | 'currency' | 'photoUrls'>;
+interface DriveByNotice {
+  item: Pick<DriveItem, 'id' | 'title' | 'priceCents' | 'currency' | 'photoUrls'>;
   notifiedAtMs: number;
   isRead: boolean;
 }
@@ -19,36 +18,42 @@ interface DriveByLog {
   noticedAtMs: [string, number][];
 }
 
+const noticeOf = (
+  { id, title, priceCents, currency, photoUrls }: DriveItem,
+  notifiedAtMs: number,
+): DriveByNotice => ({
+  item: { id, title, priceCents, currency, photoUrls },
+  notifiedAtMs,
+  isRead: false,
+});
+
 /** The log stays on the phone, since it traces where the driver went. */
-export function createDriveBy({ stored, nearby, clock, device }: Connected, engine: Engine) {
+export function createDriveBy({ stored, clock, device }: Connected, engine: Engine) {
   const log = stored<DriveByLog>('driveBy', 1, { notices: [], noticedAtMs: [] });
   engine.send({ kind: 'noticedItems', noticedAtMs: new Map(log.getState().noticedAtMs) });
 
-  engine.onEffect((effect) => {
-    if (effect.kind !== 'itemAlert') return;
-    const passed = nearby.items.getState().things.find(({ id }) => id === effect.id);
-    if (!passed) return;
-    const { id, title, priceCents, currency, photoUrls } = passed;
-    const item = { id, title, priceCents, currency, photoUrls };
-    const older = log.getState().notices.filter((notice) => notice.item.id !== id);
-    log.setState({
-      notices: [{ item, notifiedAtMs: clock.nowMs(), isRead: false }, ...older].slice(
-        0,
-        MOST_NOTICES,
-      ),
-      noticedAtMs: [...engine.store.getState().driveBy.noticedAtMs],
-    });
-    notifyOfCards();
+  // Once for each sentence, which a street market may fill with hundreds of items.
+  engine.store.subscribe(({ driveBy: { told, noticedAtMs } }, before) => {
+    if (told === before.driveBy.told) return;
+    const isNew = ({ id }: { id: string }) =>
+      (noticedAtMs.get(id) ?? 0) > (before.driveBy.noticedAtMs.get(id) ?? 0);
+    const notices = [
+      ...told.filter(isNew).map((item) => noticeOf(item, clock.nowMs())),
+      ...log.getState().notices.filter(({ item }) => !isNew(item)),
+    ].slice(0, MOST_NOTICES);
+    log.setState({ notices, noticedAtMs: [...noticedAtMs] });
   });
 
   /** The ids of the items whose cards are to be shown now, newest first: none while driving. */
   const cards = engine.slice(({ driveBy }) => (driveBy.areCardsShown ? driveBy.cardIds : []));
 
-  /** With the app out of sight, a notification is the card. */
-  function notifyOfCards() {
-    if (device.foreground.get()) return;
+  const dismiss = (ids: readonly string[]) => engine.send({ kind: 'dismissItems', ids });
+
+  // With the app out of sight, a notification is the card.
+  cards.subscribe((ids) => {
+    if (device.foreground.get() || ids.length === 0) return;
     for (const { item } of log.getState().notices) {
-      if (!cards.getState().includes(item.id)) continue;
+      if (!ids.includes(item.id)) continue;
       const price = formatPrice(item.priceCents, item.currency, device.locale);
       device.notifications.show({
         id: item.id,
@@ -56,15 +61,14 @@ export function createDriveBy({ stored, nearby, clock, device }: Connected, engi
         body: `${item.title} · ${price}`,
         path: `/market/${item.id}`,
       });
-      engine.send({ kind: 'dismissItems', ids: [item.id] });
     }
-  }
-  cards.subscribe(notifyOfCards);
+    dismiss(ids);
+  });
 
   return {
     log,
     cards,
-    dismiss: (ids: readonly string[]) => engine.send({ kind: 'dismissItems', ids }),
+    dismiss,
     markAllRead: () =>
       log.setState(({ notices }) => ({
         notices: notices.map((notice) => ({ ...notice, isRead: true })),

@@ -5,7 +5,7 @@ import { track, type Engine } from './engine';
 export function readPrefs({ profile, settings }: Connected): DrivePrefs {
   const { alertPrefs, units, id } = profile.getState().user;
   const { voice, roadWarnings, driveByAlerts } = settings.getState();
-  return { alertPrefs, units, voice, roadWarnings, itemAlerts: driveByAlerts, userId: id };
+  return { alertPrefs, units, voice, roadWarnings, driveByAlerts, userId: id };
 }
 
 const thingsOf = <Thing>({ things }: { things: Thing[] }) => things;

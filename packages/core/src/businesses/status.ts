@@ -3,7 +3,7 @@ import { formatClock } from './clock';
 import { DAY_NAMES } from './hours';
 import { isOpenAt, nextOpenChangeMs, wallClockAt, type Schedule } from './schedule';
 
-export const POSITION_STALE_MS = 10 * MINUTE_MS;
+const POSITION_STALE_MS = 10 * MINUTE_MS;
 
 export type BusinessStatus = 'serving' | 'open' | 'closed' | 'stale';
 

@@ -2,8 +2,8 @@ import { distanceBetweenM, type LatLng } from '../geo';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../units';
 import { isOpenAt, nextOpenChangeMs, type Schedule } from './schedule';
 
-export const TRACKING_INTERVAL_MS = 30 * SECOND_MS;
-export const TRACKING_DISTANCE_M = 100;
+const TRACKING_INTERVAL_MS = 30 * SECOND_MS;
+const TRACKING_DISTANCE_M = 100;
 
 /** Tracking must not follow the owner home, so it always has an end. */
 const OUT_OF_HOURS_TRACKING_MS = HOUR_MS;

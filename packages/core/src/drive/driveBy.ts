@@ -17,13 +17,14 @@ const MOST_TITLES_SPOKEN = 2;
 const MOST_CARDS = 5;
 const LINE_ID = 'items';
 
-/** What the engine reads of an item as the server sends it. */
+/** What the drive tells and shows of an item as the server sends it. */
 export interface DriveItem extends LatLng {
   id: string;
   sellerId: string;
   title: string;
   priceCents: number;
   currency: string;
+  photoUrls: readonly string[];
   state: string;
 }
 
@@ -73,7 +74,7 @@ function findNew({ near, noticedAtMs }: DriveBy, car: Car, { nowMs, prefs }: Mom
 
 export function passItems(state: DriveState, car: Car, moment: Moment): DriveBy {
   const { driveBy, trip, prefs } = state;
-  const found = trip && prefs.itemAlerts ? findNew(driveBy, car, moment) : [];
+  const found = trip && prefs.driveByAlerts ? findNew(driveBy, car, moment) : [];
   const areCardsShown =
     car.speedMps <= SPOKEN_ONLY_ABOVE_MPS &&
     (driveBy.areCardsShown || found.length > 0 || car.speedMps < STOPPED_MPS);

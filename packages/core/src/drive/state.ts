@@ -14,7 +14,7 @@ export interface DrivePrefs {
   voice: VoiceMode;
   /** Whether fixed speed cameras and level crossings alert. */
   roadWarnings: boolean;
-  itemAlerts: boolean;
+  driveByAlerts: boolean;
   /** Whose items never alert. */
   userId: string | null;
 }

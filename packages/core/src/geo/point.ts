@@ -18,6 +18,16 @@ const toGeolib = ({ lat, lng }: LatLng) => ({ latitude: lat, longitude: lng });
 export const distanceBetweenM = (from: LatLng, to: LatLng): number =>
   getDistance(toGeolib(from), toGeolib(to), DISTANCE_ACCURACY_M);
 
+export const nearestWithin = <Point extends LatLng>(
+  radiusM: number,
+  from: LatLng,
+  points: readonly Point[],
+): Point | undefined =>
+  points
+    .map((point) => ({ point, distanceM: distanceBetweenM(from, point) }))
+    .filter(({ distanceM }) => distanceM <= radiusM)
+    .sort((a, b) => a.distanceM - b.distanceM)[0]?.point;
+
 /** Clockwise from north. Two equal points give 0. */
 export const bearingBetweenDeg = (from: LatLng, to: LatLng): number =>
   getGreatCircleBearing(toGeolib(from), toGeolib(to));

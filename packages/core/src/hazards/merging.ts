@@ -1,20 +1,17 @@
-import { angleBetweenDeg, distanceBetweenM, type LatLng } from '../geo';
+import { angleBetweenDeg, distanceBetweenM, nearestWithin, type LatLng } from '../geo';
 import type { Sighting } from './kinds';
 
 export const MERGE_DISTANCE_M = 150;
 
 /** Enough to cover every carriageway within the merge distance, and a bound on a hazard's size. */
-export const MAX_OTHER_SIGHTINGS = 16;
+const MAX_OTHER_SIGHTINGS = 16;
 
 /** Of the active hazards of a report's type, the one that it is a duplicate of. */
 export function findDuplicate<Hazard extends LatLng>(
   report: LatLng,
   hazards: readonly Hazard[],
 ): Hazard | undefined {
-  return hazards
-    .map((hazard) => ({ hazard, distanceM: distanceBetweenM(report, hazard) }))
-    .filter(({ distanceM }) => distanceM <= MERGE_DISTANCE_M)
-    .sort((a, b) => a.distanceM - b.distanceM)[0]?.hazard;
+  return nearestWithin(MERGE_DISTANCE_M, report, hazards);
 }
 
 /** A degree of heading weighs as a metre does. Having none differs from having one by the most. */

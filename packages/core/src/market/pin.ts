@@ -3,9 +3,9 @@
  * drawn once and used again for all that the seller lists near that point: fresh draws could be
  * averaged. So a pin is never more than 150 m from its item.
  */
-import { distanceBetweenM, movePoint, type LatLng } from '../geo';
+import { movePoint, nearestWithin, type LatLng } from '../geo';
 
-export const PIN_MIN_OFFSET_M = 40;
+const PIN_MIN_OFFSET_M = 40;
 export const PIN_MAX_OFFSET_M = 100;
 export const PIN_REUSE_M = 50;
 
@@ -20,8 +20,5 @@ export function findReusablePin<Point extends LatLng>(
   pickup: LatLng,
   drawnFor: readonly Point[],
 ): Point | undefined {
-  return drawnFor
-    .map((point) => ({ point, distanceM: distanceBetweenM(point, pickup) }))
-    .filter(({ distanceM }) => distanceM <= PIN_REUSE_M)
-    .sort((a, b) => a.distanceM - b.distanceM)[0]?.point;
+  return nearestWithin(PIN_REUSE_M, pickup, drawnFor);
 }

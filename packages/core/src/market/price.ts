@@ -1,7 +1,7 @@
 import { numberFormat } from '../units/formats';
 
 /** In the currency's major unit. */
-export const MAX_PRICE = 1_000_000;
+const MAX_PRICE = 1_000_000;
 export const PRICE_TOO_HIGH = 'A price can be at most 1,000,000';
 
 /**

@@ -98,7 +98,7 @@ export function startDrive({ plan, hazards = [], warnings = [], items = [], pref
       units: 'metric',
       voice: 'all',
       roadWarnings: true,
-      itemAlerts: true,
+      driveByAlerts: true,
       userId: 'driver',
       ...prefs,
     }),

@@ -91,7 +91,7 @@ describe('a drive-by alert', () => {
   });
 
   test('can be turned off', () => {
-    const drive = startDrive({ items: [itemAt(at(0, 100))], prefs: { itemAlerts: false } });
+    const drive = startDrive({ items: [itemAt(at(0, 100))], prefs: { driveByAlerts: false } });
     expect(told(drive.along(north(0, 200)))).toEqual([]);
   });
 
