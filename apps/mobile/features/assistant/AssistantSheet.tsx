@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useAccount, type AssistantPhase } from '../../runtime';
 import { Icon, IconButton, Sheet, Text } from '../../ui';
-import { closeMapSheet } from '../map';
+import { closeMapSheet, useClosesWhen } from '../map';
 import { usePermission } from '../permissions';
 import { PlaceChoices } from './PlaceChoices';
 import { RequestField } from './RequestField';
@@ -16,15 +16,6 @@ const TITLES: Partial<Record<AssistantPhase, string>> = {
   unheard: 'Nothing heard',
   deaf: "Can't listen now",
 };
-
-/** The sheet and the conversation end together, whichever of them is ended first. */
-function useClosesWithAssistant(isClosed: boolean) {
-  const { assistant } = useAccount();
-  useEffect(() => assistant.close, [assistant]);
-  useEffect(() => {
-    if (isClosed) closeMapSheet();
-  }, [isClosed]);
-}
 
 function Microphone({ isListening }: { isListening: boolean }) {
   const { assistant } = useAccount();
@@ -62,8 +53,11 @@ function Answer({ reply }: { reply: Reply | null }) {
 }
 
 export function AssistantSheet() {
-  const { phase, transcript, reply, takesText } = useStore(useAccount().assistant.store);
-  useClosesWithAssistant(phase === 'closed');
+  const { assistant } = useAccount();
+  const { phase, transcript, reply, takesText } = useStore(assistant.store);
+  // The sheet and the conversation end together, whichever of them is ended first.
+  useEffect(() => assistant.close, [assistant]);
+  useClosesWhen(phase === 'closed');
   return (
     <Sheet
       title={TITLES[phase] ?? 'Assistant'}

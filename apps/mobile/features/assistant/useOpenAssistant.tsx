@@ -12,7 +12,7 @@ export function useOpenAssistant(): () => void {
     void ask().then((canListen) => {
       if (canListen) assistant.listen();
       else assistant.takeText();
-      openMapSheet(<AssistantSheet />);
+      openMapSheet(<AssistantSheet />, { closesItself: true });
     });
   }, [assistant, ask]);
 }

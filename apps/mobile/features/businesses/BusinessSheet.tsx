@@ -4,13 +4,13 @@ import IconFlag from '@tabler/icons-react-native/IconFlag';
 import IconMessage from '@tabler/icons-react-native/IconMessage';
 import IconNavigation from '@tabler/icons-react-native/IconNavigation';
 import { router } from 'expo-router';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount, useFormatDistance, useHere, useUser } from '../../runtime';
 import { Button, ButtonRow, ListRow, Sheet, SheetRows, SymbolDisc } from '../../ui';
 import { useOpenConversation } from '../chats';
-import { closeMapSheet, useMapFrame } from '../map';
+import { closeMapSheet, useClosesWhen, useMapFrame } from '../map';
 import { showFlagSheet } from '../moderation';
 import { useShowRoutes } from '../routes';
 import { BusinessPhoto, FactRows, StatusTags } from './BusinessFacts';
@@ -64,10 +64,7 @@ export function BusinessSheet({ id }: { id: string }) {
   const [here, formatDistance] = [useHere(), useFormatDistance()];
   const { width, height } = useWindowDimensions();
   useInView(business);
-
-  useEffect(() => {
-    if (!business) closeMapSheet();
-  }, [business]);
+  useClosesWhen(!business);
   if (!business) return null;
 
   const kind = BUSINESS_KINDS[business.category];

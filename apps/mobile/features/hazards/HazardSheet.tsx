@@ -2,7 +2,6 @@ import { distanceBetweenM, formatAge, HAZARD_KINDS } from '@driver-alert/core';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconClock from '@tabler/icons-react-native/IconClock';
 import IconFlag from '@tabler/icons-react-native/IconFlag';
-import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { partIn, useAccount, useFormatDistance, useHere, useNowMs } from '../../runtime';
@@ -18,7 +17,7 @@ import {
   SymbolDisc,
   Tag,
 } from '../../ui';
-import { closeMapSheet } from '../map';
+import { closeMapSheet, useClosesWhen } from '../map';
 import { showFlagSheet } from '../moderation';
 import { describeConfirms, describeExpiry } from './words';
 
@@ -54,10 +53,7 @@ export function HazardSheet({ id }: { id: string }) {
   const nowMs = useNowMs();
   const here = useHere();
   const formatDistance = useFormatDistance();
-
-  useEffect(() => {
-    if (!hazard) closeMapSheet();
-  }, [hazard]);
+  useClosesWhen(!hazard);
   if (!hazard) return null;
 
   const kind = HAZARD_KINDS[hazard.type];

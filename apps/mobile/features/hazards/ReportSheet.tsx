@@ -1,14 +1,13 @@
 import { HAZARD_KINDS, SECOND_MS, type HazardType, type Sighting } from '@driver-alert/core';
 import { useAccount, useTown, WRITE_RULES } from '../../runtime';
 import { Sheet, showFailure, showToast, SymbolDisc, Tile, TILE_DISC_DP, Tiles } from '../../ui';
-import { closeMapSheet, useClosesOnTheMove } from '../map';
+import { closeMapSheet } from '../map';
 
 const UNDO_MS = 5 * SECOND_MS;
 
 export function ReportSheet({ sighting }: { sighting: Sighting }) {
   const { device, reports } = useAccount();
   const { hazardTypes } = useTown();
-  useClosesOnTheMove();
 
   function file(type: HazardType) {
     const kind = HAZARD_KINDS[type];

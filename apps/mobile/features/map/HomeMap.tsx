@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { MapViewProps, Viewport } from '../../device';
 import { useAccount, useHere, useSetting } from '../../runtime';
 import { CarMarker } from './CarMarker';
-import { closeMapSheet } from './mapSheet';
+import { closeMapSheet, useSheetsCloseOnTheMove } from './mapSheet';
 import { letGo, mapView, recentre } from './mapView';
 import { nextPose, type Pose } from './pose';
 import { TownMap } from './TownMap';
@@ -46,6 +46,7 @@ export function HomeMap({ onLongPress, children }: HomeMapProps) {
     [food, businesses],
   );
   useOfflineMap();
+  useSheetsCloseOnTheMove();
 
   // The next user does not start where this one left off.
   useEffect(

@@ -1,5 +1,5 @@
 export { HomeMap } from './HomeMap';
-export { closeMapSheet, openMapSheet, useClosesOnTheMove, useMapSheet } from './mapSheet';
+export { closeMapSheet, openMapSheet, useClosesWhen, useMapSheet } from './mapSheet';
 export { recentre, setMapCovered, useDrivingView, useMapFrame, useRouteFrame } from './mapView';
 export { OutsideTownBanner, useIsInTown } from './OutsideTown';
 export { LABEL_FONT, Pins, toPointFeatures, type PinLook } from './Pins';

@@ -3,11 +3,10 @@ import IconMapPinPlus from '@tabler/icons-react-native/IconMapPinPlus';
 import IconMapPinX from '@tabler/icons-react-native/IconMapPinX';
 import IconSettings from '@tabler/icons-react-native/IconSettings';
 import { router } from 'expo-router';
-import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '../../runtime';
 import { IconDisc, Sheet, showFailure, Tile, TILE_DISC_DP, Tiles, type IconShape } from '../../ui';
-import { closeMapSheet, useClosesOnTheMove } from '../map';
+import { closeMapSheet, useClosesWhen } from '../map';
 
 function Action({ label, icon, run }: { label: string; icon: IconShape; run: () => unknown }) {
   function press() {
@@ -25,10 +24,7 @@ function Action({ label, icon, run }: { label: string; icon: IconShape; run: () 
 export function TripSheet() {
   const { drive } = useAccount();
   const plan = useStore(drive.trip, (trip) => trip.plan);
-  useClosesOnTheMove();
-  useEffect(() => {
-    if (!plan) closeMapSheet();
-  }, [plan]);
+  useClosesWhen(!plan);
   if (!plan) return null;
 
   const { destination, onward } = plan;
