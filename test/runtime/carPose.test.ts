@@ -1,4 +1,4 @@
-import { between, nextPose } from '@driver-alert/mobile/features/map/pose';
+import { glideCar, nextPose } from '@driver-alert/mobile/features/map/pose';
 import { expect, test } from 'vitest';
 import { north } from '../server/support/hazards';
 
@@ -25,5 +25,9 @@ test('a car that was out of sight jumps to where it is', () => {
 
 test('the arrow turns the short way round', () => {
   const [from, to] = [350, 20].map((headingDeg) => ({ ...north(0), headingDeg }));
-  expect(between(from, to, 0.5).headingDeg % 360).toBe(5);
+  expect(glideCar(from, to)(0.5).headingDeg % 360).toBe(5);
+});
+
+test('an arrow that already stands at its pose takes no frames to get there', () => {
+  expect(glideCar(start, { ...start, glideMs: 1000 })).toBeNull();
 });

@@ -1,39 +1,22 @@
 import { SECOND_MS, type LatLng } from '@driver-alert/core';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useGlide } from '../map';
 
-const GLIDE_MS = SECOND_MS;
+type Pin = LatLng & { id: string };
+
+function glidePins<Each extends Pin>(shown: Each[], pins: Each[]) {
+  const before = new Map(shown.map((pin) => [pin.id, pin]));
+  const moves = pins.map((to) => ({ from: before.get(to.id) ?? to, to }));
+  if (moves.every(({ from, to }) => from.lat === to.lat && from.lng === to.lng)) return null;
+  return (share: number): Each[] => {
+    const mix = (from: number, to: number) => from + (to - from) * share * (2 - share);
+    return moves.map(({ from, to }) => ({
+      ...to,
+      lat: mix(from.lat, to.lat),
+      lng: mix(from.lng, to.lng),
+    }));
+  };
+}
 
 /** The same pins, each on its way from where it was last shown to where it now is. */
-export function useGliding<Pin extends LatLng & { id: string }>(pins: Pin[]): Pin[] {
-  const isStill = useReducedMotion();
-  const [shown, setShown] = useState(pins);
-  const shownNow = useEffectEvent(() => new Map(shown.map((pin) => [pin.id, pin])));
-
-  useEffect(() => {
-    const before = shownNow();
-    const moves = pins.map((to) => ({ from: before.get(to.id) ?? to, to }));
-    const glides =
-      !isStill && moves.some(({ from, to }) => from.lat !== to.lat || from.lng !== to.lng);
-    const startMs = performance.now();
-    let frame = requestAnimationFrame(function draw() {
-      const share = (performance.now() - startMs) / GLIDE_MS;
-      if (!glides || share >= 1) {
-        setShown(pins);
-        return;
-      }
-      const mix = (from: number, to: number) => from + (to - from) * share * (2 - share);
-      setShown(
-        moves.map(({ from, to }) => ({
-          ...to,
-          lat: mix(from.lat, to.lat),
-          lng: mix(from.lng, to.lng),
-        })),
-      );
-      frame = requestAnimationFrame(draw);
-    });
-    return () => cancelAnimationFrame(frame);
-  }, [pins, isStill]);
-
-  return shown;
-}
+export const useGliding = <Each extends Pin>(pins: Each[]): Each[] =>
+  useGlide(pins, SECOND_MS, glidePins);

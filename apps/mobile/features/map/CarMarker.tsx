@@ -1,10 +1,11 @@
 import { MAP_IMAGES } from '@driver-alert/contract';
 import type { Sighting } from '@driver-alert/core';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import type { MapLayer } from '../../device';
 import { toPointFeatures } from './Pins';
-import { between, type Pose } from './pose';
+import { glideCar, type Pose } from './pose';
 import { MapSource } from './TownMap';
+import { useGlide } from './useGlide';
 
 const LAYERS: MapLayer[] = [
   {
@@ -23,30 +24,9 @@ const LAYERS: MapLayer[] = [
   },
 ];
 
-/** Moves from wherever it is shown to each new pose, in the same time as the camera does. */
-function useGlide(pose: Pose | null): Sighting | null {
-  const [shown, setShown] = useState<Sighting | null>(pose);
-  const shownNow = useEffectEvent(() => shown);
-
-  useEffect(() => {
-    const from = shownNow();
-    const startMs = performance.now();
-    let frame = requestAnimationFrame(function draw() {
-      const elapsedMs = performance.now() - startMs;
-      if (from && pose && elapsedMs < pose.glideMs) {
-        setShown(between(from, pose, elapsedMs / pose.glideMs));
-        frame = requestAnimationFrame(draw);
-      } else setShown(pose);
-    });
-    return () => cancelAnimationFrame(frame);
-  }, [pose]);
-
-  return shown;
-}
-
 /** An arrow, or a dot until the car has had a heading. */
 export function CarMarker({ pose }: { pose: Pose | null }) {
-  const shown = useGlide(pose);
+  const shown = useGlide<Sighting | null>(pose, pose?.glideMs ?? 0, glideCar);
   const data = useMemo(() => {
     if (!shown) return toPointFeatures([]);
     const { lat, lng, headingDeg } = shown;

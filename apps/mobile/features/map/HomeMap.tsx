@@ -1,7 +1,6 @@
 import { MAP_LAYERS } from '@driver-alert/contract';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 import type { MapViewProps, Viewport } from '../../device';
 import { useAccount, useHere, useSetting } from '../../runtime';
 import { CarMarker } from './CarMarker';
@@ -16,7 +15,6 @@ import { useOfflineMap } from './useOfflineMap';
 function useCarPose(): Pose | null {
   const { device, drive } = useAccount();
   const isFocused = useIsFocused();
-  const jumps = useReducedMotion();
   const [pose, setPose] = useState(() => nextPose(null, drive.car.getState()));
 
   useEffect(() => {
@@ -26,7 +24,7 @@ function useCarPose(): Pose | null {
     });
   }, [device, drive, isFocused]);
 
-  return useMemo(() => (pose && jumps ? { ...pose, glideMs: 0 } : pose), [pose, jumps]);
+  return pose;
 }
 
 interface HomeMapProps extends Pick<MapViewProps, 'onLongPress'> {

@@ -6,3 +6,4 @@ export { LABEL_FONT, Pins, toPointFeatures, type PinLook } from './Pins';
 export { RecentreButton } from './RecentreButton';
 export { MapPreview, pickPoint } from './SmallMaps';
 export { MapCredit, MapSource, OPENSTREETMAP_URL } from './TownMap';
+export { useGlide } from './useGlide';

@@ -43,14 +43,17 @@ export function nextPose(last: Pose | null, fix: Fix | null): Pose | null {
   };
 }
 
-/** A share of the way from one pose to the next, turning the short way round. */
-export function between(from: Sighting, to: Sighting, share: number): Sighting {
-  return {
+/** The way from one pose to the next, turning the short way round. Null where there is none to go. */
+export function glideCar(from: Sighting | null, to: Sighting | null) {
+  if (!from || !to) return null;
+  const turnDeg =
+    from.headingDeg === null || to.headingDeg === null
+      ? 0
+      : turnAngleDeg(from.headingDeg, to.headingDeg);
+  if (from.lat === to.lat && from.lng === to.lng && turnDeg === 0) return null;
+  return (share: number): Sighting => ({
     lat: from.lat + (to.lat - from.lat) * share,
     lng: from.lng + (to.lng - from.lng) * share,
-    headingDeg:
-      from.headingDeg === null || to.headingDeg === null
-        ? to.headingDeg
-        : from.headingDeg + turnAngleDeg(from.headingDeg, to.headingDeg) * share,
-  };
+    headingDeg: to.headingDeg === null ? null : to.headingDeg - turnDeg * (1 - share),
+  });
 }

@@ -10,6 +10,8 @@ import type { Pose } from './pose';
 
 const TRANSITION_MS = 600;
 const FRAME_MARGIN_DP = 40;
+/** Below the car's centre, so that the map's credit does not lie on it. */
+const LEAST_BEHIND_DP = 60;
 
 /** `carAt` is how far down the car stands, between the screen's top and the bottom panel. */
 const BROWSING = { zoom: 15.8, pitchDeg: 45, carAt: 0.6 };
@@ -39,7 +41,7 @@ function withMargin({ top, right, bottom, left }: Padding, height: number): Padd
   return {
     top: top + margin,
     right: right + margin,
-    bottom: bottom + margin / 2,
+    bottom: bottom + margin,
     left: left + margin,
   };
 }
@@ -51,16 +53,22 @@ export function useCameraMove(pose: Pose | null, here: LatLng): CameraMove | nul
     useShallow(({ viewport, ...wishes }) => wishes),
   );
   const { height } = useWindowDimensions();
-  const durationMs = useReducedMotion() ? 0 : TRANSITION_MS;
+  const jumps = useReducedMotion();
+  const durationMs = jumps ? 0 : TRANSITION_MS;
 
   const following = useMemo((): CameraMove => {
-    const top = (height - covered.bottom) * (2 * (isDriving ? DRIVING : BROWSING).carAt - 1);
+    const openDp = height - covered.bottom;
+    const behindDp = Math.max(
+      LEAST_BEHIND_DP,
+      openDp * (1 - (isDriving ? DRIVING : BROWSING).carAt),
+    );
     // A banner moves the car only where it would otherwise come close.
-    const padding = { ...covered, top: Math.max(covered.top, Math.round(top)) };
-    return pose === null
-      ? { ...browsingCamera(here), padding, durationMs: 0, easing: 'ease' }
-      : { ...behindCar(pose, isDriving), padding, durationMs: pose.glideMs, easing: 'linear' };
-  }, [pose, here, isDriving, height, covered]);
+    const padding = { ...covered, top: Math.max(covered.top, Math.round(openDp - 2 * behindDp)) };
+    const camera = pose ? behindCar(pose, isDriving) : browsingCamera(here);
+    return pose && pose.glideMs > 0 && !jumps
+      ? { ...camera, padding, durationMs: pose.glideMs, easing: 'linear' }
+      : { ...camera, padding, durationMs, easing: 'ease' };
+  }, [pose, here, isDriving, height, covered, jumps, durationMs]);
 
   const framing = useMemo(
     (): CameraMove | null =>
