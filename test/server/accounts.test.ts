@@ -1,5 +1,5 @@
 import { SIGNED_OUT_CLOSE_CODE } from '@driver-alert/contract';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@driver-alert/core';
+import { DAY_MS, HAZARD_TYPES, HOUR_MS, MINUTE_MS } from '@driver-alert/core';
 import { describe, expect, test } from 'vitest';
 import { MODERATOR_EMAIL, outcomeOf, race, startTown } from './support/town';
 
@@ -99,6 +99,16 @@ describe('an account', () => {
     const town = await startTown();
     const moderator = await town.signIn('Moderator');
     expect(moderator).toMatchObject({ email: MODERATOR_EMAIL, role: 'moderator' });
+  });
+
+  test('is alerted to a type that is added by a later release', async () => {
+    const town = await startTown();
+    const added = HAZARD_TYPES.pop();
+    const ana = await town.signIn().finally(() => HAZARD_TYPES.push(added));
+    expect((await ana.call('getMe', {})).user.alertPrefs.types).toEqual([
+      ...ana.alertPrefs.types,
+      added,
+    ]);
   });
 
   test('changes what a request names, and never its role, address or trust', async () => {

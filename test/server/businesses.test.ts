@@ -51,7 +51,7 @@ describe('a business', () => {
     expect(await race(20, (i) => repeater.via(i)('createBusiness', { body }))).toEqual({ ok: 20 });
   });
 
-  test('shows that it is serving, and leaves the map when it is deleted', async () => {
+  test('shows that it is serving, and leaves the map for good when it is deleted', async () => {
     const { owner, spot, truck, change } = await openTruck();
     const socket = await driver.listen([spot], 1);
     expect(await businessesNear(driver, spot)).toEqual([truck]);
@@ -59,6 +59,7 @@ describe('a business', () => {
     expect(await businessesNear(driver, spot)).toEqual([{ ...truck, servingNow: true }]);
     await owner.call('deleteBusiness', on(truck));
     expect(await socket.next('businessGone')).toMatchObject({ id: truck.id });
+    expect(await outcomeOf(listBusiness(owner, { ...spot, id: truck.id }))).toBe('conflict');
     expect(await businessesNear(driver, spot)).toEqual([]);
     expect(await owner.call('getMyBusiness', {})).toEqual({ business: null });
   });
@@ -74,7 +75,7 @@ describe('a business', () => {
       await openTruck({ name, category, ...movePoint(near, 9000 - index * 4000, 90) });
     }
     const find = async (fragments, categories = []) => {
-      const search = { near, fragments, categories, limit: 5 };
+      const search = { userId: driver.id, near, fragments, categories, limit: 5 };
       return (await findBusinessesNear(town.servers[0].context, search)).map(({ name }) => name);
     };
     expect(await find(['cafe', 'sol'])).toEqual(['Café Sol', 'Café Luna', 'Sol Shoes']);
@@ -85,7 +86,13 @@ describe('a business', () => {
 
 test('a search from a hair beside a business finds it', async () => {
   const { truck } = await openTruck({ lat: 1e-200, lng: 0 });
-  const search = { near: { lat: 0, lng: 0 }, fragments: ['taco'], categories: [], limit: 5 };
+  const search = {
+    userId: driver.id,
+    near: { lat: 0, lng: 0 },
+    fragments: ['taco'],
+    categories: [],
+    limit: 5,
+  };
   expect(await findBusinessesNear(town.servers[0].context, search)).toEqual([truck]);
 });
 

@@ -67,6 +67,14 @@ describe('a report', () => {
     }
   });
 
+  test('lives on when a release has lengthened its lifetime', async () => {
+    const [town, ana] = await startWith(1);
+    const { hazard } = await report(ana.call);
+    await town.db.updateTable('hazards').set({ expiresAtMs: town.clock.now() }).execute();
+    await town.pass(MINUTE_MS);
+    expect(await hazardsNear(ana.call)).toEqual([{ ...hazard, revision: 2 }]);
+  });
+
   test('that is sent again changes nothing, and its id is no use to anyone else', async () => {
     const [, ana, ben] = await startWith(2, { servers: 2 });
     const id = randomUUID();

@@ -94,6 +94,15 @@ describe('a thread', () => {
     expect(await outcomeOf(say(buyer, thread))).toBe('conversation_closed');
   });
 
+  test("shows the other side's new name at once", async () => {
+    const { seller, buyer, thread } = await meet();
+    const socket = await seller.listen();
+    await say(buyer, thread);
+    await socket.next('conversationChanged');
+    await buyer.call('updateMe', { body: { displayName: 'Renamed' } });
+    expect((await socket.next('conversationChanged')).conversation.counterpartName).toBe('Renamed');
+  });
+
   test('shows the sale and goes on after it, though no new one starts', async () => {
     const { seller, buyer, item, thread, seenBy } = await meet();
     await seller.call('updateItem', on(item, { state: 'sold' }));

@@ -185,6 +185,16 @@ test('a flag on a user shows what the two last wrote each other before it, and n
   for (const secret of [buyer.id, threads[0].id, 'pickup']) expect(wire).not.toContain(secret);
 });
 
+test('a late repeat of a flag that was replaced does not open its case again', async () => {
+  const item = await sell(await town.signIn());
+  const body = { id: randomUUID(), targetType: 'item', targetId: item.id, reason: 'First' };
+  await witness.call('flag', { body });
+  await flag(witness, 'item', item, 'Second');
+  await moderate(moderator, 'dismiss', 'item', item);
+  await witness.call('flag', { body });
+  expect(await caseOf(item, 'decided')).toMatchObject({ flags: [{ reason: 'Second' }] });
+});
+
 test('a seller cannot shake off a case by deleting the item', async () => {
   const seller = await town.signIn();
   const item = await sell(seller);

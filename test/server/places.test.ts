@@ -67,6 +67,19 @@ test('a listed business is found by name and by kind until it is deleted', async
   expect(await search('taqueria')).toEqual([]);
 });
 
+test("a blocked owner's business is in no search and no stop of the one who blocks", async () => {
+  const town = await startTown({ parts: { region } });
+  const [owner, ana] = [await town.signIn(), await town.signIn()];
+  const truck = await listBusiness(owner, { hours: [], ...at('B') });
+  const found = async (person) => [
+    ...(await person.call('searchPlaces', { query: { q: 'taco', ...at('A') } })).places,
+    ...(await stops(person, { category: 'food_truck' })),
+  ];
+  await ana.call('blockUser', on(owner));
+  expect(await found(ana)).toEqual([]);
+  expect(namesOf(await found(owner))).toEqual([truck.name, truck.name]);
+});
+
 test('with no trip the stops are the three nearest, and a closed one gives way', async () => {
   expect(namesOf(await stops(await signIn()))).toEqual(['Behind', 'Downhill', 'Ahead']);
 });

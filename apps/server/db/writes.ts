@@ -1,7 +1,9 @@
+import type { Selectable } from 'kysely';
 import type { Bus, BusMessage } from '../bus';
 import type { Clock } from '../parts';
 import { signedOut } from '../refusal';
 import type { Database, Db } from './database';
+import type { Tables } from './schema';
 
 /** One transaction. */
 export interface Tx {
@@ -16,16 +18,19 @@ export interface Tx {
   publish: (message: BusMessage) => void;
 }
 
+/** One user's transaction, with that account as it stands. */
+export interface UserTx extends Tx {
+  user: Selectable<Tables['users']>;
+}
+
 /**
  * Work that loses a race is run again, so it does nothing but through `tx`. It also awaits nothing
  * else: on SQLite every other query waits for it.
  */
-type Work<Result> = (tx: Tx) => Promise<Result>;
-
 export interface Writes {
-  write: <Result>(work: Work<Result>) => Promise<Result>;
+  write: <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Result>;
   /** One user's writes take turns, and none follows the deletion of the account. */
-  writeAs: <Result>(user: { id: string }, work: Work<Result>) => Promise<Result>;
+  writeAs: <Result>(user: { id: string }, work: (tx: UserTx) => Promise<Result>) => Promise<Result>;
 }
 
 export function createWrites(database: Database, bus: Bus, clock: Clock): Writes {
@@ -47,9 +52,8 @@ export function createWrites(database: Database, bus: Bus, clock: Clock): Writes
   const writeAs: Writes['writeAs'] = ({ id }, work) =>
     write(async (tx) => {
       await tx.lock(`user:${id}`);
-      const user = tx.db.selectFrom('users').select('id').where('id', '=', id);
-      await user.executeTakeFirstOrThrow(signedOut);
-      return work(tx);
+      const user = tx.db.selectFrom('users').selectAll().where('id', '=', id);
+      return work({ ...tx, user: await user.executeTakeFirstOrThrow(signedOut) });
     });
 
   return { write, writeAs };

@@ -1,7 +1,7 @@
 import type { Standing } from '@driver-alert/contract';
-import type { AlertPrefs, Units } from '@driver-alert/core';
+import type { HazardType, Units } from '@driver-alert/core';
 import type { Generated, JSONColumnType, Kysely } from 'kysely';
-import { belongsTo, primaryKey, required } from '../columns';
+import { belongsTo, indexEach, primaryKey, required } from '../columns';
 
 export interface Tables {
   users: {
@@ -10,7 +10,9 @@ export interface Tables {
     displayName: string | null;
     trustScore: number;
     standing: Generated<Standing>;
-    alertPrefs: JSONColumnType<AlertPrefs>;
+    /** Not those that are on, so that a type which is added later alerts everyone. */
+    mutedTypes: JSONColumnType<HazardType[]>;
+    alertDistanceM: number;
     units: Units;
     mailUnread: boolean;
     createdAtMs: number;
@@ -19,6 +21,8 @@ export interface Tables {
   signInCodes: { codeHash: string; emailHash: string; triesLeft: number; createdAtMs: number };
   /** `id` is the hash of the token. */
   sessions: { id: string; userId: string; renewedAtMs: number };
+  /** Such as `item:ID`. It outlives what it names, so that no late repeat can make that again. */
+  spentIds: { id: string; userId: string };
 }
 
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
@@ -29,7 +33,8 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('displayName', 'text')
     .addColumn('trustScore', 'integer', required)
     .addColumn('standing', 'text', (column) => column.notNull().defaultTo('visible'))
-    .addColumn('alertPrefs', 'json', required)
+    .addColumn('mutedTypes', 'json', required)
+    .addColumn('alertDistanceM', 'integer', required)
     .addColumn('units', 'text', required)
     .addColumn('mailUnread', 'boolean', required)
     .addColumn('createdAtMs', 'bigint', required)
@@ -51,4 +56,11 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('renewedAtMs', 'bigint', required)
     .execute();
   await schema.createIndex('sessionsByUser').on('sessions').column('userId').execute();
+
+  await schema
+    .createTable('spentIds')
+    .addColumn('id', 'text', primaryKey)
+    .addColumn('userId', 'text', belongsTo('users'))
+    .execute();
+  await indexEach(schema, 'spentIds', ['userId']);
 }

@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@driver-alert/core';
 import type { Setup } from '../../context';
 import { DONE } from '../../http/routes';
 import { announceSellerName } from '../items/service';
+import { refreshThreadsWith } from '../messages/service';
 import { endSessions, sweepSessions } from './sessions';
 import { mailCode, sweepCodes, verifyCode } from './signIn';
 import { getUser, toUser, updateUser } from './users';
@@ -25,8 +26,11 @@ export function accountRoutes(setup: Setup): void {
 
   route('updateMe', ({ user, body }) =>
     writeAs(user, async (tx) => {
-      const updated = await updateUser(tx, user.id, body);
-      if (body.displayName !== undefined) await announceSellerName(tx, user.id);
+      const updated = await updateUser(tx, body);
+      if (updated.displayName !== tx.user.displayName) {
+        await announceSellerName(tx, user.id);
+        await refreshThreadsWith(tx, user.id);
+      }
       return { user: toUser(updated, settings) };
     }),
   );

@@ -1,9 +1,10 @@
 /** What other features may do to an account. */
-import type { Db } from '../../db/database';
-import type { Tx } from '../../db/writes';
+import type { Tx, UserTx } from '../../db/writes';
 import { endSessions } from './sessions';
 import { forgetCodes } from './signIn';
-import { getUser } from './users';
+
+export { refuseSuspended, setUserStanding, standingOfListing } from './standing';
+export { findUser, getUser } from './users';
 
 /** `userId` is null for an account that has been deleted. */
 export async function adjustTrust(tx: Tx, userId: string | null, points: number): Promise<void> {
@@ -16,17 +17,12 @@ export async function adjustTrust(tx: Tx, userId: string | null, points: number)
 }
 
 /** The last step of deleting an account: its codes, sessions, sockets and all that belongs to it. */
-export async function deleteUser(tx: Tx, userId: string): Promise<void> {
-  const { email } = await getUser(tx.db, userId);
+export async function deleteUser(tx: UserTx): Promise<void> {
+  const { id: userId, email } = tx.user;
   await forgetCodes(tx, email);
   await endSessions(tx, (eb) => eb('userId', '=', userId));
   await tx.db.deleteFrom('users').where('id', '=', userId).execute();
 }
 
-export { refuseSuspended, setUserStanding, standingOfListing } from './standing';
-
 /** What others see of a user. */
 export const publicName = (displayName: string | null): string => displayName ?? 'New user';
-
-export const findUser = (db: Db, id: string) =>
-  db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();

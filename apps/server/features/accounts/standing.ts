@@ -2,16 +2,14 @@
 import type { Standing } from '@driver-alert/contract';
 import type { Tx } from '../../db/writes';
 import { Refusal } from '../../refusal';
-import { getUser } from './users';
 
 export async function setUserStanding({ db }: Tx, userId: string, standing: Standing) {
   await db.updateTable('users').set({ standing }).where('id', '=', userId).execute();
 }
 
-/** Guards each write that puts something before other people, and gives the user who passed. */
-export async function refuseSuspended({ db }: Tx, userId: string) {
-  const user = await getUser(db, userId);
-  if (user.standing === 'visible') return user;
+/** Guards each write that puts something before other people. */
+export function refuseSuspended(user: { standing: Standing }): void {
+  if (user.standing === 'visible') return;
   throw new Refusal('suspended', 'A moderator has suspended your account.');
 }
 

@@ -13,7 +13,7 @@ export function assistantRoutes(setup: Setup): void {
     return null;
   };
 
-  route('findStops', async ({ body }) => ({ places: await findStops(setup, body) }));
+  route('findStops', async ({ user, body }) => ({ places: await findStops(setup, user.id, body) }));
 
   route('getWeather', async ({ query: { lat, lng } }) => ({
     weather: await assistant.weather(lat, lng).catch(noAnswer),

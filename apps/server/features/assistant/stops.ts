@@ -1,10 +1,10 @@
-import type { ApiReply, Endpoints, ParsedRequestOf, Place } from '@driver-alert/contract';
+import type { ApiReply, ParsedRequest, Place } from '@driver-alert/contract';
 import { placesToSpeak, type RouteOrigin } from '@driver-alert/core';
 import { isOfKind } from '@driver-alert/maps';
 import type { Context } from '../../context';
 import { findNearestPlaces, searchPlaces } from '../places/service';
 
-type Wish = ParsedRequestOf<Endpoints['findStops']>['body'];
+type Wish = ParsedRequest<'findStops'>['body'];
 type Stop = ApiReply<'findStops'>['places'][number];
 
 /** Each costs two travel times. */
@@ -35,16 +35,17 @@ async function rankByDetour(
 /** The nearest places of a kind or, on a trip, those that add least to it. */
 export async function findStops(
   context: Context,
+  userId: string,
   { category, query, from, trip }: Wish,
 ): Promise<Stop[]> {
-  const named = query ? await searchPlaces(context, query, from) : [];
+  const named = query ? await searchPlaces(context, userId, query, from) : [];
   const ofKind = named
     .filter((place) => isOfKind(place.category, category))
     .sort((a, b) => a.distanceM - b.distanceM);
   const places =
     ofKind.length > 0
       ? ofKind
-      : await findNearestPlaces(context, category, [from, ...(trip?.ahead ?? [])]);
+      : await findNearestPlaces(context, userId, category, [from, ...(trip?.ahead ?? [])]);
   if (!trip) return placesToSpeak(places);
   return placesToSpeak(await rankByDetour(context, placesToSpeak(places, MAX_DETOURS), from, trip));
 }

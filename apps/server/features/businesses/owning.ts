@@ -2,7 +2,8 @@
 import type { Business, ParsedRequest } from '@driver-alert/contract';
 import type { LatLng } from '@driver-alert/core';
 import timeZoneAt from '@photostructure/tz-lookup';
-import type { Tx } from '../../db/writes';
+import { spendId } from '../../db/spentIds';
+import type { UserTx } from '../../db/writes';
 import { Refusal } from '../../refusal';
 import { refuseSuspended, standingOfListing } from '../accounts/service';
 import { closeThreadsAbout } from '../messages/service';
@@ -22,41 +23,44 @@ export const businessGone = () => new Refusal('not_found', 'This business is no 
 
 const placedAt = ({ lat, lng }: LatLng) => ({ lat, lng, timeZone: timeZoneAt(lat, lng) });
 
-const setPhoto = (tx: Tx, { id, ownerId }: BusinessRow, photoUrl: string | null) =>
+const setPhoto = (tx: UserTx, { id, ownerId }: BusinessRow, photoUrl: string | null) =>
   setListingPhotos(tx, ownerId, `business:${id}`, photoUrl === null ? [] : [photoUrl]);
 
-async function findOwnBusiness(tx: Tx, ownerId: string, id: string) {
+async function findOwnBusiness(tx: UserTx, id: string) {
   await tx.lock(`business:${id}`);
   const row = await findBusinessRow(tx.db, id);
-  if (row && row.ownerId !== ownerId) throw new Refusal('forbidden', 'This is not your business.');
+  if (row && row.ownerId !== tx.user.id)
+    throw new Refusal('forbidden', 'This is not your business.');
   return row;
 }
 
-async function getChangeable(tx: Tx, ownerId: string, id: string): Promise<BusinessRow> {
-  const row = await findOwnBusiness(tx, ownerId, id);
+async function getChangeable(tx: UserTx, id: string): Promise<BusinessRow> {
+  const row = await findOwnBusiness(tx, id);
   if (!row) throw businessGone();
   if (standingOfListing(row) !== 'removed') return row;
   throw new Refusal('forbidden', "A moderator has removed this business, so it can't be changed.");
 }
 
 export async function createBusiness(
-  tx: Tx,
-  ownerId: string,
+  tx: UserTx,
   fields: ParsedRequest<'createBusiness'>['body'],
 ): Promise<Business> {
-  const repeated = await findOwnBusiness(tx, ownerId, fields.id);
+  const repeated = await findOwnBusiness(tx, fields.id);
   if (repeated) return toBusiness(repeated, tx.nowMs);
+  if (!(await spendId(tx, `business:${fields.id}`))) {
+    throw new Refusal('conflict', 'This business was deleted.');
+  }
 
-  const owner = await refuseSuspended(tx, ownerId);
-  if (await findBusinessOf(tx.db, ownerId)) {
+  refuseSuspended(tx.user);
+  if (await findBusinessOf(tx.db, tx.user.id)) {
     throw new Refusal('limit_reached', 'You have listed a business already.');
   }
   const row: BusinessRow = {
     ...fields,
     ...placedAt(fields),
     ...NOT_TRACKING,
-    ownerId,
-    ownerStanding: owner.standing,
+    ownerId: tx.user.id,
+    ownerStanding: tx.user.standing,
     standing: 'visible',
     servingNow: false,
     lastPositionAtMs: null,
@@ -68,12 +72,11 @@ export async function createBusiness(
 }
 
 export async function updateBusiness(
-  tx: Tx,
-  ownerId: string,
+  tx: UserTx,
   id: string,
   { lat, lng, trackingOn, ...fields }: ParsedRequest<'updateBusiness'>['body'],
 ): Promise<Business> {
-  const row = { ...(await getChangeable(tx, ownerId, id)), ...fields };
+  const row = { ...(await getChangeable(tx, id)), ...fields };
   if (trackingOn && !row.isMobile) {
     throw new Refusal('conflict', 'Only a mobile business can share its location.');
   }
@@ -89,14 +92,15 @@ export async function updateBusiness(
   return saveBusiness(tx, { ...row, ...NOT_TRACKING, ...placedAt(point), lastPositionAtMs });
 }
 
-export async function moveBusiness(tx: Tx, ownerId: string, id: string, to: LatLng) {
-  const row = await getChangeable(tx, ownerId, id);
+export async function moveBusiness(tx: UserTx, id: string, to: LatLng) {
+  const row = await getChangeable(tx, id);
   if (!isTracking(row, tx.nowMs)) throw new Refusal('tracking_off', 'Live location is off.');
   return saveBusiness(tx, { ...row, ...placedAt(to), lastPositionAtMs: tx.nowMs });
 }
 
-export async function deleteBusiness(tx: Tx, ownerId: string, id: string): Promise<void> {
-  const row = await findOwnBusiness(tx, ownerId, id);
+export async function deleteBusiness(tx: UserTx, id: string): Promise<void> {
+  const row = await findOwnBusiness(tx, id);
+  await spendId(tx, `business:${id}`);
   if (!row) return;
   await closeThreadsAbout(tx, { businessId: id }, row.name);
   await setPhoto(tx, row, null);

@@ -49,19 +49,19 @@ export function businessRoutes(setup: Setup): void {
   });
 
   route('createBusiness', async ({ user, body }) => ({
-    business: await writeAs(user, (tx) => createBusiness(tx, user.id, body)),
+    business: await writeAs(user, (tx) => createBusiness(tx, body)),
   }));
 
   route('updateBusiness', async ({ user, params, body }) => ({
-    business: await writeAs(user, (tx) => updateBusiness(tx, user.id, params.id, body)),
+    business: await writeAs(user, (tx) => updateBusiness(tx, params.id, body)),
   }));
 
   route('moveBusiness', async ({ user, params, body }) => ({
-    business: await writeAs(user, (tx) => moveBusiness(tx, user.id, params.id, body)),
+    business: await writeAs(user, (tx) => moveBusiness(tx, params.id, body)),
   }));
 
   route('deleteBusiness', async ({ user, params }) => {
-    await writeAs(user, (tx) => deleteBusiness(tx, user.id, params.id));
+    await writeAs(user, (tx) => deleteBusiness(tx, params.id));
     return DONE;
   });
 

@@ -1,16 +1,16 @@
 import type { ApiReply, Hazard } from '@driver-alert/contract';
 import { canUndoReport, toIsoTime, withoutSighting } from '@driver-alert/core';
 import type { Db } from '../../db/database';
-import type { Tx } from '../../db/writes';
+import type { UserTx } from '../../db/writes';
 import { PER_REPLY } from '../../limits';
 import { Refusal } from '../../refusal';
 import { lockHazard, saveHazard } from './changes';
 import {
+  activeHazardIdsVotedOn,
   reportById,
   selectStandingReports,
   stateAt,
   toHazard,
-  votesOnActiveHazards,
 } from './queries';
 import { retractVote } from './votes';
 
@@ -34,17 +34,17 @@ export async function listOwnReports(
       merged: row.merged,
       hazard: toHazard(row, nowMs),
     })),
-    votedHazardIds: (await votesOnActiveHazards(db, userId)).map(({ hazardId }) => hazardId),
+    votedHazardIds: await activeHazardIdsVotedOn(db, userId),
   };
 }
 
 /** A report that timed out on the phone may yet arrive. This row makes the server refuse it. */
-async function forestall({ db, nowMs }: Tx, userId: string, id: string): Promise<null> {
+async function forestall({ db, nowMs, user }: UserTx, id: string): Promise<null> {
   await db
     .insertInto('reports')
     .values({
       id,
-      userId,
+      userId: user.id,
       merged: false,
       confirmed: false,
       createdAtMs: nowMs,
@@ -54,10 +54,10 @@ async function forestall({ db, nowMs }: Tx, userId: string, id: string): Promise
   return null;
 }
 
-export async function undoReport(tx: Tx, userId: string, id: string): Promise<Hazard | null> {
+export async function undoReport(tx: UserTx, id: string): Promise<Hazard | null> {
   const report = await reportById(tx.db, id);
-  if (!report) return forestall(tx, userId, id);
-  if (report.userId !== userId) throw new Refusal('not_found', 'You have no such report.');
+  if (!report) return forestall(tx, id);
+  if (report.userId !== tx.user.id) throw new Refusal('not_found', 'You have no such report.');
   if (report.hazardId === null) return null;
 
   const before = await lockHazard(tx, report.hazardId);
@@ -67,7 +67,7 @@ export async function undoReport(tx: Tx, userId: string, id: string): Promise<Ha
   }
 
   await tx.db.updateTable('reports').set({ sighting: null }).where('id', '=', id).execute();
-  const after = report.confirmed ? await retractVote(tx, before, userId) : { ...before };
+  const after = report.confirmed ? await retractVote(tx, before) : { ...before };
   if (report.merged) after.otherSightings = withoutSighting(after.otherSightings, report.sighting);
 
   const standing = selectStandingReports(tx.db).select('id').where('hazardId', '=', before.id);

@@ -51,11 +51,13 @@ export async function countReportsSince(db: Db, userId: string, sinceMs: number)
 export const selectStandingReports = (db: Db) =>
   db.selectFrom('reports').where('sighting', 'is not', null);
 
-export const votesOnActiveHazards = (db: Db, userId: string) =>
-  db
+export async function activeHazardIdsVotedOn(db: Db, userId: string): Promise<string[]> {
+  const rows = await db
     .selectFrom('votes')
     .innerJoin('hazards', 'hazards.id', 'votes.hazardId')
-    .select(['hazardId', 'vote'])
+    .select('hazardId')
     .where('userId', '=', userId)
     .where('state', '=', 'active')
     .execute();
+  return rows.map(({ hazardId }) => hazardId);
+}

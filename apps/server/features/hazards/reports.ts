@@ -1,4 +1,4 @@
-import type { ApiReply, ApiRequest } from '@driver-alert/contract';
+import type { ApiReply, ParsedRequest } from '@driver-alert/contract';
 import {
   bboxAround,
   cellOf,
@@ -14,7 +14,7 @@ import {
   type HazardType,
   type Sighting,
 } from '@driver-alert/core';
-import type { Tx } from '../../db/writes';
+import type { UserTx } from '../../db/writes';
 import { Refusal } from '../../refusal';
 import { refuseSuspended } from '../accounts/service';
 import { insertHazard, lockPlaces, saveHazard } from './changes';
@@ -29,15 +29,15 @@ import {
 } from './queries';
 import { castVote, voteOf } from './votes';
 
-type Report = ApiRequest<'reportHazard'>['body'];
+type Report = ParsedRequest<'reportHazard'>['body'];
 type Filed = ApiReply<'reportHazard'>;
 
 /** What came of this report, if it has been here before. */
-async function earlierResult(tx: Tx, userId: string, id: string): Promise<Filed | undefined> {
+async function earlierResult(tx: UserTx, id: string): Promise<Filed | undefined> {
   const report = await reportById(tx.db, id);
   const [hazard] = await hazardsById(tx.db, [report?.hazardId ?? id]);
   if (!report && !hazard) return undefined;
-  if (report?.userId !== userId) throw new Refusal('conflict', 'This id is taken.');
+  if (report?.userId !== tx.user.id) throw new Refusal('conflict', 'This id is taken.');
   if (!hazard) throw new Refusal('conflict', 'This report was taken back.');
   return { hazard: toHazard(hazard, tx.nowMs), merged: report.merged };
 }
@@ -53,15 +53,15 @@ function filingTimeMs({ createdAt, sentAt }: Report, nowMs: number): number {
   return nowMs - ageMs;
 }
 
-async function checkAllowance({ db, nowMs }: Tx, userId: string): Promise<void> {
+async function checkAllowance({ db, nowMs, user }: UserTx): Promise<void> {
   const { reports, withinMs } = REPORT_ALLOWANCE;
-  if ((await countReportsSince(db, userId, nowMs - withinMs)) >= reports) {
+  if ((await countReportsSince(db, user.id, nowMs - withinMs)) >= reports) {
     throw new Refusal('report_limit', `You can file at most ${reports} reports an hour.`);
   }
 }
 
 /** Any two reports that could merge share one of these locks, across a cell's border too. */
-async function lockDuplicate(tx: Tx, type: HazardType, sighting: Sighting) {
+async function lockDuplicate(tx: UserTx, type: HazardType, sighting: Sighting) {
   // A metre more, so that rounding cannot put a match outside the box.
   const box = bboxAround(sighting, MERGE_DISTANCE_M + 1);
   const cells = cellsIn(box);
@@ -80,9 +80,9 @@ async function lockDuplicate(tx: Tx, type: HazardType, sighting: Sighting) {
   return findDuplicate(sighting, active);
 }
 
-async function mergeInto(tx: Tx, original: HazardRow, userId: string, sighting: Sighting) {
-  const confirmed = original.reporterId !== userId && !(await voteOf(tx, original.id, userId));
-  const counted = confirmed ? await castVote(tx, original, userId, 'still_there') : original;
+async function mergeInto(tx: UserTx, original: HazardRow, sighting: Sighting) {
+  const confirmed = original.reporterId !== tx.user.id && !(await voteOf(tx, original.id));
+  const counted = confirmed ? await castVote(tx, original, 'still_there') : original;
   const otherSightings = withSighting(original.otherSightings, sighting);
   return { hazard: await saveHazard(tx, original, { ...counted, otherSightings }), confirmed };
 }
@@ -101,19 +101,19 @@ export function newHazard(
   };
 }
 
-export async function fileReport(tx: Tx, userId: string, report: Report): Promise<Filed> {
+export async function fileReport(tx: UserTx, report: Report): Promise<Filed> {
   const { id, type, lat, lng, headingDeg } = report;
-  const earlier = await earlierResult(tx, userId, id);
+  const earlier = await earlierResult(tx, id);
   if (earlier) return earlier;
-  await refuseSuspended(tx, userId);
+  refuseSuspended(tx.user);
   const createdAtMs = filingTimeMs(report, tx.nowMs);
-  await checkAllowance(tx, userId);
+  await checkAllowance(tx);
 
   const sighting = { lat, lng, headingDeg: headingDeg && Math.round(headingDeg) % 360 };
   const original = await lockDuplicate(tx, type, sighting);
-  const first = { ...sighting, id, type, createdAtMs, reporterId: userId };
+  const first = { ...sighting, id, type, createdAtMs, reporterId: tx.user.id };
   const { hazard, confirmed } = original
-    ? await mergeInto(tx, original, userId, sighting)
+    ? await mergeInto(tx, original, sighting)
     : { hazard: await insertHazard(tx, newHazard(first)), confirmed: false };
   const merged = original !== undefined;
 
@@ -121,7 +121,7 @@ export async function fileReport(tx: Tx, userId: string, report: Report): Promis
     .insertInto('reports')
     .values({
       id,
-      userId,
+      userId: tx.user.id,
       hazardId: hazard.id,
       sighting: JSON.stringify(sighting),
       merged,

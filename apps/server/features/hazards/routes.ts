@@ -18,17 +18,17 @@ export function hazardRoutes(setup: Setup): void {
       const message = `${HAZARD_KINDS[body.type].label} reports are turned off here.`;
       throw new Refusal('type_disabled', message);
     }
-    return writeAs(user, (tx) => fileReport(tx, user.id, body));
+    return writeAs(user, (tx) => fileReport(tx, body));
   });
 
   route('voteOnHazard', async ({ user, params, body }) => ({
-    hazard: await writeAs(user, (tx) => voteOnHazard(tx, user.id, params.id, body.vote)),
+    hazard: await writeAs(user, (tx) => voteOnHazard(tx, params.id, body.vote)),
   }));
 
   route('listMyReports', ({ user }) => listOwnReports(db, user.id, clock.now()));
 
   route('undoReport', async ({ user, params }) => ({
-    hazard: await writeAs(user, (tx) => undoReport(tx, user.id, params.id)),
+    hazard: await writeAs(user, (tx) => undoReport(tx, params.id)),
   }));
 
   schedule({ name: 'expire hazards', everyMs: 15 * SECOND_MS, run: () => expireHazards(setup) });

@@ -3,7 +3,7 @@ import { DAY_MS, HAZARD_TYPES } from '@driver-alert/core';
 import type { Context } from '../../context';
 import type { Tx } from '../../db/writes';
 import { lockHazards, saveHazard } from './changes';
-import { selectActive, stateAt } from './queries';
+import { selectActive } from './queries';
 
 /** From its first report. The longest-lived hazard ends after 14 days. */
 const HAZARD_KEPT_MS = 30 * DAY_MS;
@@ -25,7 +25,8 @@ export const expireHazards = (context: Context) =>
       .execute();
     const ids = due.map(({ id }) => id);
     for (const row of await lockHazards(tx, ids)) {
-      if (stateAt(row, tx.nowMs) !== row.state) await saveHazard(tx, row, row);
+      // Saving ends it or, where a release has lengthened its lifetime, moves its end.
+      if (row.state === 'active') await saveHazard(tx, row, row);
     }
     return due;
   });

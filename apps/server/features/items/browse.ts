@@ -9,13 +9,14 @@ import type { Db } from '../../db/database';
 import { inCellsOf, squaredDistanceM } from '../../db/space';
 import { PER_REPLY } from '../../limits';
 import { pageOf, readCursor, type Mark } from '../../paging';
+import { selectBlockedBy } from '../messages/service';
 import { termsOf } from './keys';
 import { selectItems, toItem, type ItemRow } from './rows';
 
 const FIRST_RING_M = 500;
 const RING_GROWTH = 4;
 
-type Search = ParsedRequest<'browseItems'>['query'];
+type Search = ParsedRequest<'browseItems'>['query'] & { buyerId: string };
 
 /** The matches after a mark and within `reachM`, nearest first. Their rank is the squared distance. */
 function selectRing(db: Db, search: Search, after: Mark, reachM: number) {
@@ -24,6 +25,10 @@ function selectRing(db: Db, search: Search, after: Mark, reachM: number) {
   const box = bboxAround(search, reachM);
   // Whole numbers, so that a cursor holds one exactly.
   const squaredM = sql<number>`round(${squaredDistanceM(search)})`;
+  const unwanted = db
+    .selectFrom('items')
+    .select('id')
+    .where('sellerId', 'in', selectBlockedBy(db, search.buyerId));
 
   let ring = db
     .selectFrom('itemKeys')
@@ -32,6 +37,7 @@ function selectRing(db: Db, search: Search, after: Mark, reachM: number) {
     .where(inCellsOf(box))
     .where((eb) => eb.between('lat', box.south, box.north))
     .where((eb) => eb.between('priceCents', minPriceCents, maxPriceCents))
+    .where('itemId', 'not in', unwanted)
     .where(squaredM, '<', reachM ** 2 - 1)
     .where(sql<boolean>`(${squaredM}, "itemId") > (${after.rank}, ${after.id})`);
   if (walked.pattern) ring = ring.where('words', 'like', walked.pattern);

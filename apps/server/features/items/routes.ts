@@ -23,7 +23,7 @@ export function itemRoutes(setup: Setup): void {
   });
   route('listItems', ({ query }) => itemsIn(query));
 
-  route('browseItems', ({ query }) => browseItems(db, query));
+  route('browseItems', ({ user, query }) => browseItems(db, { ...query, buyerId: user.id }));
 
   route('listMyItems', async ({ user }) => ({
     items: (await newestFirst.where('sellerId', '=', user.id).execute()).map(toItem),
@@ -38,15 +38,15 @@ export function itemRoutes(setup: Setup): void {
   });
 
   route('createItem', async ({ user, body }) =>
-    forSeller(await writeAs(user, (tx) => createItem(tx, user.id, body))),
+    forSeller(await writeAs(user, (tx) => createItem(tx, body))),
   );
 
   route('updateItem', async ({ user, params, body }) =>
-    forSeller(await writeAs(user, (tx) => updateItem(tx, user.id, params.id, body))),
+    forSeller(await writeAs(user, (tx) => updateItem(tx, params.id, body))),
   );
 
   route('deleteItem', async ({ user, params }) => {
-    await writeAs(user, (tx) => deleteItem(tx, user.id, params.id));
+    await writeAs(user, (tx) => deleteItem(tx, params.id));
     return DONE;
   });
 }

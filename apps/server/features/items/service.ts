@@ -23,8 +23,13 @@ export async function setItemStanding(tx: Tx, id: string, standing: Standing): P
   await saveItem(tx, { ...row, standing });
 }
 
-/** One event for each cell renews the map's kept replies, and phones get the rest from those. */
+/** Each item gets a new version, which polls then find. One event for each cell renews the cache. */
 export async function announceSellerName({ db, publish }: Tx, sellerId: string): Promise<void> {
+  await db
+    .updateTable('items')
+    .set((eb) => ({ updatedAtMs: eb('updatedAtMs', '+', 1) }))
+    .where('sellerId', '=', sellerId)
+    .execute();
   const byCell = new Map((await itemsOf(db, sellerId)).map((row) => [row.cell, row]));
   for (const [cell, row] of byCell) {
     const event = { type: 'itemChanged', item: toItem(row) } as const;

@@ -1,5 +1,5 @@
 import type { Db } from '../../db/database';
-import type { Tx } from '../../db/writes';
+import type { Tx, UserTx } from '../../db/writes';
 import { PER_USER } from '../../limits';
 import { Refusal } from '../../refusal';
 import { findUser, publicName } from '../accounts/service';
@@ -12,6 +12,9 @@ export async function eitherBlocks(db: Db, ...pair: [string, string]): Promise<b
   const blocks = db.selectFrom('blocks').where('userId', 'in', pair).where('blockedId', 'in', pair);
   return (await blocks.select('userId').executeTakeFirst()) !== undefined;
 }
+
+export const selectBlockedBy = (db: Db, userId: string) =>
+  db.selectFrom('blocks').select('blockedId').where('userId', '=', userId);
 
 export async function listBlocked(db: Db, userId: string) {
   const users = await db
@@ -30,7 +33,8 @@ const announceThreadsBetween = (tx: Tx, ...pair: [string, string]) =>
     selectSides(tx.db).where('me.userId', 'in', pair).where('me.counterpartId', 'in', pair),
   );
 
-export async function block(tx: Tx, userId: string, blockedId: string): Promise<void> {
+export async function block(tx: UserTx, blockedId: string): Promise<void> {
+  const userId = tx.user.id;
   if (blockedId === userId) throw new Refusal('forbidden', "You can't block yourself.");
   if (!(await findUser(tx.db, blockedId))) throw new Refusal('not_found', 'There is no such user.');
   const blocked = await listBlocked(tx.db, userId);
@@ -42,7 +46,8 @@ export async function block(tx: Tx, userId: string, blockedId: string): Promise<
   await announceThreadsBetween(tx, userId, blockedId);
 }
 
-export async function unblock(tx: Tx, userId: string, blockedId: string): Promise<void> {
+export async function unblock(tx: UserTx, blockedId: string): Promise<void> {
+  const userId = tx.user.id;
   const { numDeletedRows } = await tx.db
     .deleteFrom('blocks')
     .where((eb) => eb.and({ userId, blockedId }))

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { ParsedRequest } from '@driver-alert/contract';
 import type { Tx } from '../../db/writes';
 import { Refusal } from '../../refusal';
-import { refuseSuspended } from '../accounts/service';
+import { getUser, refuseSuspended } from '../accounts/service';
 import { findBusiness } from '../businesses/service';
 import { findItem } from '../items/service';
 import { blockedRefusal, eitherBlocks } from './blocks';
@@ -39,7 +39,7 @@ export async function openThread(tx: Tx, buyerId: string, subject: Subject): Pro
     .executeTakeFirst();
   if (existing) return existing.id;
 
-  await refuseSuspended(tx, buyerId);
+  refuseSuspended(await getUser(tx.db, buyerId));
   if (state !== 'active') throw listingGone();
   if (await eitherBlocks(tx.db, buyerId, ownerId)) throw blockedRefusal();
 

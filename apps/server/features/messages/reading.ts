@@ -1,17 +1,10 @@
-import type { ApiReply, ParsedRequest } from '@driver-alert/contract';
+import type { ApiReply, Conversation, ParsedRequest } from '@driver-alert/contract';
 import type { Db } from '../../db/database';
-import type { Tx } from '../../db/writes';
+import type { UserTx } from '../../db/writes';
 import { PER_REPLY } from '../../limits';
 import { pageOf, readCursor } from '../../paging';
 import { readNoticeOfThread } from '../inbox/service';
-import {
-  announceThreads,
-  bothSidesOf,
-  getSide,
-  selectSides,
-  toConversation,
-  toMessage,
-} from './threads';
+import { announceThread, getSide, selectSides, toConversation, toMessage } from './threads';
 import { UNREAD_MAIL_DELAY_MS } from './unreadMail';
 
 export async function listThreads(
@@ -60,17 +53,17 @@ export async function listMessages(
 
 /** Receipts only ever move forward, so they may come late or twice. */
 export async function acknowledge(
-  tx: Tx,
-  userId: string,
+  tx: UserTx,
   conversationId: string,
   receipt: ParsedRequest<'acknowledgeMessages'>['body'],
-): Promise<void> {
+): Promise<Conversation> {
+  const userId = tx.user.id;
   await tx.lock(`conversation:${conversationId}`);
   const side = await getSide(tx.db, userId, conversationId);
   const seq = Math.min(receipt.seq, side.lastSeq);
   const deliveredSeq = Math.max(side.deliveredSeq, seq);
   const readSeq = Math.max(side.readSeq, receipt.state === 'read' ? seq : 0);
-  if (deliveredSeq === side.deliveredSeq && readSeq === side.readSeq) return;
+  if (deliveredSeq === side.deliveredSeq && readSeq === side.readSeq) return toConversation(side);
 
   const firstUnread = await tx.db
     .selectFrom('messages')
@@ -90,5 +83,5 @@ export async function acknowledge(
     .set({ deliveredSeq, readSeq, mailDueAtMs })
     .where((eb) => eb.and({ conversationId, userId }))
     .execute();
-  await announceThreads(tx, bothSidesOf(tx.db, conversationId));
+  return announceThread(tx, conversationId, userId);
 }

@@ -23,25 +23,24 @@ export function messageRoutes(setup: Setup): void {
   }));
 
   route('sendMessage', async ({ user, params, body }) => ({
-    message: await writeAs(user, (tx) => sendMessage(tx, user.id, params.id, body)),
+    message: await writeAs(user, (tx) => sendMessage(tx, params.id, body)),
   }));
 
   route('listMessages', ({ user, params, query }) => listMessages(db, user.id, params.id, query));
 
-  route('acknowledgeMessages', async ({ user, params, body }) => {
-    await writeAs(user, (tx) => acknowledge(tx, user.id, params.id, body));
-    return { conversation: await getThread(db, user.id, params.id) };
-  });
+  route('acknowledgeMessages', async ({ user, params, body }) => ({
+    conversation: await writeAs(user, (tx) => acknowledge(tx, params.id, body)),
+  }));
 
   route('listBlocks', async ({ user }) => ({ users: await listBlocked(db, user.id) }));
 
   route('blockUser', async ({ user, params }) => {
-    await writeAs(user, (tx) => block(tx, user.id, params.id));
+    await writeAs(user, (tx) => block(tx, params.id));
     return DONE;
   });
 
   route('unblockUser', async ({ user, params }) => {
-    await writeAs(user, (tx) => unblock(tx, user.id, params.id));
+    await writeAs(user, (tx) => unblock(tx, params.id));
     return DONE;
   });
 

@@ -1,16 +1,16 @@
 import type { Message, ParsedRequest } from '@driver-alert/contract';
-import type { Tx } from '../../db/writes';
+import type { Tx, UserTx } from '../../db/writes';
 import { Refusal } from '../../refusal';
 import { refuseSuspended } from '../accounts/service';
 import { sendNotice } from '../inbox/service';
 import { findItem } from '../items/service';
 import { blockedRefusal } from './blocks';
-import { announceThreads, bothSidesOf, getSide, hasEnded, isBlocked, toMessage } from './threads';
+import { announceThread, getSide, hasEnded, isBlocked, toMessage } from './threads';
 import { scheduleUnreadMail } from './unreadMail';
 
-async function pickupOf({ db }: Tx, sellerId: string, itemId: string | null) {
+async function pickupOf({ db, user }: UserTx, itemId: string | null) {
   const found = itemId === null ? undefined : await findItem(db, itemId);
-  if (found?.item.sellerId === sellerId) return found.pickup;
+  if (found?.item.sellerId === user.id) return found.pickup;
   throw new Refusal('forbidden', "Only an item's seller can send its pickup point.");
 }
 
@@ -19,21 +19,19 @@ async function deliver(tx: Tx, message: Message, recipientId: string): Promise<v
   for (const userId of [recipientId, message.senderId]) {
     tx.publish({ to: 'user', userId, event: { type: 'messageAdded', message } });
   }
-  const threads = await announceThreads(tx, bothSidesOf(tx.db, message.conversationId));
-  for (const { conversation } of threads.filter(({ userId }) => userId === recipientId)) {
-    const title = `${conversation.counterpartName} · ${conversation.subject}`;
-    await sendNotice(tx, recipientId, { title, body: message.text }, message);
-    if (conversation.unreadCount === 1) await scheduleUnreadMail(tx, recipientId, conversation.id);
-  }
+  const thread = await announceThread(tx, message.conversationId, recipientId);
+  const title = `${thread.counterpartName} · ${thread.subject}`;
+  await sendNotice(tx, recipientId, { title, body: message.text }, message);
+  if (thread.unreadCount === 1) await scheduleUnreadMail(tx, recipientId, thread.id);
 }
 
 export async function sendMessage(
-  tx: Tx,
-  senderId: string,
+  tx: UserTx,
   conversationId: string,
   { id, text, sharePickup }: ParsedRequest<'sendMessage'>['body'],
 ): Promise<Message> {
   const { db, nowMs } = tx;
+  const senderId = tx.user.id;
   // Held until the commit, so a reader who sees a seq can already see every lower one.
   await tx.lock(`conversation:${conversationId}`);
   const side = await getSide(db, senderId, conversationId);
@@ -42,13 +40,13 @@ export async function sendMessage(
   if (sent?.senderId === senderId && sent.conversationId === conversationId) return toMessage(sent);
   if (sent) throw new Refusal('conflict', 'Another message has this id.');
 
-  await refuseSuspended(tx, senderId);
+  refuseSuspended(tx.user);
   if (side.counterpartId === null || hasEnded(side)) {
     throw new Refusal('conversation_closed', 'This conversation is closed to new messages.');
   }
   if (isBlocked(side)) throw blockedRefusal();
 
-  const pickup = sharePickup ? await pickupOf(tx, senderId, side.itemId) : null;
+  const pickup = sharePickup ? await pickupOf(tx, side.itemId) : null;
   const seq = side.lastSeq + 1;
   // Times keep the order of the thread, also where the clocks of two servers differ.
   const createdAtMs = Math.max(nowMs, side.lastMessageAtMs ?? 0);

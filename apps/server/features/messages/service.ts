@@ -5,6 +5,8 @@ import type { Db } from '../../db/database';
 import type { Tx } from '../../db/writes';
 import { announceThreads, bothSidesOf, selectSides } from './threads';
 
+export { selectBlockedBy } from './blocks';
+
 type Subject = ParsedRequest<'openConversation'>['body'];
 
 /** The key named the subject and the buyer, and nothing may be found by it any more. */
@@ -38,13 +40,16 @@ export async function closeThreadsAbout(tx: Tx, subject: Subject, formerSubject:
   await announceThreadsById(tx, closed);
 }
 
-/** After a change to what threads show of their subject, or of their other side. */
-export async function refreshThreads(tx: Tx, about: Subject | { 'me.counterpartId': string }) {
-  await announceThreads(
+/** After a change to what threads show of their subject. */
+export const refreshThreadsAbout = (tx: Tx, subject: Subject) =>
+  announceThreads(
     tx,
-    selectSides(tx.db).where((eb) => eb.and(about)),
+    selectSides(tx.db).where((eb) => eb.and(subject)),
   );
-}
+
+/** After a change to what a user's threads show of them to the other side. */
+export const refreshThreadsWith = (tx: Tx, userId: string) =>
+  announceThreads(tx, selectSides(tx.db).where('me.counterpartId', '=', userId));
 
 /** Before an account is deleted. Its threads live on for as long as their other side does. */
 export async function leaveThreads({ db }: Tx, userId: string): Promise<{ id: string }[]> {

@@ -114,23 +114,30 @@ export const bothSidesOf = (db: Db, conversationId: string): SidesQuery =>
   selectSides(db).where('me.conversationId', '=', conversationId);
 
 /** To anyone but its two sides, moderators included, a thread does not exist. */
+const noSuchThread = () => new Refusal('not_found', 'There is no such conversation.');
+
 export const getSide = (db: Db, userId: string, conversationId: string): Promise<Side> =>
   bothSidesOf(db, conversationId)
     .where('me.userId', '=', userId)
-    .executeTakeFirstOrThrow(() => new Refusal('not_found', 'There is no such conversation.'));
+    .executeTakeFirstOrThrow(noSuchThread);
 
 export const getThread = async (db: Db, userId: string, conversationId: string) =>
   toConversation(await getSide(db, userId, conversationId));
 
 /** Tells these sides how their threads now stand. Nobody hears of a thread with no message yet. */
-export async function announceThreads({ publish }: Tx, query: SidesQuery) {
+export async function announceThreads({ publish }: Tx, query: SidesQuery): Promise<Side[]> {
   const sides = await query.where('lastSeq', '>', 0).execute();
-  const threads = sides.map((side) => ({
-    userId: side.userId,
-    conversation: toConversation(side),
-  }));
-  for (const { userId, conversation } of threads) {
-    publish({ to: 'user', userId, event: { type: 'conversationChanged', conversation } });
+  for (const side of sides) {
+    const event = { type: 'conversationChanged', conversation: toConversation(side) } as const;
+    publish({ to: 'user', userId: side.userId, event });
   }
-  return threads;
+  return sides;
+}
+
+/** Tells both sides, and gives the thread as one of them sees it. */
+export async function announceThread(tx: Tx, conversationId: string, viewerId: string) {
+  const sides = await announceThreads(tx, bothSidesOf(tx.db, conversationId));
+  const side = sides.find(({ userId }) => userId === viewerId);
+  if (!side) throw noSuchThread();
+  return toConversation(side);
 }

@@ -1,5 +1,5 @@
 import type { ModerationAction, ParsedRequest, Standing } from '@driver-alert/contract';
-import type { Tx } from '../../db/writes';
+import type { Tx, UserTx } from '../../db/writes';
 import { Refusal } from '../../refusal';
 import { adjustTrust } from '../accounts/service';
 import { sendNotice } from '../inbox/service';
@@ -38,8 +38,7 @@ async function changeStanding(tx: Tx, before: CaseRow, standing: Standing, note:
 
 /** Any action settles the flags that stand on its target. A thing need not have been flagged. */
 export async function moderate(
-  tx: Tx,
-  moderatorId: string,
+  tx: UserTx,
   { id, action, note, ...target }: ParsedRequest<'moderate'>['body'],
 ): Promise<CaseRow> {
   const { db } = tx;
@@ -61,7 +60,7 @@ export async function moderate(
   const decision = { standing, decidedAtMs, openedAtMs: null };
   await db
     .insertInto('moderationActions')
-    .values({ id, caseId, moderatorId, action, note, createdAtMs: decidedAtMs })
+    .values({ id, caseId, moderatorId: tx.user.id, action, note, createdAtMs: decidedAtMs })
     .execute();
   await db.updateTable('flags').set({ resolved: true }).where('caseId', '=', caseId).execute();
   await db.updateTable('cases').set(decision).where('id', '=', caseId).execute();

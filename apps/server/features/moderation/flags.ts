@@ -1,20 +1,20 @@
 import type { ParsedRequest } from '@driver-alert/contract';
-import type { Tx } from '../../db/writes';
+import { spendId } from '../../db/spentIds';
+import type { UserTx } from '../../db/writes';
 import { refuseSuspended } from '../accounts/service';
 import { lockCase } from './cases';
 
 /** A user has one open flag on a thing, the latest, so that nobody can pass for a crowd. */
 export async function flag(
-  tx: Tx,
-  userId: string,
+  tx: UserTx,
   { id, reason, ...target }: ParsedRequest<'flag'>['body'],
 ): Promise<void> {
-  const { db, nowMs } = tx;
-  if (await db.selectFrom('flags').select('id').where('id', '=', id).executeTakeFirst()) return;
-  await refuseSuspended(tx, userId);
+  const { db, nowMs, user } = tx;
+  if (!(await spendId(tx, `flag:${id}`))) return;
+  refuseSuspended(user);
 
   const { id: caseId, openedAtMs } = await lockCase(tx, target);
-  const own = { caseId, userId, resolved: false };
+  const own = { caseId, userId: user.id, resolved: false };
   await db
     .deleteFrom('flags')
     .where((eb) => eb.and(own))

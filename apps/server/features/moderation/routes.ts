@@ -6,7 +6,7 @@ import { flag } from './flags';
 
 export function moderationRoutes({ route, db, clock, writeAs }: Setup): void {
   route('flag', async ({ user, body }) => {
-    await writeAs(user, (tx) => flag(tx, user.id, body));
+    await writeAs(user, (tx) => flag(tx, body));
     return DONE;
   });
 
@@ -15,7 +15,7 @@ export function moderationRoutes({ route, db, clock, writeAs }: Setup): void {
   }));
 
   route('moderate', async ({ user, body }) => {
-    const decided = await writeAs(user, (tx) => moderate(tx, user.id, body));
+    const decided = await writeAs(user, (tx) => moderate(tx, body));
     return { case: await toCase(db, decided, clock.now()) };
   });
 }

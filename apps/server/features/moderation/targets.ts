@@ -5,9 +5,9 @@ import type { Db } from '../../db/database';
 import type { Tx } from '../../db/writes';
 import { findUser, setUserStanding } from '../accounts/service';
 import { findBusiness, refreshBusinessOf, setBusinessStanding } from '../businesses/service';
-import { findHazards, setHazardStanding } from '../hazards/service';
+import { findHazard, setHazardStanding } from '../hazards/service';
 import { findItem, refreshItemsOf, setItemStanding } from '../items/service';
-import { refreshThreads } from '../messages/service';
+import { refreshThreadsAbout, refreshThreadsWith } from '../messages/service';
 
 interface Target {
   /** Null for a report whose reporter has deleted their account. */
@@ -25,7 +25,7 @@ interface TargetKind {
 export const TARGET_KINDS: Record<FlagTarget['targetType'], TargetKind> = {
   report: {
     async find(db, id, nowMs) {
-      const [found] = await findHazards(db, [id], nowMs);
+      const found = await findHazard(db, id, nowMs);
       if (!found) return undefined;
       const { hazard, reporterId } = found;
       const name = `Your report "${HAZARD_KINDS[hazard.type].label}"`;
@@ -40,7 +40,7 @@ export const TARGET_KINDS: Record<FlagTarget['targetType'], TargetKind> = {
     },
     async setStanding(tx, itemId, standing) {
       await setItemStanding(tx, itemId, standing);
-      await refreshThreads(tx, { itemId });
+      await refreshThreadsAbout(tx, { itemId });
     },
   },
   business: {
@@ -50,7 +50,7 @@ export const TARGET_KINDS: Record<FlagTarget['targetType'], TargetKind> = {
     },
     async setStanding(tx, businessId, standing) {
       await setBusinessStanding(tx, businessId, standing);
-      await refreshThreads(tx, { businessId });
+      await refreshThreadsAbout(tx, { businessId });
     },
   },
   user: {
@@ -60,7 +60,7 @@ export const TARGET_KINDS: Record<FlagTarget['targetType'], TargetKind> = {
       await setUserStanding(tx, userId, standing);
       await refreshItemsOf(tx, userId);
       await refreshBusinessOf(tx, userId);
-      await refreshThreads(tx, { 'me.counterpartId': userId });
+      await refreshThreadsWith(tx, userId);
     },
   },
 };

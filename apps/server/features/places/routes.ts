@@ -4,8 +4,8 @@ import { searchPlaces } from './service';
 export function placeRoutes(setup: Setup): void {
   const { route, region, clock, settings } = setup;
 
-  route('searchPlaces', async ({ query: { q, ...near } }) => ({
-    places: await searchPlaces(setup, q, near),
+  route('searchPlaces', async ({ user, query: { q, ...near } }) => ({
+    places: await searchPlaces(setup, user.id, q, near),
   }));
   route('describePoint', async ({ query }) => ({
     place: await region.places.at(query, clock.now()),

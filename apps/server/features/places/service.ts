@@ -15,11 +15,13 @@ function openNowOf(business: Business, nowMs: number): boolean | null {
 
 async function findListed(
   context: Context,
+  userId: string,
   near: LatLng,
   filter: ReturnType<typeof listedFilterOf>,
 ): Promise<ListedPlace[]> {
   const businesses = await findBusinessesNear(context, {
     ...filter,
+    userId,
     near,
     limit: MAX_LISTED_CANDIDATES,
   });
@@ -41,20 +43,22 @@ async function findListed(
 
 export async function searchPlaces(
   context: Context,
+  userId: string,
   query: string,
   near: LatLng,
 ): Promise<Place[]> {
-  const listed = await findListed(context, near, listedFilterOf(query));
+  const listed = await findListed(context, userId, near, listedFilterOf(query));
   return context.region.places.search(query, near, context.clock.now(), listed);
 }
 
 /** `way` is the car's position, and then any points on its route ahead. */
 export async function findNearestPlaces(
   context: Context,
+  userId: string,
   category: NearbyCategory,
   way: [LatLng, ...LatLng[]],
 ): Promise<Place[]> {
-  const listed = await findListed(context, way[0], {
+  const listed = await findListed(context, userId, way[0], {
     fragments: [],
     categories: listedCategoriesOf(category),
   });
