@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
-import { damaged, MAX_NODES, RegionError, tooLarge } from '../osm/errors';
+import { damaged, MAX_NODES, tooLarge } from '../osm/errors';
 import type { Extract } from '../osm/extract';
 import { NodeStore } from '../osm/nodeStore';
 import { downloadExtract, isUrl, openExtract } from '../osm/source';
@@ -88,11 +88,10 @@ export function importRegion(
 
   return replaceRegionFolder(outDir, async (dir, scratchDir) => {
     const extract = await open(scratchDir);
-    const survey = createSurvey();
+    const survey = createSurvey(label);
     const builders = new Map(Object.entries(PARTS).map(([step, create]) => [step, create(dir)]));
     await stream(extract, label, [survey, ...builders.values()], progressOf);
     const surveyed = survey.finish();
-    if (!surveyed) throw new RegionError(`${label} holds no roads.`);
 
     const counts: Counts = {};
     for (const [step, builder] of builders) {

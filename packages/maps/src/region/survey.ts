@@ -4,6 +4,7 @@ import timeZoneAt from '@photostructure/tz-lookup';
 import { driveSide, iso1A2Code, roadSpeedUnit } from '@rapideditor/country-coder';
 import currencyByCountry from 'country-to-currency';
 import type { LocatedWay, OsmNode } from '../osm/elements';
+import { RegionError } from '../osm/errors';
 import type { Manifest } from './manifest';
 
 const NAMESAKE_KINDS = ['country', 'city', 'town'];
@@ -30,7 +31,7 @@ const byProminence = ({ tags: a }: OsmNode, { tags: b }: OsmNode) =>
   (Number(b.population) || 0) - (Number(a.population) || 0);
 
 /** Goes by the roads: an extract's ferry lines and borders may reach across a continent. */
-export function createSurvey() {
+export function createSurvey(label: string) {
   const settlements: OsmNode[] = [];
   const roadStarts: LatLng[] = [];
   const bounds = bboxOf([]);
@@ -54,11 +55,17 @@ export function createSurvey() {
         bounds.north = Math.max(bounds.north, lat);
       }
       if (start) roadStarts.push(start);
+      // The box would run the long way round the globe, and so would a road across that line.
+      if (bounds.east - bounds.west > 180) {
+        throw new RegionError(
+          `${label} has roads on both sides of the 180th meridian, which a region can't cross. ` +
+            'Cut one side out of it with "osmium extract".',
+        );
+      }
     },
 
-    /** Null for an extract with no road. */
-    finish(): (Pick<Manifest, 'locality' | 'currency'> & { name: string | undefined }) | null {
-      if (roadStarts.length === 0) return null;
+    finish(): Pick<Manifest, 'locality' | 'currency'> & { name: string | undefined } {
+      if (roadStarts.length === 0) throw new RegionError(`${label} holds no roads.`);
       const centre = busiestOf(roadStarts);
       const at: [number, number] = [centre.lng, centre.lat];
       const countryCode = iso1A2Code(at, { level: 'territory' });

@@ -85,6 +85,11 @@ describe('replacing a region', () => {
     ['is cut off', xml.slice(0, -10), 'cut off or damaged'],
     ['has no roads', xml.replace('highway', 'barrier'), 'holds no roads'],
     ['has a node off the globe', xml.replace('lat="50"', 'lat="95"'), 'node 65'],
+    [
+      'crosses the antimeridian',
+      xml.replace('lon="10"', 'lon="179.999"').replaceAll('lon="10.00', 'lon="-179.99'),
+      'both sides of the 180th meridian',
+    ],
     ['has a decimal comma', xml.replace('lat="50"', 'lat="50,1"'), 'node 65'],
   ])('a file that %s leaves the last region, and nothing else', async (_, content, message) => {
     const dir = newDir();
