@@ -70,6 +70,16 @@ describe('the trips that OSRM and Valhalla answered', () => {
     );
   });
 
+  // Not the other way round: neither counts a toll booth on a way that has no toll tag.
+  test('a route that both take too, and find tolled, is never called free', () => {
+    const tolled = routed.filter(({ osrm, valhalla, routes }) =>
+      [osrm, valhalla].every(
+        (peer) => peer.hasTolls && isWithin(0.002, routes[0].distanceM, peer.distanceM),
+      ),
+    );
+    expect(measure('Flagged as tolled', tolled, (trip) => trip.routes[0].hasTolls)).toBe(1);
+  });
+
   test('a trip has 2.2 routes on average', () => {
     expect(measure('Routes', routed, (trip) => trip.routes.length)).toBeGreaterThanOrEqual(2.2);
   });

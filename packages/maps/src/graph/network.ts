@@ -6,6 +6,7 @@
 import { POLYLINE_PRECISION, turnAngleDeg } from '@driver-alert/core';
 import type { Carriageway, Road } from './road';
 import type { Landmark } from './roadNode';
+import { Rank } from './tags/roadClass';
 
 /** Positions are whole numbers, in the units of a route's polyline. */
 export const UNITS_PER_DEGREE = 10 ** POLYLINE_PRECISION;
@@ -68,6 +69,10 @@ export const landmarkAfter = (network: RoadNetwork, edge: number): Landmark | un
   network.traits[edge]! & Trait.endsAtLandmark
     ? network.landmarks[endJunctionOf(network, edge)]
     : undefined;
+
+/** A booth charges even where no way says so. One on a driveway is a car park's, and no toll. */
+export const endsAtTollPoint = (network: RoadNetwork, edge: number): boolean =>
+  landmarkAfter(network, edge)?.isTollPoint === true && roadOf(network, edge).rank < Rank.driveway;
 
 /** The arms of the junction that an edge leads to, but for the way back. */
 export function armsAfter(network: RoadNetwork, edge: number): number[] {

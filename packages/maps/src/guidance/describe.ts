@@ -1,7 +1,7 @@
 /** Turns the paths that the router found into routes that a driver can follow. */
 import { randomUUID } from 'node:crypto';
 import type { LatLng, Route } from '@driver-alert/core';
-import { landmarkAfter, Trait, type RoadNetwork } from '../graph/network';
+import { endsAtTollPoint, Trait, type RoadNetwork } from '../graph/network';
 import type { Clock } from '../graph/tags/conditional';
 import type { Hand } from './cue';
 import { rounded, spanM, spanS, type Leg } from './leg';
@@ -31,7 +31,7 @@ export function describeRoutes(
     const { polyline, pointIndices } = drawShape(network, legs);
     const traits = legs.reduce((all, { edge }) => all | network.traits[edge]!, 0);
     const passesBooth = legs.some(
-      ({ edge }, leg) => leg < legs.length - 1 && landmarkAfter(network, edge)?.isTollPoint,
+      ({ edge }, leg) => leg < legs.length - 1 && endsAtTollPoint(network, edge),
     );
     const delayS = legs.reduce((sum, leg) => sum + leg.delayS, 0);
     return {

@@ -1,6 +1,12 @@
 /** What driving costs: its time, and steep penalties for what a trip may do only if it must. */
 import { CRASH_DELAY_S, KPH_PER_MPS } from '@driver-alert/core';
-import { carriagewayOf, landmarkAfter, lengthOfM, Trait, type RoadNetwork } from '../graph/network';
+import {
+  carriagewayOf,
+  endsAtTollPoint,
+  lengthOfM,
+  Trait,
+  type RoadNetwork,
+} from '../graph/network';
 import { Access, strictestAccess } from '../graph/tags/access';
 import type { Clock } from '../graph/tags/conditional';
 import type { TurnGraph } from '../graph/turnGraph';
@@ -75,7 +81,7 @@ export class Costs {
   private ofTurn(from: number, turn: number): number {
     const { network, graph } = this;
     const to = graph.edgeOf[graph.target[turn]!]!;
-    const paysToll = this.avoided & Trait.toll && landmarkAfter(network, from)?.isTollPoint;
+    const paysToll = this.avoided & Trait.toll && endsAtTollPoint(network, from);
     if ((paysToll || this.isAvoided(to)) && !this.isAvoided(from)) return Infinity;
     const penalty = this.stepsIntoRestricted(from, turn) * RESTRICTED_COST;
     return Math.round(graph.delayS[turn]! * COST_PER_S) + penalty;

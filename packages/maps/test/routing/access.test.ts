@@ -119,6 +119,16 @@ describe('avoiding tolls', () => {
     ]);
   });
 
+  test("a car park's booth is no toll", async () => {
+    const map = await drawRoads({
+      drawing: 'A---B-C---D',
+      ways: { AB: street, BCD: { highway: 'service', service: 'driveway' } },
+      nodes: { C: { barrier: 'toll_booth' } },
+    });
+    const route = map.best('A', 'D', { avoidTolls: true });
+    expect([map.nodesOf(route), route.hasTolls]).toEqual(['ABCD', false]);
+  });
+
   test('with no free way there is no route: not to the toll road, nor round it over private land', async () => {
     const map = await drawRoads({
       drawing: `
