@@ -47,6 +47,7 @@ test.each([
   ['abbreviated', 95],
   ['without accents', 95],
   ['with a typo', 90],
+  ['as a corner', 95],
 ])(
   'real names and addresses typed %s are among the first three results for %i in 100',
   (style, percent) => {

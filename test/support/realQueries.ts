@@ -18,11 +18,13 @@ const SHORT_FORMS = Object.entries({
   ...{ carrer: 'c/', carretera: 'ctra', rua: 'r.', travessa: 'tv', doutor: 'dr', são: 's.' },
 });
 
-/** The streets, places and addresses of an extract. */
-async function targetsIn(extract: Extract): Promise<Target[][]> {
+/** The streets, places and addresses of an extract, and the nodes that two streets share. */
+async function targetsIn(extract: Extract) {
   const streets = new Map<string, Target>();
   const places: Target[] = [];
   const addresses: Target[] = [];
+  const corners: Target[] = [];
+  const streetByNode = new Map<number, string>();
   const nodes = new NodeStore();
   function add(lat: number, lng: number, tags: Tags) {
     const { name, 'addr:street': street, 'addr:housenumber': number } = tags;
@@ -45,9 +47,17 @@ async function targetsIn(extract: Extract): Promise<Target[][]> {
     way(way) {
       const { lats, lngs } = nodes.locate(way);
       add(lats[0]!, lngs[0]!, way.tags);
+      const { name, highway = '' } = way.tags;
+      if (!name || !STREET.test(highway)) return;
+      way.nodeIds.forEach((id, at) => {
+        const other = streetByNode.get(id) ?? name;
+        streetByNode.set(id, name);
+        if (other === name || Number.isNaN(lats[at])) return;
+        corners.push({ lat: lats[at]!, lng: lngs[at]!, name: `${other} & ${name}` });
+      });
     },
   });
-  return [[...streets.values()], places, addresses].filter((targets) => targets.length > 0);
+  return { named: [[...streets.values()], places, addresses], corners };
 }
 
 function withTypo(name: string, dice: number): string {
@@ -67,6 +77,8 @@ function withTypo(name: string, dice: number): string {
 export const withoutAccents = (text: string) =>
   text.normalize('NFD').replace(/\p{M}/gu, '').replaceAll('ß', 'ss');
 
+const CORNER = 'as a corner';
+
 /** Each way to type a name. One that leaves a name as it is does not apply to it. */
 const STYLES: Record<string, (name: string, dice: number) => string> = {
   unfinished: (name) => name.slice(0, Math.max(4, Math.ceil(name.length * 0.75))),
@@ -77,6 +89,7 @@ const STYLES: Record<string, (name: string, dice: number) => string> = {
     ),
   'without accents': withoutAccents,
   'with a typo': withTypo,
+  [CORNER]: (name) => name.replace(' & ', ' and '),
 };
 
 /** Up to `perKind` streets, places and addresses in each style, each asked for from within 5 km. */
@@ -86,11 +99,11 @@ export async function realQueries(
   perKind: number,
   seed: number,
 ) {
-  const kinds = await targetsIn(extract);
+  const { named, corners } = await targetsIn(extract);
   const die = fc.noBias(fc.nat());
   const rolls = fc.sample(fc.tuple(die, die, die, die), { seed, numRuns: perKind });
   return Object.entries(STYLES).flatMap(([style, type]) =>
-    kinds.flatMap((targets) => {
+    (style === CORNER ? [corners] : named).flatMap((targets) => {
       const fitting = targets.filter(
         ({ name }) => type(name.toLowerCase(), 1 << 16) !== name.toLowerCase(),
       );

@@ -1,6 +1,7 @@
 /** Everything that fits one reading of a query, with how well it does. */
 import type { LatLng } from '@driver-alert/core';
 import { LRUCache } from 'lru-cache';
+import { createIntersector } from './intersections';
 import { matchCost } from './rank';
 import type { Reading } from './readings';
 import type { Entry, StoredEntry } from './schema';
@@ -8,13 +9,13 @@ import { formatAddress, joinDetail } from './spellings';
 import type { House, Store } from './store';
 import { isOneEditFrom, isPrefix, type Term } from './terms';
 
-/** An entry, a house or a listed business. */
+/** An entry, a house, an intersection or a listed business. */
 export interface Candidate extends Entry {
   id: number | string;
 }
 
-export interface Match {
-  candidate: Candidate;
+export interface Match<Found = Candidate> {
+  candidate: Found;
   cost: number;
 }
 
@@ -38,6 +39,7 @@ export const houseCandidate = (
 });
 
 export function createMatcher(store: Store, countryCode: string | null) {
+  const intersect = createIntersector(store);
   const corrections = new LRUCache<string, string[], Term>({
     max: KEPT_CORRECTIONS,
     memoMethod: (_key, _stale, { context: term }) =>
@@ -82,13 +84,20 @@ export function createMatcher(store: Store, countryCode: string | null) {
   }
 
   return (reading: Reading, near: LatLng, listed: Candidate[], allowsTypos: boolean): Match[] => {
-    const fit = <Found extends Candidate>(candidates: Found[]) =>
+    const fit = <Found extends Candidate>(candidates: Found[], to = reading) =>
       candidates
-        .map((candidate) => ({ candidate, cost: matchCost(reading, candidate, allowsTypos) }))
+        .map((candidate) => ({ candidate, cost: matchCost(to, candidate, allowsTypos) }))
         .filter(({ cost }) => cost < Infinity);
 
     const { house, ...anyStreet } = reading;
     const entries = entriesFor(anyStreet, near, allowsTypos);
+    if (reading.crossing) {
+      const crossing = { ...reading, terms: reading.crossing, crossing: reading.terms };
+      const firsts = fit(entries);
+      const seconds =
+        firsts.length > 0 ? fit(entriesFor(crossing, near, allowsTypos), crossing) : [];
+      return seconds.length > 0 ? intersect(firsts, seconds) : [];
+    }
     if (!house) return fit([...listed, ...entries]);
     if (entries.length === 0) return [];
 

@@ -11,6 +11,8 @@ export interface Reading {
   terms: Term[];
   /** Only a street with this house will do. */
   house?: { key: string; isUnfinished: boolean };
+  /** Only a street that meets one of this name will do. */
+  crossing?: Term[];
   /** Only a place of one of these categories will do. */
   categories?: string[];
   /** How far-fetched the reading is, in the units of `rank.ts`. */
@@ -85,6 +87,24 @@ export function nameReadings(words: string[], cost = 0): Reading[] {
   return [{ terms }, ...houseReadings(terms)].map((reading) => ({ ...reading, cost }));
 }
 
+const CORNER_OF = /^(?:the |la )?(?:corner|intersection|junction|esquina|esq|ecke)(?: of| de)? /;
+/** In English, Spanish, Portuguese, French and German. The "e" of "12 E Main St" is east. */
+const MEETS = / (?:esq(?:uina)?(?: co[nm])?|and|at|y|(?<!^\d+ )e|co[nm]|et|und|ecke)(?= )/g;
+
+/** The query as two streets that meet: "Main St & 2nd Ave", "Colonia esq. Ejido". */
+export function intersectionReadings(query: string): Reading[] {
+  const text = queryWordsOf(query.replace(/[&@+/]/g, ' and '))
+    .join(' ')
+    .replace(CORNER_OF, '');
+  return [...text.matchAll(MEETS)].flatMap(({ 0: joint, index }) => {
+    const [first, second] = [text.slice(0, index), text.slice(index + joint.length)];
+    // The "c/" of "c/ Major" is short for carrer or calle.
+    if (first === 'c' && query.includes('/')) return [];
+    const terms = termsOf(wordsOf(first)).map((term) => ({ ...term, isLast: false }));
+    return { terms, crossing: termsOf(wordsOf(second)), cost: 0 };
+  });
+}
+
 /** With one space fewer or more: "wal mart", "haupt str", "berlinerstr", "hauptstr5". */
 export function respacedReadings(words: string[], vocabulary: ReadonlySet<string>): Reading[] {
   const respaced: string[][] = [];
@@ -107,10 +127,12 @@ const isDistinctive = (word: string) =>
   /\d\D{2}/.test(word) || (!SMALL_WORDS.has(word) && equivalentsOf(word).length === 0);
 
 /**
- * With ever more words left out: first any one, as a spoken name may have one too many, and then
- * those at the end, where a pasted address has its state and country.
+ * With ever more left out: first what follows an intersection, then any one word, as a spoken name
+ * may have one too many, and then those at the end, where a pasted address has its state and country.
  */
-export function* partialReadings(words: string[]): Generator<Reading[]> {
+export function* partialReadings(query: string): Generator<Reading[]> {
+  if (query.includes(',')) yield intersectionReadings(query.slice(0, query.indexOf(',')));
+  const words = queryWordsOf(query);
   const readingsOf = (kept: string[]) => (kept.some(isDistinctive) ? nameReadings(kept) : []);
   yield words.flatMap((_, at) => readingsOf(words.toSpliced(at, 1)));
   for (let length = words.length - 2; length > 0; length--)

@@ -37,6 +37,7 @@ export const SCHEMA = `
   CREATE VIRTUAL TABLE vocabulary USING fts5vocab (entry_words, row);
   CREATE VIRTUAL TABLE street_bounds USING rtree (id, west, east, south, north);
   CREATE TABLE street_lines (street_id INTEGER PRIMARY KEY, polylines);
+  CREATE TABLE roundabouts (polyline);
   CREATE TABLE houses (
     street_id INTEGER, key TEXT, number, lat, lng, PRIMARY KEY (street_id, key)
   ) WITHOUT ROWID;

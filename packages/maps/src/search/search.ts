@@ -8,6 +8,7 @@ import { createMatcher, type Candidate, type Match } from './matches';
 import { distanceCost } from './rank';
 import {
   categoryReadings,
+  intersectionReadings,
   nameReadings,
   partialReadings,
   queryWordsOf,
@@ -35,12 +36,16 @@ export function createSearch(store: Store, countryCode: string | null) {
       readings.flatMap((reading) => match(reading, near, listed, allowsTypos));
 
     const words = queryWordsOf(query);
-    const readings = [...nameReadings(words), ...categoryReadings(words, phrases)];
+    const readings = [
+      ...nameReadings(words),
+      ...categoryReadings(words, phrases),
+      ...intersectionReadings(query),
+    ];
     const matches = matchAll(readings);
     if (leastCost(matches) > TYPO_COST) {
       matches.push(...matchAll(readings, true), ...matchAll(respacedReadings(words, vocabulary)));
     }
-    for (const partial of matches.length === 0 ? partialReadings(words) : []) {
+    for (const partial of matches.length === 0 ? partialReadings(query) : []) {
       matches.push(...matchAll(partial).filter(({ cost }) => cost <= MAX_PARTIAL_COST));
       if (matches.length > 0) break;
     }

@@ -46,3 +46,7 @@ export const formatAddress = (
 
 export const joinDetail = (...parts: (string | undefined)[]): string =>
   [...new Set(parts)].filter(Boolean).join(', ');
+
+/** The parts that two details have in common. */
+export const sharedDetail = (a: string, b: string): string =>
+  joinDetail(...a.split(', ').filter((part) => b.split(', ').includes(part)));

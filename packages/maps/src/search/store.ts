@@ -1,12 +1,17 @@
 /** The queries on a region's places. They fetch likely candidates; `rank.ts` has the last word. */
 import { join } from 'node:path';
-import { bboxAround, METRES_PER_DEGREE, metresPerDegreeLng } from '@driver-alert/core';
+import {
+  bboxAround,
+  decodePolyline,
+  METRES_PER_DEGREE,
+  metresPerDegreeLng,
+} from '@driver-alert/core';
 import type { BBox, LatLng, RoadWarning } from '@driver-alert/core';
 import Database from 'better-sqlite3';
 import { DISTANCE_COST, DISTANCE_SCALE_M, UNTYPED_NAME_COST } from './rank';
 import type { Reading } from './readings';
 import { PLACES_FILE, type StoredEntry } from './schema';
-import { streetFinder, STREETS_IN_BOX } from './streetAt';
+import { openStreetLines, STREETS_IN_BOX } from './streetLines';
 
 const MAX_CANDIDATES = 40;
 /** Each is tried until enough is found. The last spans the globe. */
@@ -50,6 +55,7 @@ export function openStore(dir: string) {
     SELECT * FROM entries WHERE id IN (
       SELECT id FROM entry_words(:expression) JOIN entries ON id = entry_words.rowid
       WHERE (:categories IS NULL OR category IN (SELECT value FROM json_each(:categories)))
+        AND (NOT :isStreet OR category = 'street')
         AND (:key IS NULL OR EXISTS (SELECT 1 FROM houses WHERE street_id = id AND ${HOUSE_MATCHES}))
       ORDER BY ${ROUGH_COST} LIMIT ${MAX_CANDIDATES})`);
   const nearest = query<StoredEntry>(`
@@ -85,12 +91,13 @@ export function openStore(dir: string) {
       WHERE category NOT IN ('street', 'town', 'postal_code', 'building', 'private')`),
 
     /** `expression` is in FTS5's query syntax. */
-    matching: (expression: string, { terms, categories, house }: Reading, near: LatLng) =>
+    matching: (expression: string, { terms, categories, house, crossing }: Reading, near: LatLng) =>
       matching.all({
         ...origin(near),
         ...houseParameters(house),
         expression,
         categories: categories ? JSON.stringify(categories) : null,
+        isStreet: crossing ? 1 : 0,
         typedLength: categories ? Infinity : terms.map(({ text }) => text).join(' ').length,
       }),
 
@@ -118,7 +125,8 @@ export function openStore(dir: string) {
       const house = houseAt.get(circle(point, radiusM));
       return house && { house, street: entry.get(house)! };
     },
-    streetAt: streetFinder(db),
+    ...openStreetLines(db),
+    roundaboutPoints: () => column('SELECT polyline FROM roundabouts').flatMap(decodePolyline),
 
     warningsIn: (box: BBox) => warnings.all(box),
     postalCodes: () => postalCodes.all(),

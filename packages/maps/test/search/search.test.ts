@@ -174,6 +174,61 @@ describe('what is found', () => {
   });
 });
 
+describe('intersections', async () => {
+  const { places, at } = await drawPlaces({
+    drawing: `
+        E   G   I     K
+      A1B---C-------D r
+        F m H   J    q s-L
+      T     N-O       t`,
+    gridM: 30,
+    ways: {
+      ABCDq: road('Main Street'),
+      EBF: road('2nd Avenue'),
+      GCHN: road('Avenida 18 de Julio'),
+      NO: road('Isla de Flores'),
+      IJ: road('Flyover Road', { bridge: 'yes' }),
+      qtsrq: road(undefined, { junction: 'roundabout' }),
+      rK: road('Treinta y Tres'),
+      sL: road('Conde Road'),
+    },
+    nodes: {
+      T: { place: 'town', name: 'Newport' },
+      1: house('12', 'Main Street'),
+      m: { shop: 'clothes', name: 'Main & Company' },
+    },
+  });
+  const find = (query) => places.search(query, at('A'), 0);
+
+  test.each([
+    ['Main St & 2nd Ave', 'Main Street & 2nd Avenue', 'B'],
+    ['main and second', 'Main Street & 2nd Avenue', 'B'],
+    ['2 at main, newport', '2nd Avenue & Main Street', 'B'],
+    ['the corner of mian street and 2nd', 'Main Street & 2nd Avenue', 'B'],
+    ['Main & 2nd, Newport, Wales', 'Main Street & 2nd Avenue', 'B'],
+    ['main/2nd', 'Main Street & 2nd Avenue', 'B'],
+    ['18 y Main', 'Avenida 18 de Julio & Main Street', 'C'],
+    ['Main esq. 18 de Jul', 'Main Street & Avenida 18 de Julio', 'C'],
+    ['main esquina con 18', 'Main Street & Avenida 18 de Julio', 'C'],
+    ['18 de julio e isla de flores', 'Avenida 18 de Julio & Isla de Flores', 'N'],
+    ['treinta y tres y main', 'Treinta y Tres & Main Street', 'r'],
+    ['main and con', 'Main Street & Conde Road', 'q'],
+  ])('"%s" finds %s first', (query, name, node) => {
+    const [place] = find(query);
+    expect(place).toMatchObject({ name, category: 'intersection', detail: 'Newport' });
+    expect(distanceBetweenM(place, at(node))).toBeLessThan(1);
+  });
+
+  test.each(['main & flyover', '2nd and 18 de julio', 'main and main'])('"%s" is none', (query) => {
+    expect(find(query).map(({ category }) => category)).not.toContain('intersection');
+  });
+
+  test('a shop with "and" in its name, and a house with its corner, are still found', () => {
+    expect(find('main and company')[0].name).toBe('Main & Company');
+    expect(find('Main 12 esq. 2nd')[0]).toMatchObject({ category: 'address', ...at('1') });
+  });
+});
+
 test('British hours that mention bank holidays are understood', () => {
   const openOn = (day) =>
     newport.places.search('walmart', at('A'), Date.parse(`${day}T12:00Z`))[0].openNow;

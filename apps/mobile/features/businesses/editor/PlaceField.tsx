@@ -17,7 +17,7 @@ interface PlaceFieldProps {
 
 /** A named place stands for where it is, and may be the business's neighbour. */
 const addressOf = ({ category, name, detail }: Place) =>
-  category === 'address' || category === 'street' ? name : detail;
+  ['address', 'street', 'intersection'].includes(category) ? name : detail;
 
 export function PlaceField({ label, point, error, onChange, onAddress }: PlaceFieldProps) {
   const { api } = useAccount();

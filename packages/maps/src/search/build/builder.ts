@@ -1,10 +1,11 @@
 import { join } from 'node:path';
-import { bboxCentre, bboxOf, type LatLng } from '@driver-alert/core';
+import { bboxCentre, bboxOf, encodePolyline, type LatLng } from '@driver-alert/core';
 import Database from 'better-sqlite3';
+import { isRoundabout } from '../../graph/tags/oneway';
 import type { LocatedWay, Tags } from '../../osm/elements';
 import type { PartBuilder } from '../../region/part';
 import { PLACES_FILE, SCHEMA, type Entry } from '../schema';
-import { streetFinder } from '../streetAt';
+import { openStreetLines } from '../streetLines';
 import { collectPostalCodes } from './postalCodes';
 import { collectStreets } from './streets';
 import { collectTowns } from './towns';
@@ -45,6 +46,7 @@ export function createPlaceBuilder(dir: string): PartBuilder {
   const postalCodes = collectPostalCodes();
   const warnings = collectWarnings();
   const venues: Venue[] = [];
+  const insertRoundabout = db.prepare('INSERT INTO roundabouts VALUES (?)');
 
   const areas: { tags: Tags; outline: LatLng[] }[] = [];
   const outlinesByWay = new Map<number, LatLng[][]>();
@@ -86,6 +88,7 @@ export function createPlaceBuilder(dir: string): PartBuilder {
 
     way(way) {
       warnings.way(way);
+      if (isRoundabout(way.tags)) insertRoundabout.run(encodePolyline(pointsOf(way)));
       const outlines = outlinesByWay.get(way.id);
       const points = outlines || mayBeSought(way.tags) ? pointsOf(way) : [];
       if (points.length === 0) return;
@@ -112,7 +115,7 @@ export function createPlaceBuilder(dir: string): PartBuilder {
         places: venues.length,
         'postal codes': postalCodes.finish(addEntry, locate),
       };
-      const streetAt = streetFinder(db);
+      const { streetAt } = openStreetLines(db);
       for (const venue of venues) {
         const street = venue.tags['addr:street'] ?? streetAt(venue)?.name;
         addEntry(venueEntry(venue, { street, ...locate(venue) }, countryCode));

@@ -32,8 +32,7 @@ function distanceToLineM(point: LatLng, line: LatLng[]): number {
   return Math.sqrt(leastSquare) * METRES_PER_DEGREE;
 }
 
-/** Finds the street that a point lies on or beside. */
-export function streetFinder(db: Database): (point: LatLng) => StoredEntry | undefined {
+export function openStreetLines(db: Database) {
   const streetsIn = db.prepare<BBox, number>(STREETS_IN_BOX).pluck();
   const selectLines = db
     .prepare<[number], string>('SELECT polylines FROM street_lines WHERE street_id = ?')
@@ -44,7 +43,8 @@ export function streetFinder(db: Database): (point: LatLng) => StoredEntry | und
     memoMethod: (id) => selectLines.get(id)?.split(' ').map(decodePolyline) ?? [],
   });
 
-  return (point) => {
+  /** The street that a point lies on or beside. */
+  function streetAt(point: LatLng): StoredEntry | undefined {
     let nearest = { id: 0, distanceM: MAX_STREET_DISTANCE_M };
     for (const id of streetsIn.all(bboxAround(point, MAX_STREET_DISTANCE_M))) {
       for (const line of lines.memo(id)) {
@@ -53,5 +53,7 @@ export function streetFinder(db: Database): (point: LatLng) => StoredEntry | und
       }
     }
     return selectEntry.get(nearest.id);
-  };
+  }
+
+  return { streetAt, linesOf: (streetId: number) => lines.memo(streetId) };
 }
