@@ -33,7 +33,11 @@ export function pickByName(text: string, places: OfferedPlace[]): OfferedPlace |
 
 /** The best result, where it alone bears the very name that was asked for and is not closed. */
 export function onlyPlaceNamed(query: string, places: OfferedPlace[]): OfferedPlace | undefined {
-  const plain = (text: string) => wordsOf(text).join(' ').replace(/^the /, '');
+  // A name's "&" is no word, and is spoken as one.
+  const plain = (text: string) =>
+    wordsOf(text)
+      .join(' ')
+      .replace(/^the | (?:and|y)(?= )/g, '');
   const [named, ...namesakes] = places.filter(({ name }) => plain(name) === plain(query));
   return named === places[0] && namesakes.length === 0 && named?.openNow !== false
     ? named

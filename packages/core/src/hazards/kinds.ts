@@ -2,7 +2,10 @@ import type { LatLng } from '../geo';
 import { keysOf, type MapSymbol } from '../symbol';
 import { DAY_MS, MINUTE_MS } from '../units';
 
-/** A new hazard type is one row here: the contract, the sheet, the map and the voice follow. */
+/**
+ * A new hazard type is one row here, and what drivers call it in `assistant/parse/hazardWords.ts`.
+ * The contract, the sheet, the map and the voice follow.
+ */
 export const HAZARD_KINDS = {
   police: {
     label: 'Police',

@@ -89,6 +89,7 @@ describe('a list of places', () => {
 
   test('is skipped only for the one place with the very name', () => {
     expect(onlyPlaceNamed('the crash stop', [places[2], places[0]])).toBe(places[2]);
+    expect(onlyPlaceNamed('Colonia and Ejido', [place('Colonia & Ejido', '')])).toBeDefined();
     expect(onlyPlaceNamed('ancap', places)).toBeUndefined();
     expect(onlyPlaceNamed('crash shop', [places[2]])).toBeUndefined();
     expect(onlyPlaceNamed('ancap', [])).toBeUndefined();
