@@ -66,6 +66,18 @@ test('a message is delivered to a locked phone, and read only once its thread is
   await eventually(() => app.phone.store.getState().notifications).toEqual([]);
 });
 
+test('a thread that is read offline loses its badge at once, and the sender learns later', async () => {
+  const { app, chats, id, write, carlasView } = await openThread();
+  const unreadCount = () => chats.conversations.getState().byId[id].unreadCount;
+  await write(1);
+  await eventually(unreadCount).toBe(1);
+  app.phone.setLink('offline');
+  chats.view(id)();
+  expect(unreadCount()).toBe(0);
+  app.phone.setLink('online');
+  await eventually(carlasView).toMatchObject({ counterpartReadSeq: 2 });
+});
+
 test('a message that came in a tunnel is notified once the signal is back', async () => {
   const { app, write } = await openThread();
   app.phone.setLink('offline');

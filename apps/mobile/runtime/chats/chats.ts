@@ -29,11 +29,16 @@ export function createChats(account: Connected) {
 
   function readWhatIsInView() {
     if (openId === undefined || !isInView(openId)) return;
-    const thread = threads.store.getState()[openId];
-    const seq = thread && held()[openId]?.unreadCount ? lastSeqOf(thread) : 0;
+    const [thread, conversation] = [threads.store.getState()[openId], held()[openId]];
+    if (!thread || !conversation?.unreadCount) return;
+    const seq = lastSeqOf(thread);
     if (seq <= (readSeqs.get(openId) ?? 0)) return;
     readSeqs.set(openId, seq);
     acknowledge(openId, 'read', seq);
+    // With no signal, the server's count may be long in coming.
+    if (!events.isLive() && seq === conversation.lastMessage?.seq) {
+      take({ conversation: { ...conversation, unreadCount: 0 } });
+    }
   }
 
   function noteChange(conversation: Conversation, before: Conversation | undefined) {
