@@ -5,6 +5,7 @@ const serverTests = (database) => ({
     name: database,
     include: ['test/server/**/*.test.ts'],
     env: { TEST_DATABASE: database },
+    globalSetup: database === 'postgres' ? ['test/server/support/databases.ts'] : [],
     setupFiles: ['test/support/seedProperties.ts'],
     // Each test has a server of its own, so the files can share the loading of its modules.
     isolate: false,

@@ -127,7 +127,7 @@ test.runIf(ON_POSTGRES)('a town moves from SQLite to PostgreSQL with every row',
 });
 
 test('a database of a later release is left alone', async () => {
-  const { db, servers } = await startTown();
+  const { db, servers } = await startTown(await partsOn(await newStorage()));
   await db.insertInto('migrations').values({ name: 'teleports' }).execute();
   await expect(migrate(servers[0].database)).rejects.toThrow('made by a newer release');
 });

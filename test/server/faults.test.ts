@@ -62,7 +62,7 @@ async function fillDisk(db) {
       `create function fail() returns trigger as 'begin raise disk_full; end' language plpgsql`,
     );
     await run('create trigger fill before insert on reports execute function fail()');
-    return () => run('drop trigger fill on reports');
+    return () => run('drop function if exists fail cascade');
   }
   await run('create table filler (bytes)');
   await run(`create trigger fill before insert on reports
@@ -77,6 +77,7 @@ test('a full disk refuses a write whole, lets drivers read, and heals', async ()
   const { hazard } = await report(ana.call, north(9000));
   const socket = await ana.listen([CENTRE]);
   const free = await fillDisk(town.db);
+  onTestFinished(free);
 
   await expect(report(ana.call)).rejects.toMatchObject(unavailable('disk is full'));
   expect(await hazardsNear(ana.call)).toEqual([hazard]);

@@ -2,7 +2,6 @@
 import { createClient, RefusedError } from '@driver-alert/contract';
 import { cellOf, type LatLng } from '@driver-alert/core';
 import { createServer } from '@driver-alert/server/createServer';
-import { openPostgres } from '@driver-alert/server/db/postgres';
 import { openSqlite } from '@driver-alert/server/db/sqlite';
 import type { ServerParts } from '@driver-alert/server/parts';
 import { readSettings } from '@driver-alert/server/settings';
@@ -10,8 +9,9 @@ import { afterAll, onTestFinished } from 'vitest';
 import { createMovableClock } from '../../../dev/clock';
 import { fixedAssistant } from '../../../dev/fixedAssistant';
 import { createMailbox } from '../../../dev/mailbox';
-import { createSchema, ON_POSTGRES } from './databases';
+import { ON_POSTGRES } from './databases';
 import { openSocket } from './socket';
+import { borrowSchema } from './spareSchemas';
 import { fixedRegion, fixedRoutes } from './standIns';
 
 export const MODERATOR_EMAIL = 'moderator@example.org';
@@ -30,7 +30,7 @@ interface TownOptions {
 export async function openTown(options: TownOptions = {}) {
   const clock = createMovableClock(() => START_MS);
   const mailbox = createMailbox();
-  const schema = ON_POSTGRES && !options.parts?.database ? await createSchema() : undefined;
+  const schema = ON_POSTGRES && !options.parts?.database ? await borrowSchema() : undefined;
   const settings = readSettings({
     PUBLIC_URL: 'https://alerts.example.org',
     MODERATOR_EMAILS: MODERATOR_EMAIL,
@@ -39,9 +39,8 @@ export async function openTown(options: TownOptions = {}) {
     ...options.settings,
   });
 
-  async function startServer() {
-    const database =
-      options.parts?.database ?? (schema ? openPostgres(schema.url) : openSqlite(':memory:'));
+  async function startServer(index: number) {
+    const database = options.parts?.database ?? schema?.open(index) ?? openSqlite(':memory:');
     const server = await createServer({
       settings,
       clock,
@@ -55,7 +54,9 @@ export async function openTown(options: TownOptions = {}) {
     return { ...server, database, url: await server.app.listen({ host: '127.0.0.1', port: 0 }) };
   }
   const count = schema ? (options.servers ?? 1) : 1;
-  const servers = await Promise.all(Array.from({ length: count }, startServer));
+  const servers = await Promise.all(
+    Array.from({ length: count }, (_, index) => startServer(index)),
+  );
   const urlOf = (index: number) => servers[index % count].url;
   const client = (token?: string, index = 0) =>
     createClient({ serverUrl: urlOf(index), token, fetch });
@@ -100,7 +101,7 @@ export async function openTown(options: TownOptions = {}) {
     async close() {
       await Promise.all(servers.map(({ app }) => app.close()));
       await Promise.all(servers.map(({ database }) => database.close()));
-      await schema?.drop();
+      await schema?.giveBack();
     },
   };
 }
