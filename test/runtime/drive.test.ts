@@ -228,6 +228,9 @@ test('no report is placed at a fix that the car may have left behind', async () 
   await drive.navigateTo(DEPOT);
   await passBy(app, north(200));
   expect(northAfter(20 * SECOND_MS), 'lost on a route').toBe(480);
+  app.phone.setForeground(false);
+  app.phone.setForeground(true);
+  expect(northAfter(SECOND_MS), 'back from a pocket on a route').toBeNull();
 });
 
 test('route options start anew once a fix shows the car to be elsewhere', async () => {

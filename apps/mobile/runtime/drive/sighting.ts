@@ -1,4 +1,11 @@
-import { isMoving, isVague, SECOND_MS, shownCarOf, type Sighting } from '@driver-alert/core';
+import {
+  isMoving,
+  isReckoned,
+  isVague,
+  SECOND_MS,
+  shownCarOf,
+  type Sighting,
+} from '@driver-alert/core';
 import type { Connected } from '../account';
 import { track, type Engine } from './engine';
 
@@ -9,21 +16,22 @@ const FRESH_FIX_MS = 10 * SECOND_MS;
  * lost the signal on the move, or the app has been out of sight and has had no fix since.
  */
 export function watchSighting({ clock, device, onDispose }: Connected, { store }: Engine) {
-  let placedAtMs = 0;
+  let fixAtMs = 0;
   let openedAtMs = 0;
-  // In a tunnel, a route goes on placing the car.
   track(
     store,
-    ({ car, navigation }) => navigation?.reckonedM ?? car,
-    () => (placedAtMs = clock.steadyMs()),
+    ({ car }) => car,
+    () => (fixAtMs = clock.steadyMs()),
   );
   onDispose(device.foreground.subscribe((isOpen) => isOpen && (openedAtMs = clock.steadyMs())));
 
   return (): Sighting | null => {
-    const car = shownCarOf(store.getState());
+    const state = store.getState();
+    const car = shownCarOf(state);
     if (!car || isVague(car)) return null;
-    // Some receivers fall silent in a standing car, so there the wait alone means nothing.
-    const unwatchedMs = (isMoving(car) ? clock.steadyMs() : openedAtMs) - placedAtMs;
+    // Some receivers fall silent in a standing car, and in a tunnel a route goes on placing it.
+    const canWait = !isMoving(car) || (state.navigation && isReckoned(state.navigation));
+    const unwatchedMs = (canWait ? openedAtMs : clock.steadyMs()) - fixAtMs;
     const { lat, lng, headingDeg } = car;
     return unwatchedMs <= FRESH_FIX_MS ? { lat, lng, headingDeg } : null;
   };

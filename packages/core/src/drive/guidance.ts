@@ -4,7 +4,7 @@ import type { Car } from './car';
 import { limitKphAt, nextLegIndex } from './course';
 import { remainingSOf } from './crashes';
 import { goesWrongWay, isOffRoute } from './matching';
-import { alongOf, type Navigation } from './navigation';
+import { alongOf, isReckoned, type Navigation } from './navigation';
 import { pointAlong } from './path';
 import { closeFollower } from './prompts';
 import type { DriveState } from './state';
@@ -58,11 +58,10 @@ export function guidanceOf({ navigation }: DriveState): Guidance | null {
 export function shownCarOf({ car, navigation }: DriveState): Car | null {
   if (!car || !navigation) return car;
   const { course, progress, lastFix } = navigation;
-  const isReckoned = alongOf(navigation) > progress.alongM;
   const isOnLine = progress.strayFixes === 0 && (progress.match?.offsetM ?? Infinity) <= SNAP_M;
-  if (!isReckoned && !isOnLine) return car;
+  if (!isReckoned(navigation) && !isOnLine) return car;
   const onLine = pointAlong(course.path, alongOf(navigation));
   // A car that has yet to turn round is not shown as if it had.
-  if (!isReckoned && goesWrongWay(car, onLine)) return car;
+  if (!isReckoned(navigation) && goesWrongWay(car, onLine)) return car;
   return { ...car, ...onLine, speedMps: lastFix.speedMps };
 }

@@ -7,6 +7,7 @@ export type { DriveItem } from './driveBy';
 export type { DriveEffect, DriveInput } from './events';
 export { isOldNews, isVague, type Fix } from './fix';
 export { guidanceOf, shownCarOf, type Guidance } from './guidance';
+export { isReckoned } from './navigation';
 export { measurePath, pointAlong, type Path } from './path';
 export { describeManeuver } from './prompts';
 export { snapshotOf, type TripSnapshot } from './snapshot';

@@ -34,6 +34,9 @@ export interface Navigation {
 export const alongOf = (navigation: Navigation): number =>
   navigation.reckonedM ?? navigation.progress.alongM;
 
+export const isReckoned = (navigation: Navigation): boolean =>
+  alongOf(navigation) > navigation.progress.alongM;
+
 export const navigationOn = (course: Course, progress: Progress, nowMs: number): Navigation => ({
   course,
   progress,
