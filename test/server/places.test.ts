@@ -86,9 +86,21 @@ test('with no trip the stops are the three nearest, and a closed one gives way',
 
 test('on a trip the stops are ranked by the time that they add', async () => {
   const trip = { to: at('C'), ahead: [at('B')], avoidTolls: false, avoidHighways: false };
-  const found = await stops(await signIn(), { trip });
+  const found = await stops(await signIn(), { from: { ...at('A'), headingDeg: 90 }, trip });
   expect(namesOf(found)).toEqual(['Ahead', 'Behind', 'Downhill']);
   expect(found[0].detourS).toBeLessThan(5);
+});
+
+test('of the stops that are all on the way, the nearest comes first', async () => {
+  // The direct trip, and then the legs to and from each stop, nearest first.
+  const travelTimesS = async () => [100, 50, 90, 50, 60, 50, 50, null, null];
+  const trip = { to: at('C'), ahead: [], avoidTolls: false, avoidHighways: false };
+  const found = await stops(await signIn({ region: { ...region, travelTimesS } }), { trip });
+  expect(found.map(({ name, detourS }) => [name, detourS])).toEqual([
+    ['Behind', 40],
+    ['Downhill', 10],
+    ['Ahead', 0],
+  ]);
 });
 
 test('a brand narrows the stops, unless there is none of it', async () => {

@@ -1,5 +1,5 @@
 import type { ApiReply, ParsedRequest, Place } from '@driver-alert/contract';
-import { placesToSpeak, type RouteOrigin } from '@driver-alert/core';
+import { isOnTheWay, placesToSpeak, type RouteOrigin } from '@driver-alert/core';
 import { isOfKind } from '@driver-alert/maps';
 import type { Context } from '../../context';
 import { findNearestPlaces, searchPlaces } from '../places/service';
@@ -9,6 +9,9 @@ type Stop = ApiReply<'findStops'>['places'][number];
 
 /** Each costs two travel times. */
 const MAX_DETOURS = 6;
+
+/** Of the places that are all on the way, the nearest comes first. */
+const costOf = (detourS: number) => (isOnTheWay(detourS) ? 0 : detourS);
 
 async function rankByDetour(
   { region, clock }: Context,
@@ -29,7 +32,7 @@ async function rankByDetour(
       return { ...place, detourS: Math.max(0, Math.round(viaS - directS)) };
     })
     .filter(({ detourS }) => detourS < Infinity)
-    .sort((a, b) => a.detourS - b.detourS || a.distanceM - b.distanceM);
+    .sort((a, b) => costOf(a.detourS) - costOf(b.detourS) || a.distanceM - b.distanceM);
 }
 
 /** The nearest places of a kind or, on a trip, those that add least to it. */
