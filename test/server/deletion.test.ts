@@ -1,8 +1,6 @@
 import { SIGNED_OUT_CLOSE_CODE } from '@driver-alert/contract';
 import { hashOf } from '@driver-alert/server/features/accounts/secrets';
-import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { ON_POSTGRES } from './support/databases';
 import { hazardsNear, report, vote } from './support/hazards';
 import {
   askAbout,
@@ -18,25 +16,16 @@ import {
   upload,
   via,
 } from './support/market';
+import { dump, tableNames } from './support/scene';
 import { race, sharedTown } from './support/town';
 
 const town = await sharedTown();
 
-/** Every row of every table, as text, by the database's own list of its tables. */
-async function dump() {
-  const tables = ON_POSTGRES
-    ? sql`select tablename as name from pg_tables where schemaname = current_schema()`
-    : sql`select name from sqlite_master where type = 'table'`;
-  const read = async ({ name }) => [
-    name,
-    JSON.stringify(await town.db.selectFrom(name).selectAll().execute()),
-  ];
-  return Promise.all((await tables.execute(town.db)).rows.map(read));
-}
+const allTables = await tableNames(town.db);
 
 async function tablesWith(traces) {
-  const holding = (await dump()).filter(([, text]) => traces.some((trace) => text.includes(trace)));
-  return holding.map(([name]) => name).sort();
+  const rows = await dump(town.db, allTables);
+  return allTables.filter((table) => traces.some((trace) => rows[table].join().includes(trace)));
 }
 
 test('a deleted account leaves no trace in any table, and what others own stays', async () => {
@@ -89,7 +78,6 @@ test('a deleted account leaves no trace in any table, and what others own stays'
   ];
   // A new table has to be filled above, or named here as holding nothing of any user.
   const impersonal = ['jobs', 'migrations'];
-  const allTables = (await dump()).map(([name]) => name);
   expect([...(await tablesWith(traces)), ...impersonal].sort()).toEqual(allTables.sort());
 
   const [ownSocket, otherSocket] = [

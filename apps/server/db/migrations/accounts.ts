@@ -47,7 +47,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('triesLeft', 'integer', required)
     .addColumn('createdAtMs', 'bigint', required)
     .execute();
-  await schema.createIndex('signInCodesByEmail').on('signInCodes').column('emailHash').execute();
+  await indexEach(schema, 'signInCodes', ['emailHash']);
 
   await schema
     .createTable('sessions')
@@ -55,7 +55,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('userId', 'text', belongsTo('users'))
     .addColumn('renewedAtMs', 'bigint', required)
     .execute();
-  await schema.createIndex('sessionsByUser').on('sessions').column('userId').execute();
+  await indexEach(schema, 'sessions', ['userId']);
 
   await schema
     .createTable('spentIds')

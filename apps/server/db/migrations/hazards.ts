@@ -1,7 +1,7 @@
 import type { Hazard } from '@driver-alert/contract';
 import type { HazardLife, HazardVote, Sighting } from '@driver-alert/core';
 import { sql, type JSONColumnType, type Kysely } from 'kysely';
-import { belongsTo, outlives, primaryKey, required } from '../columns';
+import { belongsTo, indexEach, mayBelongTo, outlives, primaryKey, required } from '../columns';
 
 interface HazardsTable extends HazardLife, Sighting {
   /** That of the report which made it. */
@@ -66,14 +66,13 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .columns(['type', 'expiresAtMs'])
     .where(sql.ref('state'), '=', 'active')
     .execute();
-  await schema.createIndex('hazardsByAge').on('hazards').column('createdAtMs').execute();
-  await schema.createIndex('hazardsByReporter').on('hazards').column('reporterId').execute();
+  await indexEach(schema, 'hazards', ['createdAtMs', 'reporterId']);
 
   await schema
     .createTable('reports')
     .addColumn('id', 'text', primaryKey)
     .addColumn('userId', 'text', belongsTo('users'))
-    .addColumn('hazardId', 'text', (column) => column.references('hazards.id').onDelete('cascade'))
+    .addColumn('hazardId', 'text', mayBelongTo('hazards'))
     .addColumn('sighting', 'json')
     .addColumn('merged', 'boolean', required)
     .addColumn('confirmed', 'boolean', required)
@@ -85,7 +84,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .on('reports')
     .columns(['userId', 'receivedAtMs'])
     .execute();
-  await schema.createIndex('reportsByHazard').on('reports').column('hazardId').execute();
+  await indexEach(schema, 'reports', ['hazardId']);
 
   await schema
     .createTable('votes')
@@ -95,5 +94,5 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('createdAtMs', 'bigint', required)
     .addPrimaryKeyConstraint('oneVoteEach', ['hazardId', 'userId'])
     .execute();
-  await schema.createIndex('votesByUser').on('votes').column('userId').execute();
+  await indexEach(schema, 'votes', ['userId']);
 }

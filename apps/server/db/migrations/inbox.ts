@@ -1,6 +1,6 @@
 import type { Notice } from '@driver-alert/contract';
 import type { Kysely } from 'kysely';
-import { belongsTo, mayBelongTo, primaryKey, required } from '../columns';
+import { belongsTo, indexEach, mayBelongTo, primaryKey, required } from '../columns';
 
 export interface Tables {
   /** `senderId` is the user whose name and words the notice repeats. */
@@ -30,5 +30,5 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .on('notices')
     .columns(['userId', 'createdAtMs'])
     .execute();
-  await schema.createIndex('noticesBySender').on('notices').column('senderId').execute();
+  await indexEach(schema, 'notices', ['senderId']);
 }

@@ -1,5 +1,5 @@
 import type { Kysely } from 'kysely';
-import { belongsTo, primaryKey, required } from '../columns';
+import { belongsTo, indexEach, primaryKey, required } from '../columns';
 
 export interface Tables {
   photos: { id: string; ownerId: string; createdAtMs: number; thumbnail: Buffer; full: Buffer };
@@ -17,7 +17,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('thumbnail', 'bytea', required)
     .addColumn('full', 'bytea', required)
     .execute();
-  await schema.createIndex('photosByOwner').on('photos').column('ownerId').execute();
+  await indexEach(schema, 'photos', ['ownerId']);
   await schema.createIndex('photosByAge').on('photos').columns(['createdAtMs', 'id']).execute();
 
   await schema
@@ -26,5 +26,5 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('photoId', 'text', belongsTo('photos'))
     .addPrimaryKeyConstraint('photoUsesKey', ['listing', 'photoId'])
     .execute();
-  await schema.createIndex('photoUsesByPhoto').on('photoUses').column('photoId').execute();
+  await indexEach(schema, 'photoUses', ['photoId']);
 }
