@@ -1,8 +1,8 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { UNITS } from '@driver-alert/core';
 import { z } from 'zod';
 import { RegionError } from '../osm/errors';
+import { localitySchema } from './part';
 
 /** Raise it whenever a file of any part changes its layout or meaning. */
 export const REGION_FORMAT = 1;
@@ -18,14 +18,7 @@ const manifestSchema = z.object({
   name: z.string(),
   /** ISO 4217. */
   currency: z.string(),
-  locality: z.object({
-    bounds: z.object({ west: z.number(), south: z.number(), east: z.number(), north: z.number() }),
-    centre: z.object({ lat: z.number(), lng: z.number() }),
-    countryCode: z.string().nullable(),
-    timeZone: z.string(),
-    drivingSide: z.enum(['left', 'right']),
-    units: z.enum(UNITS),
-  }),
+  locality: localitySchema,
   counts: z.record(z.string(), z.number()),
 });
 export type Manifest = z.infer<typeof manifestSchema>;

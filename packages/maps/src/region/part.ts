@@ -1,16 +1,18 @@
-import type { BBox, LatLng, Units } from '@driver-alert/core';
+import { UNITS } from '@driver-alert/core';
+import { z } from 'zod';
 import type { LocatedWay, OsmNode, OsmRelation } from '../osm/elements';
 
 /** Where in the world a region lies. */
-export interface Locality {
-  bounds: BBox;
-  centre: LatLng;
+export const localitySchema = z.object({
+  bounds: z.object({ west: z.number(), south: z.number(), east: z.number(), north: z.number() }),
+  centre: z.object({ lat: z.number(), lng: z.number() }),
   /** ISO 3166-1 alpha-2; null out at sea. */
-  countryCode: string | null;
-  timeZone: string;
-  drivingSide: 'left' | 'right';
-  units: Units;
-}
+  countryCode: z.string().nullable(),
+  timeZone: z.string(),
+  drivingSide: z.enum(['left', 'right']),
+  units: z.enum(UNITS),
+});
+export type Locality = z.infer<typeof localitySchema>;
 
 /** Figures for the import's summary, by the words that it prints: `{ 'turn bans': 12 }`. */
 export type Counts = Record<string, number>;

@@ -5,8 +5,8 @@ import { carriagewayOf, type RoadNetwork } from '../graph/network';
 import { isTimed } from '../graph/tags/access';
 import type { Clock } from '../graph/tags/conditional';
 import { findTurn, type TurnGraph } from '../graph/turnGraph';
+import { createOpenCheck } from '../osm/openingHours';
 import type { Locality } from '../region/part';
-import { createOpenCheck } from '../search/openNow';
 import type { Path } from './path';
 import type { Roads } from './store';
 

@@ -1,11 +1,11 @@
 import { distanceBetweenM, wordsOf } from '@driver-alert/core';
 import type { BBox, LatLng, NearbyCategory, RoadWarning } from '@driver-alert/core';
+import { createOpenCheck } from '../osm/openingHours';
 import type { Locality } from '../region/part';
 import { isOfKind, NEARBY_MAP_CATEGORIES } from './categories';
 import { parseCoordinates } from './coordinates';
 import { listedCandidate, type ListedPlace } from './listed';
 import { houseCandidate, type Candidate } from './matches';
-import { createOpenCheck } from './openNow';
 import { createSearch } from './search';
 import { openStore } from './store';
 

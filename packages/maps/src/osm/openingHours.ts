@@ -15,7 +15,7 @@ function asServerDate(wall: DateTime): Date {
   return date.getHours() === wall.hour ? date : asServerDate(wall.minus({ weeks: 1 }));
 }
 
-/** Reads `opening_hours` tags. The answer is null where a tag is missing, vague or broken. */
+/** Reads a shop's hours or a sign's. The answer is null where they are missing, vague or broken. */
 export function createOpenCheck({ timeZone, countryCode }: Locality) {
   // For the public holidays. The library has Britain's only by nation, and most are England's.
   const address = {
