@@ -27,8 +27,8 @@ export const MAX_TILE_ZOOM = 14;
 export const MAP_FONT = 'NotoSans';
 
 export const MAP_LAYERS = {
-  /** A route goes just below this one: under the labels, and where no building can hide it. */
-  aboveRoute: 'house-numbers',
+  /** A route goes just below this one: over buildings and street names, under signs and towns. */
+  aboveRoute: 'road-shields',
   /** The map's own restaurants and shops, for the layer toggles to hide. */
   food: 'poi-food',
   businesses: 'poi-shops',
@@ -49,6 +49,8 @@ export const MAP_IMAGES = {
   car: 'car',
   arrowHead: 'arrow-head',
   position: 'position',
+  /** Shows nothing. Set along a line, it keeps the labels of lower layers off it. */
+  clearance: 'clearance',
   /** A pin: anchor it at the bottom. */
   destination: 'destination',
 } as const;

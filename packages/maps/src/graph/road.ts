@@ -4,6 +4,7 @@ import type { Tags } from '../osm/elements';
 import { Access, isAlways, readAccess, type Rule } from './tags/access';
 import type { Timed, WayDirection } from './tags/conditional';
 import { readDurationS } from './tags/duration';
+import { readLevel, type Level } from './tags/level';
 import { readMaxspeed, type Limit } from './tags/maxspeed';
 import { isRoundabout, readOneway } from './tags/oneway';
 import { Rank, readRoadClass, type RoadClass } from './tags/roadClass';
@@ -30,7 +31,7 @@ export interface Road {
   /** Its number, such as "A 5". */
   ref: string;
   exitNumber: string;
-  level: 'surface' | 'bridge' | 'tunnel' | 'ferry';
+  level: Level | 'ferry';
   isLink: boolean;
   isRoundabout: boolean;
   /** Null in a direction that is never open. */
@@ -49,12 +50,6 @@ function cruisingKph({ typicalKph }: RoadClass, limit: Limit): number {
   if (limit === null) return typicalKph;
   const limitKph = limit === 'none' ? UNLIMITED_KPH : limit;
   return Math.min(limitKph * SHARE_OF_LIMIT, typicalKph * MAX_SHARE_OF_TYPICAL);
-}
-
-function levelOf({ tunnel = 'no', bridge = 'no' }: Tags, { isFerry }: RoadClass): Road['level'] {
-  if (isFerry) return 'ferry';
-  if (tunnel !== 'no' && tunnel !== 'building_passage') return 'tunnel';
-  return bridge === 'no' ? 'surface' : 'bridge';
 }
 
 /** Null for a way that a car may never use. */
@@ -95,7 +90,7 @@ export function readRoad(tags: Tags, lengthM: number): Road | null {
     rank,
     ref: firstOf(tags.ref),
     exitNumber: firstOf(tags['junction:ref']),
-    level: levelOf(tags, roadClass),
+    level: isFerry ? 'ferry' : readLevel(tags),
     isLink,
     isRoundabout: isRoundabout(tags),
     forward: forward && carriageway('forward', forward),

@@ -64,8 +64,8 @@ export const buildingLayer = (palette: Palette): LayerSpecification => ({
     ]),
     'fill-extrusion-opacity': byZoom([
       [14.5, 0],
-      [15, 0.9],
-      [16.5, 0.6],
+      [15, 0.8],
+      [16.5, 0.45],
     ]),
   },
 });

@@ -6,9 +6,15 @@ import type {
 } from '@maplibre/maplibre-gl-style-spec';
 import { ROAD_KINDS } from '../tiles/schema';
 import { byKind, byZoom, from, isKind, orderIn } from './expressions';
-import { poiImage, shieldImage } from './mapImages';
+import { EXIT_IMAGE, poiImage, shieldImage } from './mapImages';
 import { PALETTES } from './palette';
 import { POI_LAYERS, POI_LOOKS } from './pois';
+
+const NEAR_ZOOM = 15;
+const NEAR_ROAD_NAME_SIZE = byZoom([
+  [NEAR_ZOOM, 12],
+  [18, byKind({ service: 12, street: 14.5, primary: 15.5 })],
+]);
 
 /** Where two labels meet, that of the later layer stays. */
 export function labelLayers(theme: MapTheme): SymbolLayer[] {
@@ -26,7 +32,7 @@ export function labelLayers(theme: MapTheme): SymbolLayer[] {
       'text-max-width': 8,
       ...layout,
     },
-    paint: { 'text-color': color, 'text-halo-color': halo, 'text-halo-width': 1.4, ...paint },
+    paint: { 'text-color': color, 'text-halo-color': halo, 'text-halo-width': 1.6, ...paint },
   });
 
   function pois(id: string) {
@@ -40,7 +46,7 @@ export function labelLayers(theme: MapTheme): SymbolLayer[] {
         'symbol-sort-key': orderIn(kinds),
         'icon-image': byKind(Object.fromEntries(kinds.map((kind) => [kind, poiImage(kind)]))),
         'icon-padding': 22,
-        'text-size': 11,
+        'text-size': 11.5,
         'text-anchor': 'top',
         'text-offset': [0, 1.1],
         'text-padding': 10,
@@ -48,9 +54,25 @@ export function labelLayers(theme: MapTheme): SymbolLayer[] {
     });
   }
 
+  const roadNames = (id: string, size: number | Expression, spacingPx: number) =>
+    label(text.road, {
+      id,
+      ...from('road_names'),
+      layout: {
+        'symbol-placement': 'line',
+        'symbol-spacing': spacingPx,
+        'symbol-sort-key': orderIn(ROAD_KINDS.toReversed()),
+        // Names stand up on a tilted map, where flat ones are too foreshortened for a glance.
+        'text-pitch-alignment': 'viewport',
+        'text-max-angle': 30,
+        'text-padding': 4,
+        'text-size': size,
+      },
+    });
+
   return [
     label(text.quiet, {
-      id: MAP_LAYERS.aboveRoute,
+      id: 'house-numbers',
       ...from('addresses'),
       minzoom: 18,
       layout: { 'text-field': ['get', 'number'], 'text-size': 10, 'text-padding': 10 },
@@ -62,27 +84,11 @@ export function labelLayers(theme: MapTheme): SymbolLayer[] {
       filter: ['all', isKind('water', 'park'), ['>=', ['zoom'], ['get', 'rank']]],
       layout: { 'symbol-sort-key': ['get', 'rank'], 'text-size': 12, 'text-padding': 10 },
     }),
-    label(text.road, {
-      id: 'road-names',
-      ...from('road_names'),
-      layout: {
-        'symbol-placement': 'line',
-        'symbol-spacing': 300,
-        'symbol-sort-key': orderIn(ROAD_KINDS.toReversed()),
-        // Names stand up on a tilted map, where flat ones are too foreshortened for a glance.
-        'text-pitch-alignment': 'viewport',
-        'text-max-angle': 30,
-        'text-padding': 4,
-        'text-size': byZoom([
-          [13, 10],
-          [18, byKind({ service: 12, street: 14, primary: 15 })],
-        ]),
-      },
-      // Wide enough to part a name from the route under it.
-      paint: { 'text-halo-width': 2 },
-    }),
+    // MapLibre wants room on a road for a name at its largest, so the small ones stand apart.
+    { ...roadNames('far-road-names', 11, 170), maxzoom: NEAR_ZOOM },
+    { ...roadNames('road-names', NEAR_ROAD_NAME_SIZE, 300), minzoom: NEAR_ZOOM },
     label(text.strong, {
-      id: 'road-shields',
+      id: MAP_LAYERS.aboveRoute,
       ...from('road_refs'),
       layout: {
         'symbol-placement': 'line',
@@ -99,6 +105,19 @@ export function labelLayers(theme: MapTheme): SymbolLayer[] {
         'text-field': ['get', 'ref'],
         'text-rotation-alignment': 'viewport',
         'text-max-angle': 180,
+        'text-size': 10,
+      },
+      paint: { 'text-halo-width': 0 },
+    }),
+    label('#FFFFFF', {
+      id: 'exit-numbers',
+      ...from('exits'),
+      layout: {
+        'icon-image': EXIT_IMAGE,
+        'icon-text-fit': 'both',
+        'icon-text-fit-padding': [0, 2, 0, 2],
+        'icon-padding': 16,
+        'text-field': ['concat', 'Exit ', ['get', 'ref']],
         'text-size': 10,
       },
       paint: { 'text-halo-width': 0 },

@@ -3,11 +3,12 @@ import { readFileSync } from 'node:fs';
 import { MAP_THEMES, type MapTheme } from '@driver-alert/contract';
 import { keysOf } from '@driver-alert/core';
 import type { PoiKind } from '../tiles/labelTags';
-import { PALETTES } from './palette';
+import { PALETTES, type Palette } from './palette';
 import { POI_LOOKS } from './pois';
 import { icon, type SpriteImage } from './sprite';
 
 export const ONEWAY_IMAGE = 'oneway';
+export const EXIT_IMAGE = 'exit';
 export const poiImage = (kind: PoiKind): string => `poi-${kind}`;
 export const shieldImage = (theme: MapTheme): string => `shield-${theme}`;
 
@@ -22,8 +23,7 @@ function poi(kind: PoiKind): SpriteImage {
   };
 }
 
-function shield(theme: MapTheme): SpriteImage {
-  const { fill, edge } = PALETTES[theme].shield;
+function shield({ fill, edge }: Palette['shield']): SpriteImage {
   return {
     width: 18,
     height: 16,
@@ -34,6 +34,7 @@ function shield(theme: MapTheme): SpriteImage {
 
 export function mapImages(): Record<string, SpriteImage> {
   const images: Record<string, SpriteImage> = {
+    [EXIT_IMAGE]: shield({ fill: '#4F7563', edge: '#DCE5E0' }),
     [ONEWAY_IMAGE]: {
       width: 18,
       height: 10,
@@ -41,6 +42,6 @@ export function mapImages(): Record<string, SpriteImage> {
     },
   };
   for (const kind of keysOf(POI_LOOKS)) images[poiImage(kind)] = poi(kind);
-  for (const theme of MAP_THEMES) images[shieldImage(theme)] = shield(theme);
+  for (const theme of MAP_THEMES) images[shieldImage(theme)] = shield(PALETTES[theme].shield);
   return images;
 }

@@ -108,6 +108,7 @@ export function markerImages(): Record<string, SpriteImage> {
     [MAP_IMAGES.car]: puck(30, 21, ARROW),
     [MAP_IMAGES.arrowHead]: ARROW_HEAD,
     [MAP_IMAGES.position]: puck(22, 11, disc(22, 22, 8, BLUE)),
+    [MAP_IMAGES.clearance]: { width: 10, height: 10, svg: '' },
     [MAP_IMAGES.destination]: pin(INK, CHEQUERED_FLAG),
   };
   for (const type of HAZARD_TYPES) {

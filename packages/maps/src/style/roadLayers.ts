@@ -3,7 +3,7 @@ import type {
   LayerSpecification,
   LineLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import { ROAD_KINDS, type RoadKind, type TrackKind } from '../tiles/schema';
+import { ROAD_KINDS, ROAD_LEVELS, type RoadKind, type TrackKind } from '../tiles/schema';
 import { byKind, byZoom, from, isKind, orderIn } from './expressions';
 import { ONEWAY_IMAGE } from './mapImages';
 import type { Palette } from './palette';
@@ -18,10 +18,10 @@ const WIDTHS_PX: Record<RoadKind, number[]> = {
   trunk: [0.8, 1.9, 2.7, 5.5, 17, 48, 170],
   motorway: [1, 2.3, 3.1, 6, 18, 52, 180],
 };
-const EDGES_PX = [0, 0, 0, 0.8, 1, 1.5, 2.5];
+const EDGES_PX = [0, 0, 0.4, 0.8, 1, 1.5, 2.5];
+const MIN_EDGED_ZOOM = 12;
 const RAMP_WIDTH_SHARE = 0.6;
 const WIDTH_GROWTH = 1.6;
-const LEVELS = { tunnel: -1, road: 0, bridge: 1 };
 
 function roadWidth(edgeCount: number): Expression {
   const share: Expression = ['case', ['has', 'ramp'], RAMP_WIDTH_SHARE, 1];
@@ -35,7 +35,7 @@ function roadWidth(edgeCount: number): Expression {
 }
 
 /** All edges go under all surfaces, so that the roads of one level flow into each other. */
-function roadsAt(level: keyof typeof LEVELS, palette: Palette): LineLayerSpecification[] {
+function roadsAt(level: keyof typeof ROAD_LEVELS, palette: Palette): LineLayerSpecification[] {
   const stroke = (
     name: string,
     color: Expression,
@@ -45,7 +45,7 @@ function roadsAt(level: keyof typeof LEVELS, palette: Palette): LineLayerSpecifi
     id: `${level}-${name}`,
     type: 'line',
     ...from('roads'),
-    filter: ['==', ['get', 'level'], LEVELS[level]],
+    filter: ['==', ['get', 'level'], ROAD_LEVELS[level]],
     layout: {
       'line-cap': isRound ? 'round' : 'butt',
       'line-join': 'round',
@@ -57,16 +57,20 @@ function roadsAt(level: keyof typeof LEVELS, palette: Palette): LineLayerSpecifi
       'line-opacity': level === 'tunnel' ? 0.35 : 1,
     },
   });
-  const surface = byZoom(
-    [
-      [12, byKind(palette.roadFromAfar)],
-      [14, byKind(palette.road)],
-    ],
-    3,
-  );
+  // A glide from dark to white would pass through the ground's own colour.
+  const surface: Expression = [
+    'step',
+    ['zoom'],
+    byKind(palette.roadFromAfar),
+    MIN_EDGED_ZOOM,
+    byKind(palette.road),
+  ];
   return [
-    { ...stroke('edges', byKind(palette.roadEdge), 2, level === 'road'), minzoom: 12 },
-    stroke('surfaces', surface, 0, level !== 'tunnel'),
+    {
+      ...stroke('edges', byKind(palette.roadEdge), 2, level === 'surface'),
+      minzoom: MIN_EDGED_ZOOM,
+    },
+    stroke('roads', surface, 0, level !== 'tunnel'),
   ];
 }
 
@@ -104,7 +108,7 @@ export const roadLayers = (palette: Palette): LayerSpecification[] => [
   ...roadsAt('tunnel', palette),
   { ...track('path', palette.path, [0.6, 2], [2, 1.5]), minzoom: 15 },
   track('pedestrian', palette.paving, [0.4, 16]),
-  ...roadsAt('road', palette),
+  ...roadsAt('surface', palette),
   track('rail', palette.rail, [0.6, 2.2]),
   ...roadsAt('bridge', palette),
   {
@@ -112,7 +116,12 @@ export const roadLayers = (palette: Palette): LayerSpecification[] => [
     type: 'symbol',
     ...from('roads'),
     minzoom: 16,
-    filter: ['all', ['has', 'oneway'], ['>=', ['get', 'level'], 0], ['!', isKind('service')]],
+    filter: [
+      'all',
+      ['has', 'oneway'],
+      ['!=', ['get', 'level'], ROAD_LEVELS.tunnel],
+      ['!', isKind('service')],
+    ],
     layout: {
       'symbol-placement': 'line',
       'symbol-spacing': 160,

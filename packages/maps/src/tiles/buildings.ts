@@ -1,7 +1,7 @@
 /** Buildings in 3-D, after https://wiki.openstreetmap.org/wiki/Simple_3D_Buildings. */
 import { MAX_TILE_ZOOM } from '@driver-alert/contract';
-import { METRES_PER_FOOT } from '@driver-alert/core';
 import Flatbush from 'flatbush';
+import { parseMeasure } from '../graph/tags/dimensions';
 import type { Tags } from '../osm/elements';
 import { isUnderground } from './areaTags';
 import { areaOf, isInside, type Point } from './plane';
@@ -25,23 +25,20 @@ const buildingKindOf = tagTable<keyof typeof USUAL_HEIGHTS_M>({
   other: { building: '*', 'building:part': '*' },
 });
 
-/** Reads `12`, `12,5 m`, `40 ft` and `40'6"`. NaN for anything else. */
-function toMetres(text = ''): number {
-  const [, amount, unit] = /^\s*(\d+(?:[.,]\d+)?)\s*(m|f|'|$)/i.exec(text) ?? [];
-  return Number(amount?.replace(',', '.')) * (/[f']/i.test(unit ?? '') ? METRES_PER_FOOT : 1);
-}
-
 const firstLikelyM = (...heightsM: number[]) => heightsM.find((m) => m > 0 && m <= MAX_HEIGHT_M);
 
 export function buildingDrawing(tags: Tags): Drawing | undefined {
   const kind = buildingKindOf(tags);
   if (!kind || isUnderground(tags)) return undefined;
-  const statedM = firstLikelyM(toMetres(tags.height), Number(tags['building:levels']) * LEVEL_M);
+  const statedM = firstLikelyM(
+    parseMeasure(tags.height),
+    Number(tags['building:levels']) * LEVEL_M,
+  );
   // Subway stations are often marked by their layer alone.
   if (statedM === undefined && Number(tags.layer) < 0) return undefined;
   const heightM = Math.ceil(statedM ?? USUAL_HEIGHTS_M[kind]);
   const baseM = firstLikelyM(
-    toMetres(tags.min_height),
+    parseMeasure(tags.min_height),
     Number(tags['building:min_level']) * LEVEL_M,
     kind === 'roof' ? heightM - ROOF_THICKNESS_M : 0,
   );

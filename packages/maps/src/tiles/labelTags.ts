@@ -1,5 +1,6 @@
-/** Which nodes and areas get a label: settlements, parks and waters, places to stop, and doors. */
+/** Which nodes and areas get a label: settlements, parks and waters, places to stop, exits and doors. */
 import { MAX_TILE_ZOOM } from '@driver-alert/contract';
+import { firstOf } from '../graph/tags/signs';
 import type { Tags } from '../osm/elements';
 import { zoomToSpan } from './plane';
 import type { Drawing, SettlementKind } from './schema';
@@ -15,7 +16,7 @@ const SETTLEMENT_ZOOMS: Record<SettlementKind, number> = {
   city: 3,
   town: 7,
   village: 10,
-  district: 12,
+  district: 11,
 };
 
 const natureKindOf = tagTable({
@@ -23,6 +24,8 @@ const natureKindOf = tagTable({
   park: { leisure: 'park golf_course nature_reserve', landuse: 'cemetery', natural: 'beach' },
 });
 const MIN_NAMED_AREA_SIDE_PX = 50;
+
+const EXIT_ZOOM = 13;
 
 const poiKindOf = tagTable({
   fuel: { amenity: 'fuel' },
@@ -46,6 +49,9 @@ export type PoiKind = NonNullable<ReturnType<typeof poiKindOf>>;
 
 /** `sideUnits` is the side of a square of the same area, and 0 for a node. */
 export function labelDrawing(tags: Tags, sideUnits: number): Drawing | undefined {
+  if (tags.highway === 'motorway_junction' && tags.ref) {
+    return { layer: 'exits', minZoom: EXIT_ZOOM, properties: { ref: firstOf(tags.ref) } };
+  }
   const name = tags.name ?? tags.brand;
   const poi = poiKindOf(tags);
   if (poi && (name || poi === 'fuel' || poi === 'charger')) {

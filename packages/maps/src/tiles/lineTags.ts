@@ -1,6 +1,9 @@
 /** Which ways are drawn as lines, and from which zoom. */
+import { readLevel } from '../graph/tags/level';
+import { isRoundabout, soleDirectionOf } from '../graph/tags/oneway';
+import { firstOf } from '../graph/tags/signs';
 import type { Tags } from '../osm/elements';
-import type { Drawing, RoadKind, TrackKind } from './schema';
+import { ROAD_LEVELS, type Drawing, type RoadKind, type TrackKind } from './schema';
 import { tagTable } from './tagTable';
 
 const roadKindOf = tagTable<RoadKind>({
@@ -17,7 +20,7 @@ const ROAD_ZOOMS: Record<RoadKind, { line: number; name: number; ref?: number }>
   motorway: { line: 4, name: 13, ref: 8 },
   trunk: { line: 5, name: 12, ref: 9 },
   primary: { line: 7, name: 12, ref: 10 },
-  secondary: { line: 9, name: 13, ref: 12 },
+  secondary: { line: 9, name: 12, ref: 12 },
   tertiary: { line: 10, name: 13, ref: 13 },
   street: { line: 12, name: 14 },
   service: { line: 14, name: 14 },
@@ -51,17 +54,11 @@ const waterwayKindOf = tagTable({
 });
 const WATERWAY_ZOOMS = { river: 9, stream: 13 };
 
-const isSet = (value: string | undefined) => value !== undefined && value !== 'no';
-const isTunnel = ({ tunnel }: Tags) => isSet(tunnel) && tunnel !== 'building_passage';
-
-/** The way is to be turned round, so that its arrows point where traffic goes. */
-export const runsBackwards = (tags: Tags): boolean => tags.oneway === '-1';
-
 function roadDrawings(kind: RoadKind, tags: Tags): Drawing[] {
   const zooms = ROAD_ZOOMS[kind];
   const ramp = tags.highway!.endsWith('_link') || undefined;
-  const oneway = tags.oneway === 'yes' || runsBackwards(tags) || undefined;
-  const level = isTunnel(tags) ? -1 : Number(isSet(tags.bridge));
+  const oneway = soleDirectionOf(tags) && true;
+  const level = ROAD_LEVELS[readLevel(tags)];
   const drawings: Drawing[] = [
     {
       layer: 'roads',
@@ -69,9 +66,9 @@ function roadDrawings(kind: RoadKind, tags: Tags): Drawing[] {
       properties: { kind, level, ramp, oneway },
     },
   ];
-  if (ramp || tags.junction === 'roundabout') return drawings;
+  if (ramp || isRoundabout(tags)) return drawings;
   const { name } = tags;
-  const ref = tags.ref?.split(';')[0]?.trim();
+  const ref = firstOf(tags.ref);
   if (name) drawings.push({ layer: 'road_names', minZoom: zooms.name, properties: { kind, name } });
   if (ref && zooms.ref)
     drawings.push({ layer: 'road_refs', minZoom: zooms.ref, properties: { kind, ref } });
@@ -82,9 +79,9 @@ export function lineDrawings(tags: Tags): Drawing[] {
   if (tags.area === 'yes') return [];
   const road = roadKindOf(tags);
   if (road) return roadDrawings(road, tags);
+  if (readLevel(tags) === 'tunnel' || (tags.indoor ?? 'no') !== 'no') return [];
   // Sidewalks and crossings would fringe every street, and tell a driver nothing.
-  if (isTunnel(tags) || isSet(tags.indoor) || (tags.highway === 'footway' && tags.footway))
-    return [];
+  if (tags.highway === 'footway' && tags.footway) return [];
   const track = trackKindOf(tags);
   if (track) {
     const minZoom = tags.service ? SIDING_ZOOM : TRACK_ZOOMS[track];

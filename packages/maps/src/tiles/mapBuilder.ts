@@ -1,10 +1,12 @@
 import polylabel from 'polylabel';
+import { readLevel } from '../graph/tags/level';
+import { soleDirectionOf } from '../graph/tags/oneway';
 import type { LocatedWay, Tags } from '../osm/elements';
 import type { PartBuilder } from '../region/part';
 import { groundDrawing, groundKindOf } from './areaTags';
 import { buildingDrawing, replacedBy, type BuildingPart } from './buildings';
 import { labelDrawing } from './labelTags';
-import { lineDrawings, runsBackwards } from './lineTags';
+import { lineDrawings } from './lineTags';
 import {
   areaOf,
   boxOf,
@@ -92,11 +94,13 @@ export function createMapBuilder(dir: string): PartBuilder {
       if (stretches.length === 0) return;
       for (const list of outlinesByWayId.get(id) ?? []) list.push(...stretches);
       if (tags.natural === 'coastline') coastlines.push(...stretches);
-      if (tags.highway && !tags.bridge && !tags.tunnel) roadPoints.push(stretches[0]![0]!);
+      if (tags.highway && readLevel(tags) === 'surface') roadPoints.push(stretches[0]![0]!);
 
       for (const drawing of lineDrawings(tags)) {
+        // Arrows point the way that a line runs.
+        const isReversed = drawing.properties.oneway && soleDirectionOf(tags) === 'backward';
         for (const line of stretches)
-          features.add(drawing, [runsBackwards(tags) ? line.toReversed() : line]);
+          features.add(drawing, [isReversed ? line.toReversed() : line]);
       }
       if (nodeIds[0] === nodeIds.at(-1)) {
         const outline = stretches.length === 1 ? stretches[0]! : stretches.flat();

@@ -16,12 +16,14 @@ export const LAYER_GEOMETRY = {
   decks: POLYGON,
   /** `kind`, a `TrackKind`. */
   tracks: LINE,
-  /** `kind`, a `RoadKind`; `level`, -1 in a tunnel and 1 on a bridge; `ramp`; `oneway`. */
+  /** `kind`, a `RoadKind`; `level`, from `ROAD_LEVELS`; `ramp`; `oneway`. */
   roads: LINE,
   /** `kind`, a `RoadKind`; `name`. */
   road_names: LINE,
   /** `kind`, a `RoadKind`; `ref`. */
   road_refs: LINE,
+  /** `ref`, the number of a highway's exit. */
+  exits: POINT,
   /** `heightM`, and `baseM` where it starts above the ground. */
   buildings: POLYGON,
   /** `number`. */
@@ -59,6 +61,8 @@ export const ROAD_KINDS = [
   'motorway',
 ] as const;
 export type RoadKind = (typeof ROAD_KINDS)[number];
+
+export const ROAD_LEVELS = { tunnel: -1, surface: 0, bridge: 1 };
 
 export type TrackKind = 'path' | 'pedestrian' | 'rail' | 'ferry' | 'runway' | 'taxiway' | 'pier';
 export type SettlementKind = 'city' | 'town' | 'village' | 'district';

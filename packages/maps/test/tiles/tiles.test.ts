@@ -68,6 +68,27 @@ describe('roads', () => {
     expect(lines('roads')).toEqual(['ABC', 'DC']);
   });
 
+  test.each([
+    [{ junction: 'roundabout' }, true],
+    [{ oneway: 'reverse' }, true],
+    [{ oneway: 'yes', 'oneway:conditional': '-1 @ (16:00-19:00)' }, undefined],
+  ])(
+    'a road with %o has arrows where the router finds it one-way at all hours',
+    async (tags, oneway) => {
+      const { properties } = await drawTiles({
+        drawing: 'A-B',
+        ways: { AB: { ...STREET, ...tags } },
+      });
+      expect(properties('roads')).toEqual([{ kind: 'street', level: 0, oneway }]);
+    },
+  );
+
+  test('an exit shows its number', async () => {
+    const nodes = { A: { highway: 'motorway_junction', ref: '26;27', name: 'Malpas' } };
+    const { properties } = await drawTiles({ drawing: 'A-B', ways: { AB: STREET }, nodes });
+    expect(properties('exits')).toEqual([{ ref: '26' }]);
+  });
+
   test('no road is drawn across the nodes that were cut off', async () => {
     const { lines } = await drawTiles({ drawing: 'A-B C-D', ways: { ABxCD: STREET } });
     expect(lines('roads')).toEqual(['AB', 'CD']);

@@ -14,12 +14,13 @@ const CAR = new Map([
 const LIMITS = [...CAR].map(([property, size]) => ({ key: `max${property}`, size }));
 const UNITS = new Map([
   ['ft', METRES_PER_FOOT],
+  ['feet', METRES_PER_FOOT],
   ['kg', 0.001],
   ['lbs', 0.000_453_6],
 ]);
 
-/** In metres or tonnes; NaN for words such as `none` and `default`. */
-function parseMeasure(text: string): number {
+/** Reads `12,5 m`, `40'6"` or `900 kg` as metres or tonnes; NaN for words such as `none`. */
+export function parseMeasure(text = ''): number {
   const [, feet, inches = 0] = /^(\d+)'\s*(\d+)?/.exec(text) ?? [];
   if (feet) return (Number(feet) + Number(inches) / 12) * METRES_PER_FOOT;
   return parseFloat(text.replace(',', '.')) * (UNITS.get(text.replace(/[\d.,\s]/g, '')) ?? 1);

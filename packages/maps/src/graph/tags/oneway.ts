@@ -26,9 +26,17 @@ const readFlow = timedReader([...CAR_MODES.map((mode) => `oneway:${mode}`), 'one
 export const isRoundabout = ({ junction }: Tags): boolean =>
   junction === 'roundabout' || junction === 'circular';
 
-export function readOneway(tags: Tags, direction: WayDirection): Rule {
-  const isImplied = tags.highway === 'motorway' || isRoundabout(tags);
-  return mapTimed(readFlow(tags, isImplied ? 'forward' : 'both'), (flow) =>
+const flowOf = (tags: Tags) =>
+  readFlow(tags, tags.highway === 'motorway' || isRoundabout(tags) ? 'forward' : 'both');
+
+export const readOneway = (tags: Tags, direction: WayDirection): Rule =>
+  mapTimed(flowOf(tags), (flow) =>
     flow === 'both' || flow === direction ? Access.open : Access.closed,
   );
+
+/** The one direction in which traffic runs at all hours, if there is one. */
+export function soleDirectionOf(tags: Tags): WayDirection | undefined {
+  const { usual, exceptions } = flowOf(tags);
+  const isOneWay = usual === 'forward' || usual === 'backward';
+  return isOneWay && exceptions.length === 0 ? usual : undefined;
 }
