@@ -156,9 +156,9 @@ describe('the map', () => {
 
   test('has a style that points to the public address, and is not sent twice', async () => {
     const { get } = await startApp();
-    const { body, headers } = await get(MAP_PATHS.style('night'));
+    const { body, headers } = await get(MAP_PATHS.style('fixed', 'night'));
     expect(body).toContain('https://alerts.example.org/map/tiles/fixed/{z}/{x}/{y}');
-    const again = await get(MAP_PATHS.style('night'), { 'if-none-match': headers.etag });
+    const again = await get(MAP_PATHS.style('fixed', 'night'), { 'if-none-match': headers.etag });
     expect(again.statusCode).toBe(304);
   });
 });

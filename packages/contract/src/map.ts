@@ -10,7 +10,8 @@ export const MAP_THEMES = ['day', 'night'] as const;
 export type MapTheme = (typeof MAP_THEMES)[number];
 
 export const MAP_PATHS = {
-  style: (theme: MapTheme) => `/map/${theme}.json`,
+  /** Holds the region's id, so that no cache answers with a style that names the last one's tiles. */
+  style: (regionId: string, theme: MapTheme) => `/map/styles/${regionId}/${theme}.json`,
   /** Holds the region's id, so that a tile can be cached for good. */
   tile: (regionId: string, z: number | string, x: number | string, y: number | string) =>
     `/map/tiles/${regionId}/${z}/${x}/${y}`,

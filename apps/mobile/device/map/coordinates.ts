@@ -10,6 +10,3 @@ export const toEdges = (box: BBox): [number, number, number, number] => [
   box.east,
   box.north,
 ];
-
-/** From a whole town on the screen, down to the tiles that hold every detail. */
-export const MIN_OFFLINE_ZOOM = 10;

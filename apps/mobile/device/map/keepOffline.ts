@@ -1,18 +1,18 @@
 import { MAP_PATHS, MAP_THEMES, MAX_TILE_ZOOM } from '@driver-alert/contract';
 import { cellBBox } from '@driver-alert/core';
 import { OfflineManager } from '@maplibre/maplibre-react-native';
-import { MIN_OFFLINE_ZOOM, toEdges } from './coordinates';
-import type { OfflineArea } from './types';
+import { toEdges } from './coordinates';
+import { MIN_OFFLINE_ZOOM, type OfflineArea } from './types';
 
 /** A pack tries again by itself, and the map shows whatever has arrived. */
 const ignore = () => undefined;
 
 /** One pack for each cell and theme. Packs share their tiles, so each is fetched and stored once. */
 export async function keepOffline({ serverUrl, regionId, cells }: OfflineArea): Promise<void> {
-  const styleUrls = MAP_THEMES.map((theme) => serverUrl + MAP_PATHS.style(theme));
+  const styleUrls = MAP_THEMES.map((theme) => serverUrl + MAP_PATHS.style(regionId, theme));
   const missing = new Map(
     cells.flatMap((cell) =>
-      styleUrls.map((mapStyle) => [`${mapStyle} ${regionId} ${cell}`, { cell, mapStyle }]),
+      styleUrls.map((mapStyle) => [`${mapStyle} ${cell}`, { cell, mapStyle }]),
     ),
   );
 

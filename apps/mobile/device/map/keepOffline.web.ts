@@ -1,13 +1,13 @@
 import { MAP_FONT, MAP_PATHS, MAP_THEMES, MAX_TILE_ZOOM } from '@driver-alert/contract';
 import { cellBBox } from '@driver-alert/core';
 import { MercatorCoordinate } from 'maplibre-gl';
-import { MIN_OFFLINE_ZOOM } from './coordinates';
-import type { OfflineArea } from './types';
+import { MIN_OFFLINE_ZOOM, type OfflineArea } from './types';
 
 /** Everything that the map needs to draw one cell. */
 function* pathsFor(regionId: string, cell: number) {
   const sprite = MAP_PATHS.sprite(devicePixelRatio);
-  yield* [...MAP_THEMES.map(MAP_PATHS.style), `${sprite}.json`, `${sprite}.png`];
+  yield* MAP_THEMES.map((theme) => MAP_PATHS.style(regionId, theme));
+  yield* [`${sprite}.json`, `${sprite}.png`];
   // A letter whose range can't be had is drawn in the browser's own font.
   yield MAP_PATHS.glyphs(MAP_FONT, '0-255');
 
@@ -31,12 +31,8 @@ export async function keepOffline({ serverUrl, regionId, cells }: OfflineArea): 
   const cache = await caches.open('map');
   const paths = cells.flatMap((cell) => [...pathsFor(regionId, cell)]);
   const missing = new Set(paths.map((path) => serverUrl + path));
-  const kept = await cache.keys();
-
-  // A kept style names its region's tiles, so with a new region nothing stays.
-  const isSameRegion = kept.some(({ url }) => url.includes(regionId));
-  for (const request of kept) {
-    if (!(isSameRegion && missing.delete(request.url))) await cache.delete(request);
+  for (const request of await cache.keys()) {
+    if (!missing.delete(request.url)) await cache.delete(request);
   }
   // One at a time, to leave the line to what is on the screen.
   for (const url of missing) await cache.add(new Request(url, { priority: 'low' }));

@@ -71,6 +71,9 @@ export interface MapSourceProps {
   onPress?: (feature: Feature) => void;
 }
 
+/** From a whole town on the screen, down to the tiles that hold every detail. */
+export const MIN_OFFLINE_ZOOM = 10;
+
 export interface OfflineArea {
   serverUrl: string;
   regionId: string;

@@ -9,9 +9,9 @@ export const OPENSTREETMAP_URL = 'https://www.openstreetmap.org/copyright';
 /** The town's map in the current theme. */
 export function TownMap(props: Omit<MapViewProps, 'styleUrl'>) {
   const { View } = useDevice().map;
-  const styleUrl = useAccount().serverUrl + MAP_PATHS.style(useThemeName());
+  const styleUrl = useAccount().serverUrl + MAP_PATHS.style(useTown().regionId, useThemeName());
   // On a change of style, Android would put the sources back in no particular order.
-  return <View key={styleUrl + useTown().regionId} styleUrl={styleUrl} {...props} />;
+  return <View key={styleUrl} styleUrl={styleUrl} {...props} />;
 }
 
 export function MapSource(props: MapSourceProps) {

@@ -63,7 +63,7 @@ export function mapRoutes({ app, region, settings }: Setup): void {
     );
 
   for (const theme of MAP_THEMES) {
-    fileRoute(MAP_PATHS.style(theme), 'application/json', () =>
+    fileRoute(MAP_PATHS.style(':regionId', theme), 'application/json', () =>
       JSON.stringify(mapStyle({ baseUrl: settings.PUBLIC_URL, theme, region: region.manifest })),
     );
   }
