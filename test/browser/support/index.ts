@@ -10,6 +10,7 @@
 import { test as base, expect } from '@playwright/test';
 import { look } from './look';
 import { createMapShelf, SMALL_TOWN, type TestMap } from './maps';
+import { openStage, type Stage } from './stage';
 import { openTown, type Town } from './town';
 
 export { expect };
@@ -24,7 +25,12 @@ interface Fixtures {
   town: Town;
 }
 
-export const test = base.extend<Fixtures, { maps: ReturnType<typeof createMapShelf> }>({
+interface WorkerFixtures {
+  maps: ReturnType<typeof createMapShelf>;
+  stage: Stage;
+}
+
+export const test = base.extend<Fixtures, WorkerFixtures>({
   map: [SMALL_TOWN, { option: true }],
   startTime: [look.startTime, { option: true }],
   settings: [{}, { option: true }],
@@ -39,8 +45,17 @@ export const test = base.extend<Fixtures, { maps: ReturnType<typeof createMapShe
     { scope: 'worker' },
   ],
 
-  town: async ({ browser, maps, map, startTime, settings }, use) => {
-    const town = await openTown(browser, await maps.open(map), { startTime, settings });
+  stage: [
+    async ({ browser }, use) => {
+      const stage = await openStage(browser);
+      await use(stage);
+      await stage.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  town: async ({ stage, maps, map, startTime, settings }, use) => {
+    const town = await openTown(stage, await maps.open(map), { startTime, settings });
     await use(town);
     await town.close();
     expect(town.pageErrors, 'errors that the app left uncaught').toEqual([]);

@@ -1,14 +1,13 @@
 /** One test's town: a real server with an empty database, and the phones that the test opens. */
-import type { Browser, Page } from '@playwright/test';
 import type { SavedWorld } from '../../../dev/app/simulation';
 import type { PhoneState } from '../../../dev/app/simulator/state';
 import { createMovableClock } from '../../../dev/clock';
-import { openGateway } from '../../../dev/gateway';
 import { openDevTown } from '../../../dev/town';
 import { renderFrugally } from './frugalRendering';
 import { look } from './look';
 import { holdPhone, type Place } from './phone';
 import { holdScreen } from './screen';
+import type { Stage } from './stage';
 import { WEB_APP_DIR } from './webApp';
 
 interface PhoneOptions {
@@ -28,37 +27,36 @@ interface PhoneOptions {
 }
 
 export async function openTown(
-  browser: Browser,
+  { gateway, url, openTab }: Stage,
   { region, timeZone, at },
   { startTime, settings, webAppDir = WEB_APP_DIR },
 ) {
   const clock = createMovableClock();
   clock.setOffsetMs(Date.parse(startTime) - Date.now());
-  const gateway = await openGateway('127.0.0.1', 0);
-  const url = `http://127.0.0.1:${gateway.port}`;
   const parts = { url, clock, region, settings, databaseFile: ':memory:', webAppDir };
   const server = await openDevTown(parts);
   gateway.route(() => server.app);
 
-  const pages: Page[] = [];
+  const tabs: Awaited<ReturnType<typeof openTab>>[] = [];
   const pageErrors: string[] = [];
 
   async function advanceClock(byMs: number) {
     clock.advance(byMs);
     const setClock = (offsetMs) => window.simulation?.phone.clock.setOffsetMs(offsetMs);
-    const open = pages.filter((page) => !page.isClosed());
-    await Promise.all(open.map((page) => page.evaluate(setClock, clock.offsetMs())));
+    const open = tabs.filter(({ page }) => !page.isClosed());
+    await Promise.all(open.map(({ page }) => page.evaluate(setClock, clock.offsetMs())));
   }
 
   async function newPhone(options: PhoneOptions = {}) {
-    const context = await browser.newContext({
-      baseURL: url,
+    const tab = await openTab({
       viewport: options.screen ?? look.screen,
       locale: options.locale ?? 'en-US',
       timezoneId: timeZone,
       reducedMotion: options.isAnimated ? 'no-preference' : 'reduce',
       serviceWorkers: options.serviceWorkers ?? 'block',
     });
+    tabs.push(tab);
+    const { page } = tab;
     const world: SavedWorld = {
       clockOffsetMs: clock.offsetMs(),
       car: { position: options.at === undefined ? at('A') : options.at, parksAtEnd: false },
@@ -68,13 +66,11 @@ export async function openTown(
         promptAnswer: options.promptAnswer ?? 'granted',
       },
     };
-    await context.addInitScript((world) => {
+    await page.addInitScript((world) => {
       if (location.host) sessionStorage.world ??= JSON.stringify(world);
     }, world);
-    await context.addInitScript(renderFrugally, options.isAnimated);
-    const page = await context.newPage();
+    await page.addInitScript(renderFrugally, options.isAnimated);
     page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
-    pages.push(page);
     const screen = await holdScreen(page);
     await page.goto(options.path ?? '/');
     return { ...holdPhone(page, advanceClock), ...screen };
@@ -117,8 +113,7 @@ export async function openTown(
     },
 
     async close() {
-      await Promise.all(pages.map((page) => page.context().close()));
-      await gateway.close();
+      await Promise.all(tabs.map((tab) => tab.close()));
       await server.close();
     },
   };
