@@ -12,17 +12,27 @@ export async function listThreads(
   userId: string,
   cursor: string | undefined,
 ): Promise<ApiReply<'listConversations'>> {
-  let query = selectSides(db).where('me.userId', '=', userId).where('lastSeq', '>', 0);
+  // The page is chosen first, so that only its threads are joined with all that they show.
+  let latest = db
+    .selectFrom('conversationSides')
+    .innerJoin('conversations', 'id', 'conversationId')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('lastSeq', '>', 0)
+    .orderBy('lastMessageAtMs', 'desc')
+    .orderBy('id', 'desc')
+    .limit(PER_REPLY.conversations + 1);
   if (cursor !== undefined) {
     const { rank, id } = readCursor(cursor);
-    query = query.where((eb) =>
-      eb(eb.refTuple('lastMessageAtMs', 'conversations.id'), '<', eb.tuple(rank, id)),
+    latest = latest.where((eb) =>
+      eb(eb.refTuple('lastMessageAtMs', 'id'), '<', eb.tuple(rank, id)),
     );
   }
-  const sides = await query
+  const sides = await selectSides(db)
+    .where('me.conversationId', 'in', latest)
+    .where('me.userId', '=', userId)
     .orderBy('lastMessageAtMs', 'desc')
     .orderBy('conversations.id', 'desc')
-    .limit(PER_REPLY.conversations + 1)
     .execute();
   const { page, nextCursor } = pageOf(sides, PER_REPLY.conversations, (side) => ({
     rank: side.lastMessageAtMs ?? 0,
