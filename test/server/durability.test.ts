@@ -10,11 +10,9 @@ import { expect, test } from 'vitest';
 import { ON_POSTGRES } from './support/databases';
 import { north, report } from './support/hazards';
 import { on, say } from './support/market';
-import { bundle, newStorage, runNode, tempDir } from './support/processes';
+import { bundle, maplessServer, newStorage, runNode, tempDir } from './support/processes';
 import { dump, furnish, tableNames } from './support/scene';
 import { openTown, startTown } from './support/town';
-
-const SERVER = 'test/server/support/maplessServer.ts';
 
 const partsOn = async (storage) => ({ parts: { database: await openDatabase(storage) } });
 
@@ -27,11 +25,11 @@ test(`a server that is killed during writes, ${KILLS} times, loses none that it 
   const drivers = await Promise.all([1, 2, 3, 4].map(() => town.signIn()));
   await town.close();
 
-  const program = await bundle(SERVER);
+  const program = await maplessServer();
   const answered: string[] = [];
   for (let round = 0; round < KILLS; round++) {
     const NOW_MS = String(town.clock.now() + round * HOUR_MS);
-    const server = runNode([program], { ...storage, NOW_MS });
+    const server = runNode(program, { ...storage, NOW_MS });
     const serverUrl = await server.listening();
     const fatalCount = answered.length + 1 + (round % 7);
     const keepReporting = async ({ token }) => {
@@ -67,7 +65,7 @@ test.runIf(CAN_LIMIT_FILES)(
     const town = await openTown(await partsOn(storage));
     const { token } = await town.signIn();
     await town.close();
-    const server = runNode([await bundle(SERVER)], {
+    const server = runNode(await maplessServer(), {
       ...storage,
       NOW_MS: String(town.clock.now()),
     });

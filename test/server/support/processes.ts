@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
+import { pathToFileURL } from 'node:url';
 import { BUNDLE_OPTIONS } from '@driver-alert/server/build/options';
 import { build } from 'esbuild';
 import { onTestFinished } from 'vitest';
@@ -47,13 +48,22 @@ export async function newStorage() {
 }
 
 /** A program as one file, which starts in a fraction of the time that its source would. */
-export async function bundle(entryPoint: string): Promise<string> {
+export async function bundle(entryPoint: string, options = {}): Promise<string> {
   const outdir = tempDir('.cache');
   await build({
     ...BUNDLE_OPTIONS,
     entryPoints: { main: entryPoint },
     outdir,
     minify: true,
+    ...options,
   });
   return join(outdir, 'main.js');
+}
+
+/** Node's arguments for a server with no map. */
+export async function maplessServer(): Promise<string[]> {
+  const entryPoint = join(import.meta.dirname, 'maplessServer.ts');
+  const define = { 'import.meta': JSON.stringify({ url: pathToFileURL(entryPoint) }) };
+  const program = await bundle(entryPoint, { format: 'cjs', banner: {}, define });
+  return [join(import.meta.dirname, 'fromCodeCache.cjs'), program];
 }
