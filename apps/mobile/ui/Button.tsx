@@ -15,7 +15,7 @@ const KINDS = {
   danger: TONES.danger,
   success: TONES.success,
   /** Over the map. */
-  floating: { ink: 'text', ground: 'surface' },
+  floating: { ink: 'text', ground: 'raised' },
   plain: { ink: 'accent', ground: null },
 } as const satisfies Record<string, { ink: ColorName; ground: ColorName | null }>;
 

@@ -3,6 +3,8 @@
 const day = {
   ground: '#F2F3F7',
   surface: '#FFFFFF',
+  /** Controls that float on the map, which by night is as dark as `surface`. */
+  raised: '#FFFFFF',
   /** Fields, chips and quiet buttons, on `surface` or `ground`. */
   fill: '#E8EAF0',
   hairline: '#D9DCE3',
@@ -21,8 +23,9 @@ const day = {
   dangerSoft: '#FDE7E8',
   report: '#FFB81F',
   onReport: '#11141A',
-  /** The maneuver card and toasts. */
+  /** Toasts and the maneuver card, which share the `onInverse` colours. */
   inverse: '#171B22',
+  maneuver: '#171B22',
   onInverse: '#FFFFFF',
   mutedOnInverse: '#B7BECB',
   accentOnInverse: '#8DBBFF',
@@ -35,6 +38,7 @@ export type ColorName = keyof Colors;
 const night: Colors = {
   ground: '#0C0E12',
   surface: '#1B1E25',
+  raised: '#000000',
   fill: '#2A2E38',
   hairline: '#343945',
   outline: '#767D8B',
@@ -52,6 +56,7 @@ const night: Colors = {
   report: '#FFB81F',
   onReport: '#11141A',
   inverse: '#2C313C',
+  maneuver: '#000000',
   onInverse: '#FFFFFF',
   mutedOnInverse: '#B7BECB',
   accentOnInverse: '#8DBBFF',

@@ -1,4 +1,4 @@
-import { isMoving, keysOf, SECOND_MS } from '@driver-alert/core';
+import { isMoving, SECOND_MS } from '@driver-alert/core';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -26,43 +26,57 @@ function useIsUnderWay(): boolean {
   return hasMoved;
 }
 
+function LayerChip({ name }: { name: MapLayerName }) {
+  const styles = useStyles();
+  const [layers, setLayers] = useSetting('layers');
+  const isOn = layers[name];
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isOn}
+      onPress={() => setLayers({ ...layers, [name]: !isOn })}
+      style={styles.target}
+    >
+      <Row gap="xs" style={styles.chip}>
+        <View style={[styles.lamp, isOn && styles.lit]} />
+        <Text variant="caption" color={isOn ? 'text' : 'muted'}>
+          {LABELS[name]}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
+
 /** They are too small to touch while driving, so they then leave their room to the road. */
 export function LayerChips() {
   const styles = useStyles();
-  const [layers, setLayers] = useSetting('layers');
   if (useIsUnderWay()) return null;
+  // In pairs, so that where one line is too short no chip stands alone on the next.
   return (
     <Row wrap role="group" aria-label="Map layers" style={styles.chips}>
-      {keysOf(LABELS).map((name) => (
-        <Touchable
-          key={name}
-          role="checkbox"
-          aria-checked={layers[name]}
-          onPress={() => setLayers({ ...layers, [name]: !layers[name] })}
-          style={styles.target}
-        >
-          <Row gap="xs" style={styles.chip}>
-            <View style={[styles.lamp, layers[name] && styles.lit]} />
-            <Text variant="caption" color={layers[name] ? 'text' : 'muted'}>
-              {LABELS[name]}
-            </Text>
-          </Row>
-        </Touchable>
-      ))}
+      <Row gap="xs" style={styles.pair}>
+        <LayerChip name="hazards" />
+        <LayerChip name="food" />
+      </Row>
+      <Row gap="xs" style={styles.pair}>
+        <LayerChip name="businesses" />
+        <LayerChip name="market" />
+      </Row>
     </Row>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   chips: { columnGap: space.xs, marginVertical: -6, pointerEvents: 'box-none' },
-  target: { flexGrow: 1, maxWidth: '50%', justifyContent: 'center' },
+  pair: { flexGrow: 1 },
+  target: { flexGrow: 1, justifyContent: 'center' },
   chip: {
     ...floating,
     justifyContent: 'center',
     paddingHorizontal: space.xs,
     paddingVertical: 7,
     borderRadius: radius.pill,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.raised,
   },
   lamp: {
     width: 8,

@@ -23,6 +23,6 @@ const useStyles = themedStyles((colors) => ({
     gap: space.md,
     paddingHorizontal: space.lg,
     borderRadius: radius.pill,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.raised,
   },
 }));

@@ -48,7 +48,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     padding: 2,
     borderRadius: radius.lg,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.raised,
     pointerEvents: 'none',
   },
   speed: {
