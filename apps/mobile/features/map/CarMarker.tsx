@@ -14,7 +14,7 @@ const LAYERS: MapLayer[] = [
     layout: {
       'icon-image': ['get', 'image'],
       // Over a whole route, it would hide the first turns.
-      'icon-size': ['interpolate', ['linear'], ['zoom'], 12, 0.55, 15, 1],
+      'icon-size': ['interpolate', ['linear'], ['zoom'], 12, 0.55, 14, 0.75, 15.3, 1.25],
       'icon-rotate': ['get', 'headingDeg'],
       'icon-rotation-alignment': 'map',
       'icon-pitch-alignment': 'map',
