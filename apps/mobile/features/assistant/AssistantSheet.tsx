@@ -1,12 +1,10 @@
 import type { Reply } from '@driver-alert/core';
-import IconMicrophone from '@tabler/icons-react-native/IconMicrophone';
-import IconMicrophoneOff from '@tabler/icons-react-native/IconMicrophoneOff';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useAccount, type AssistantPhase } from '../../runtime';
-import { Icon, IconButton, Sheet, Text } from '../../ui';
+import { Sheet, Text } from '../../ui';
 import { closeMapSheet, useClosesWhen } from '../map';
-import { usePermission } from '../permissions';
+import { Microphone } from './Microphone';
 import { PlaceChoices } from './PlaceChoices';
 import { RequestField } from './RequestField';
 
@@ -16,22 +14,6 @@ const TITLES: Partial<Record<AssistantPhase, string>> = {
   unheard: 'Nothing heard',
   deaf: "Can't listen now",
 };
-
-function Microphone({ isListening }: { isListening: boolean }) {
-  const { assistant } = useAccount();
-  if (usePermission('microphone').state !== 'granted') {
-    return <Icon icon={IconMicrophoneOff} color="muted" size={30} />;
-  }
-  return (
-    <IconButton
-      label={isListening ? 'Stop listening' : 'Speak'}
-      icon={IconMicrophone}
-      kind={isListening ? 'primary' : 'secondary'}
-      driving
-      onPress={isListening ? assistant.takeText : assistant.listen}
-    />
-  );
-}
 
 function Answer({ reply }: { reply: Reply | null }) {
   if (!reply) {
