@@ -66,4 +66,16 @@ test('with the microphone refused, typed requests take the same path', async ({ 
   await field.press('Enter');
   await ana.tap(/Fuel Stop/);
   await expect(ana.button('End')).toBeVisible();
+
+  await test.step('the field fits the room that a keyboard leaves, either way up', async () => {
+    await ana.tap('Voice assistant');
+    for (const room of [
+      { width: 360, height: 330 },
+      { width: 640, height: 150 },
+    ]) {
+      await ana.resize(room);
+      await expect(ana.button('Report')).toBeHidden();
+      await expect(field).toBeInViewport({ ratio: 1 });
+    }
+  });
 });

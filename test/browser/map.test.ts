@@ -47,6 +47,7 @@ test('the tilted map follows the car, lets go at a pan, and draws nothing at res
 
   await drag(ana);
   await expect(ana.button('Recenter')).toBeVisible();
+  await ana.screenshot('map-panned');
   await ana.moveTo(town.at('B'));
   await town.pass(2 * SECOND_MS);
   expect(distanceBetweenM(await camera(ana), town.at('B'))).toBeGreaterThan(300);
@@ -116,6 +117,7 @@ test('with location refused a postal code centres the map, with no network, and 
     promptAnswer: 'denied',
   });
   await expect(ana.text('Use your location?')).toBeVisible();
+  await expect(ana.text('Location is off')).toBeHidden();
   await ana.screenshot('location-why');
   await ana.tap('Continue');
 
@@ -183,7 +185,12 @@ test('crowded hazards cluster, a pin opens its sheet, and the layer toggle is re
   await ana.tap('Still there');
   await expect(ana.text('Confirmed by 1')).toBeVisible();
 
-  await ana.tap('Close');
+  await ana.moveTo({ ...town.at('A'), headingDeg: 0, speedMps: 3 });
+  await town.pass(15 * SECOND_MS);
+  await expect(ana.page.getByRole('dialog')).toBeHidden();
+  await ana.park();
+  await town.pass(20 * SECOND_MS);
+
   const chip = ana.page.getByRole('checkbox', { name: 'Hazards' });
   await chip.click();
   await expect.poll(() => ana.mapFeatures('hazards')).toEqual([]);

@@ -58,12 +58,7 @@ export function ModalSheets() {
           behavior="padding"
           style={[styles.scrim, { paddingTop: notch + space.lg }]}
         >
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={front.dismiss}
-            style={StyleSheet.absoluteFill}
-          />
+          <Pressable aria-hidden tabIndex={-1} onPress={front.dismiss} style={styles.outside} />
           {sheets.map((sheet) => (
             <View key={sheet.key} style={sheet === front ? styles.front : styles.behind}>
               {sheet.content}
@@ -77,6 +72,8 @@ export function ModalSheets() {
 
 const useStyles = themedStyles((colors) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  // A browser gives it the focus as the modal opens, and would ring the whole screen.
+  outside: { ...StyleSheet.absoluteFill, outlineWidth: 0, outlineStyle: 'solid' },
   front: { flexShrink: 1, pointerEvents: 'box-none' },
   behind: { display: 'none' },
 }));

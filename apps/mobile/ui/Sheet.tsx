@@ -71,7 +71,7 @@ export function Sheet({
   const isDrivingText = driving ?? isOverRoad;
   const headLines = useIsCramped() && isDrivingText ? 1 : undefined;
   const placement = {
-    paddingBottom: Math.max(insets.bottom, space.lg),
+    paddingBottom: Math.max(insets.bottom + space.xs, space.lg),
     transform: [{ translateY: drop }],
   };
   return (
@@ -112,7 +112,6 @@ export function Sheet({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
-          style={styles.body}
           contentContainerStyle={styles.content}
         >
           {children}
@@ -132,6 +131,8 @@ const useStyles = themedStyles((colors) => ({
   sheet: {
     ...floating,
     flexShrink: 1,
+    // Above a keyboard in landscape it is the head that overflows, and not the field in the footer.
+    justifyContent: 'flex-end',
     width: '100%',
     maxWidth: MAX_COLUMN_WIDTH,
     alignSelf: 'center',
@@ -149,7 +150,6 @@ const useStyles = themedStyles((colors) => ({
   },
   noHandle: { opacity: 0 },
   head: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.sm },
-  body: { flexGrow: 0 },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.xs },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md },
 }));

@@ -17,6 +17,8 @@ interface ToastOptions {
   leading?: ReactNode;
   action?: { label: string; onPress: () => void };
   durationMs?: number;
+  /** A toast takes the place of one on the same topic, which by default is its text. */
+  topic?: string;
 }
 
 /** In dp. */
@@ -26,19 +28,27 @@ interface Clearance {
   /** From the bottom of the safe area. */
   bottom: number;
   left: number;
+  right: number;
 }
 
 /** Enough to clear a screen's footer. */
-const DEFAULT_CLEARANCE: Clearance = { top: null, bottom: 84, left: 0 };
+const DEFAULT_CLEARANCE: Clearance = { top: null, bottom: 84, left: 0, right: 0 };
 const clearance = createStore(() => DEFAULT_CLEARANCE);
 
 function ToastCard({ text, detail, leading, action }: ToastOptions & { text: string }) {
   const styles = useStyles();
-  const { top, left } = useStore(clearance);
+  const place = useStore(clearance);
+  const { left, right } = place;
+  const isOverMap = place !== DEFAULT_CLEARANCE;
   return (
-    <View style={[styles.frame, left > 0 && { maxWidth: '100%', paddingLeft: left }]}>
-      <DrivingText value={top !== null}>
-        <Row gap="md" role="status" style={styles.card}>
+    <View
+      style={[
+        styles.frame,
+        left > 0 && { maxWidth: '100%', paddingLeft: left, paddingRight: right + space.md },
+      ]}
+    >
+      <DrivingText value={isOverMap}>
+        <Row gap="md" role="status" style={[styles.card, isOverMap && styles.overMap]}>
           {leading}
           <Column grow style={styles.words}>
             <Text variant="headline" color="onInverse">
@@ -66,7 +76,7 @@ function ToastCard({ text, detail, leading, action }: ToastOptions & { text: str
 /** Returns a function that takes the toast away early. */
 export function showToast(
   text: string,
-  { action, durationMs = 4 * SECOND_MS, ...rest }: ToastOptions = {},
+  { action, durationMs = 4 * SECOND_MS, topic: id = text, ...rest }: ToastOptions = {},
 ): () => void {
   const actAndDismiss = action && {
     label: action.label,
@@ -75,10 +85,10 @@ export function showToast(
       action.onPress();
     },
   };
-  const id: string | number = toast.custom(
-    <ToastCard text={text} action={actAndDismiss} {...rest} />,
-    { duration: durationMs },
-  );
+  toast.custom(<ToastCard text={text} action={actAndDismiss} {...rest} />, {
+    id,
+    duration: durationMs,
+  });
   AccessibilityInfo.announceForAccessibility(text);
   return () => toast.dismiss(id);
 }
@@ -97,11 +107,16 @@ export function showFailure(what: string, error: unknown): void {
   });
 }
 
-export function useToastClearance({ top, bottom, left } = DEFAULT_CLEARANCE): void {
+/** Places the toasts among what floats over the map, while that is in view. */
+export function useToastClearance(
+  { top, bottom, left, right }: Clearance,
+  isInView: boolean,
+): void {
   useEffect(() => {
-    clearance.setState({ top, bottom, left });
-    return () => clearance.setState(DEFAULT_CLEARANCE);
-  }, [top, bottom, left]);
+    if (!isInView) return;
+    clearance.setState({ top, bottom, left, right });
+    return () => clearance.setState(DEFAULT_CLEARANCE, true);
+  }, [top, bottom, left, right, isInView]);
 }
 
 function useKeyboardHeight(): number {
@@ -143,11 +158,13 @@ const useStyles = themedStyles((colors) => ({
   },
   card: {
     ...floating,
+    minHeight: 48,
     paddingHorizontal: space.lg,
     borderRadius: radius.lg,
     backgroundColor: colors.inverse,
   },
-  words: { paddingVertical: space.md },
+  overMap: { backgroundColor: colors.maneuver },
+  words: { paddingVertical: space.sm },
   action: {
     minHeight: touch.driving,
     minWidth: touch.driving,

@@ -91,14 +91,21 @@ export function AlertBanner() {
     >
       <Row wrap={!isCramped}>
         <Row style={styles.what}>
-          <SymbolDisc symbol={kind} size={isCramped ? 44 : 60} />
-          <Column style={styles.words}>
-            <Words variant="headline" role="alert">
+          {!isCramped && <SymbolDisc symbol={kind} size={60} />}
+          <Column style={[styles.words, isCramped && styles.inset]}>
+            <Words variant={isCramped ? 'label' : 'headline'} role="alert">
               {kind.label}
             </Words>
-            <Words variant={isAhead && !isCramped ? 'display' : 'title'} tabular>
-              {isAhead ? formatDistance(alert.distanceM) : 'Passed'}
-            </Words>
+            <Row>
+              {isCramped && (
+                <View style={styles.glyph}>
+                  <SymbolDisc symbol={kind} size={44} />
+                </View>
+              )}
+              <Words variant={isAhead && !isCramped ? 'display' : 'title'} tabular>
+                {isAhead ? formatDistance(alert.distanceM) : 'Passed'}
+              </Words>
+            </Row>
             {alert.isOtherSide && <Words variant="caption">On the other side</Words>}
           </Column>
         </Row>
@@ -113,6 +120,9 @@ const styles = StyleSheet.create({
   banner: { ...floating, paddingVertical: space.sm, borderRadius: radius.xl },
   what: { flexGrow: 100, flexShrink: 1 },
   words: { flexShrink: 1 },
+  inset: { paddingLeft: space.md },
+  // The disc is in the banner's colour, so only its glyph has to line up with the words.
+  glyph: { marginLeft: -space.sm },
   votes: { flexGrow: 1, paddingHorizontal: space.sm },
   answer: {
     flexGrow: 1,

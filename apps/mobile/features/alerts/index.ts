@@ -1,3 +1,2 @@
 export { AlertBanner } from './AlertBanner';
 export { AlertsSwitch } from './AlertsSwitch';
-export { ForegroundOnlyNotice } from './ForegroundOnlyNotice';

@@ -1,14 +1,11 @@
 import IconMicrophone from '@tabler/icons-react-native/IconMicrophone';
 import { StyleSheet } from 'react-native';
 import { IconButton, touch } from '../../ui';
-import { useMapSheet } from '../map';
 import { useOpenAssistant } from './useOpenAssistant';
 
 /** The microphone button. While navigating it is the wake button, to be hit without looking. */
 export function AssistantButton({ isWake }: { isWake: boolean }) {
   const open = useOpenAssistant();
-  // A sheet needs its room on a small screen.
-  if (useMapSheet()) return null;
   return (
     <IconButton
       label="Voice assistant"

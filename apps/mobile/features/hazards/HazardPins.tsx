@@ -1,12 +1,20 @@
 import { MAP_IMAGES } from '@driver-alert/contract';
-import { HAZARD_KINDS } from '@driver-alert/core';
+import { HAZARD_KINDS, hazardsOnPath } from '@driver-alert/core';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import type { MapLayer } from '../../device';
 import { useAccount, useSetting, writesTo } from '../../runtime';
 import { showToast } from '../../ui';
-import { MapSource, openMapSheet, Pins, toPointFeatures, useMapSheet, type PinLook } from '../map';
+import {
+  MapSource,
+  openMapSheet,
+  Pins,
+  toPointFeatures,
+  useMapSheet,
+  useShownRoutes,
+  type PinLook,
+} from '../map';
 import { HazardSheet } from './HazardSheet';
 
 /** Close up, hazards are the largest pins. The one whose sheet is open stands out among them. */
@@ -57,17 +65,22 @@ export function HazardPins() {
     ),
   );
 
-  const pins = useMemo(
-    () =>
-      (isShown ? [...queued, ...hazards] : []).map(({ id, lat, lng, type }, index) => ({
-        id,
-        lat,
-        lng,
-        image: MAP_IMAGES.hazard(type),
-        isQueued: index < queued.length,
-      })),
-    [hazards, queued, isShown],
-  );
+  const routes = useShownRoutes();
+
+  const pins = useMemo(() => {
+    if (!isShown) return [];
+    // Over whole routes, only those that their cards count.
+    const known = routes ? routes.flatMap((path) => hazardsOnPath(path, hazards)) : hazards;
+    const all = [...queued, ...known].map(({ id, lat, lng, type }, index) => ({
+      id,
+      lat,
+      lng,
+      image: MAP_IMAGES.hazard(type),
+      isQueued: index < queued.length,
+    }));
+    // Routes share hazards, and a report's push can overtake its reply.
+    return [...new Map(all.map((pin) => [pin.id, pin])).values()];
+  }, [hazards, queued, routes, isShown]);
 
   const sheet = useMapSheet();
   const openId = (sheet?.type === HazardSheet && sheet.key) || '';
@@ -80,7 +93,7 @@ export function HazardPins() {
 
   return (
     <>
-      <RoadWarnings isShown={isShown} />
+      <RoadWarnings isShown={isShown && !routes} />
       <Pins
         id="hazards"
         pins={pins}

@@ -61,8 +61,9 @@ export function HazardSheet({ id }: { id: string }) {
   return (
     <Sheet
       title={kind.label}
-      subtitle={`Reported ${age} · ${formatDistance(distanceBetweenM(here, hazard))}`}
+      subtitle={`${formatDistance(distanceBetweenM(here, hazard))} away · ${age}`}
       leading={<SymbolDisc symbol={kind} size={48} />}
+      driving
       onClose={closeMapSheet}
     >
       <Row gap="sm" wrap>

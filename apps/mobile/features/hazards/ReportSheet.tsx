@@ -1,6 +1,6 @@
 import { HAZARD_KINDS, SECOND_MS, type HazardType, type Sighting } from '@driver-alert/core';
 import { useAccount, useTown, WRITE_RULES } from '../../runtime';
-import { Sheet, showFailure, showToast, SymbolDisc, Tile, TILE_DISC_DP, Tiles } from '../../ui';
+import { Sheet, showFailure, showToast, SymbolDisc, Tile, Tiles } from '../../ui';
 import { closeMapSheet } from '../map';
 
 const UNDO_MS = 5 * SECOND_MS;
@@ -30,9 +30,12 @@ export function ReportSheet({ sighting }: { sighting: Sighting }) {
     <Sheet title="What do you see?" driving onClose={closeMapSheet}>
       <Tiles>
         {hazardTypes.map((type) => (
-          <Tile key={type} label={HAZARD_KINDS[type].label} onPress={() => file(type)}>
-            <SymbolDisc symbol={HAZARD_KINDS[type]} size={TILE_DISC_DP} />
-          </Tile>
+          <Tile
+            key={type}
+            label={HAZARD_KINDS[type].label}
+            disc={(size) => <SymbolDisc symbol={HAZARD_KINDS[type]} size={size} />}
+            onPress={() => file(type)}
+          />
         ))}
       </Tiles>
     </Sheet>

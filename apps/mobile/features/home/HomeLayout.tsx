@@ -1,6 +1,7 @@
 /**
  * Places all that floats over the map. The slots share one flow and none is laid over another, so
- * nothing can cover the maneuver, a banner or the Report button.
+ * nothing can cover the maneuver, a banner or the Report button. Only styles differ in landscape,
+ * so turning the phone mounts nothing anew.
  */
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -14,14 +15,15 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DrivingText, space, touch, useToastClearance } from '../../ui';
 import { MapCredit, setMapCovered } from '../map';
+import { arrange, CORNER_DP } from './arrange';
 
-/** In landscape, the cards' share of the width. The car and the controls have the rest. */
-const CARD_COLUMN_SHARE = 0.5;
-const MAX_CARD_WIDTH = 420;
-
-/** Kept free for the corner, and for the bar under it, however many banners there are. */
-const BOTTOM_ROW_DP = touch.blind + space.md;
+/** The taller column: limit, speed and a button. */
+const COLUMN_DP = 3 * touch.driving + 2 * space.md;
 const TOAST_DP = 72;
+/** A sheet with less room than this, as above a keyboard, takes the corner's too. */
+const SHEET_DP = 340;
+/** For this much, enough for its head and a field, it cuts the cards short. */
+const LEAST_SHEET_DP = 200;
 
 interface HomeLayoutProps {
   map: ReactNode;
@@ -31,83 +33,89 @@ interface HomeLayoutProps {
   /** Two columns with the road between them. They make way for a sheet. */
   left: ReactNode;
   right: ReactNode;
+  /** Between the columns, where the car stands while the map follows it. */
+  middle: ReactNode;
   /** Under the thumb, at the foot of the right column. It stays above a sheet. */
   corner: ReactNode;
   /** Along the bottom edge. It keeps itself clear of the home bar, as a `Sheet` does. */
   bottom: ReactNode;
+  /** It is more than a bar, and in landscape needs the screen's whole height. */
+  isBottomTall: boolean;
   /** Takes the place of `bottom`. */
   sheet: ReactNode;
+}
+
+function useLayout() {
+  const [layout, setLayout] = useState({ y: 0, height: Infinity });
+  function onLayout({ nativeEvent }: LayoutChangeEvent) {
+    // In a browser, a screen under another has no size.
+    if (nativeEvent.layout.width > 0) setLayout(nativeEvent.layout);
+  }
+  return [layout, onLayout] as const;
 }
 
 export function HomeLayout(slots: HomeLayoutProps) {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const isWide = width > height;
-  const cardsWidth = isWide
-    ? Math.round(Math.min(width * CARD_COLUMN_SHARE, MAX_CARD_WIDTH + insets.left))
-    : 0;
   const hasSheet = !!slots.sheet;
+  const { sideDp, ...places } = arrange({
+    width,
+    height,
+    insets,
+    hasSheet,
+    isPanelTall: slots.isBottomTall,
+  });
 
-  // The gap is where the map shows between the cards and the bottom panel.
-  const [gap, setGap] = useState({ y: 0, height: Infinity });
-  const top = Math.round(gap.y);
-  const bottom = Math.max(0, Math.round(height - gap.y - gap.height));
+  // The gap is what a sheet leaves of the stage: there the map shows.
+  const [stage, onStageLayout] = useLayout();
+  const [gap, onGapLayout] = useLayout();
+  const top = Math.round(stage.y);
+  const bottom = Math.max(0, Math.round(height - stage.y - gap.height));
   // With its own margin, this keeps a framed route clear of the columns.
-  const side = slots.corner ? touch.driving : 0;
-  useEffect(
-    () => setMapCovered({ top, right: side, bottom, left: cardsWidth + side }),
-    [top, side, bottom, cardsWidth],
-  );
-  // A toast joins the banners or, where it would reach the corner from there, takes the bottom edge.
-  const fitsToast = gap.height >= TOAST_DP + BOTTOM_ROW_DP;
+  const columnDp = slots.corner ? touch.driving : 0;
+  const [left, right] = [sideDp + columnDp, insets.right + columnDp];
+  useEffect(() => setMapCovered({ top, right, bottom, left }), [top, right, bottom, left]);
+
+  // A toast joins the banners or, where it would reach a control from there, takes the bottom edge.
+  const fitsToast = gap.height >= TOAST_DP + (slots.left && !hasSheet ? COLUMN_DP : CORNER_DP);
   const toastsAt = {
-    top: fitsToast ? Math.max(top, space.sm) : null,
-    bottom: space.sm,
-    left: cardsWidth,
+    top: fitsToast || sideDp > 0 ? Math.max(top, space.sm) : null,
+    bottom: space.xs,
+    left: sideDp,
+    right: insets.right,
   };
-  useToastClearance(useIsFocused() ? toastsAt : undefined);
+  useToastClearance(toastsAt, useIsFocused());
 
-  function onGapLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    // In a browser, a screen under another has no size.
-    if (layout.width > 0) setGap(layout);
-  }
-
-  const maxHeight = height - insets.bottom - (isWide ? 1 : 2) * BOTTOM_ROW_DP;
-  const cards = (
-    <View style={[styles.cards, { paddingTop: insets.top + space.sm, maxHeight }]}>
-      {slots.top}
-      {slots.banners}
-    </View>
-  );
-  const wideEdges = isWide && {
-    paddingTop: insets.top,
-    paddingRight: insets.right,
-    paddingBottom: hasSheet ? 0 : insets.bottom,
-  };
+  const makesWay = hasSheet && styles.hidden;
 
   return (
     <View role="main" style={styles.screen}>
       {slots.map}
       <DrivingText value>
         <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
-          {isWide && (
-            <View style={[styles.cardColumn, { width: cardsWidth, paddingLeft: insets.left }]}>
-              {cards}
-              <View style={styles.panel}>{slots.bottom}</View>
+          <View style={styles.overlay}>
+            <View style={[styles.cards, places.cards]}>
+              {slots.top}
+              {slots.banners}
             </View>
-          )}
-          <View style={[styles.mainColumn, wideEdges]}>
-            {!isWide && cards}
-            <View style={styles.gap} onLayout={onGapLayout}>
-              <View style={[styles.left, hasSheet && styles.hidden]}>{slots.left}</View>
-              <View style={[styles.right, hasSheet && styles.hidden]}>{slots.right}</View>
-              <View style={styles.credit}>
-                <MapCredit />
+            <View
+              style={[hasSheet ? styles.sheetStage : styles.stage, places.stage]}
+              onLayout={onStageLayout}
+            >
+              <View style={styles.gap} onLayout={onGapLayout}>
+                <View style={[styles.left, makesWay]}>{slots.left}</View>
+                <View style={[styles.right, makesWay]}>{slots.right}</View>
+                <View style={styles.middle}>
+                  <View style={makesWay}>{slots.middle}</View>
+                  <MapCredit />
+                </View>
+                <View style={[styles.corner, stage.height < SHEET_DP + CORNER_DP && makesWay]}>
+                  {slots.corner}
+                </View>
               </View>
-              <View style={styles.corner}>{slots.corner}</View>
+              <DrivingText value={false}>{slots.sheet}</DrivingText>
             </View>
-            {!isWide && <View style={hasSheet ? styles.hidden : styles.panel}>{slots.bottom}</View>}
-            <DrivingText value={false}>{slots.sheet}</DrivingText>
+            <View style={[styles.panel, places.panel]}>{slots.bottom}</View>
           </View>
         </KeyboardAvoidingView>
       </DrivingText>
@@ -121,9 +129,9 @@ const column = { ...open, position: 'absolute', gap: space.md } as const;
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
-  overlay: { ...open, flex: 1, flexDirection: 'row' },
-  cardColumn: { ...open, justifyContent: 'space-between' },
-  mainColumn: { ...open, flex: 1 },
+  overlay: { ...open, flex: 1 },
+  stage: { ...open, flexGrow: 1 },
+  sheetStage: { ...open, flex: 1, minHeight: LEAST_SHEET_DP },
   cards: {
     ...open,
     overflow: 'hidden',
@@ -136,12 +144,12 @@ const styles = StyleSheet.create({
   right: {
     ...column,
     right: space.md,
-    bottom: BOTTOM_ROW_DP + space.md,
+    bottom: CORNER_DP + space.md,
     width: touch.blind,
     alignItems: 'center',
   },
   corner: { ...open, alignSelf: 'flex-end', margin: space.md, marginTop: space.sm },
-  credit: { position: 'absolute', bottom: 2, alignSelf: 'center' },
+  middle: { ...column, bottom: 2, gap: space.xs, alignSelf: 'center' },
   panel: { ...open, flexShrink: 1 },
   hidden: { display: 'none' },
 });

@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { AlertBanner, AlertsSwitch, ForegroundOnlyNotice } from '../alerts';
+import { AlertBanner, AlertsSwitch } from '../alerts';
 import { AssistantButton } from '../assistant';
 import { BusinessMarkers, SharingBanner } from '../businesses';
 import { HazardPins, NoHazardsNote, ReportButton } from '../hazards';
@@ -9,7 +9,7 @@ import { useNoticeToasts } from '../inbox';
 import { closeMapSheet, HomeMap, RecentreButton, useMapSheet } from '../map';
 import { Speedometer, TurnMarker, useDrivePanels, VoiceModeButton } from '../navigation';
 import { DriveByCard, ItemPins } from '../market';
-import { LocationBanner } from '../permissions';
+import { ForegroundOnlyNotice, LocationBanner } from '../permissions';
 import { RouteLines, useRouteToPoint } from '../routes';
 import { Dock } from './Dock';
 import { HomeLayout } from './HomeLayout';
@@ -44,9 +44,9 @@ export function HomeScreen() {
       map={
         <HomeMap onLongPress={mode === 'navigating' ? undefined : routeToPoint}>
           <RouteLines />
-          <TurnMarker />
           <ItemPins />
           <BusinessMarkers />
+          <TurnMarker />
           <HazardPins />
         </HomeMap>
       }
@@ -84,14 +84,11 @@ export function HomeScreen() {
           </>
         )
       }
-      right={
-        <>
-          <RecentreButton />
-          {hasControls && <AssistantButton isWake={mode === 'navigating'} />}
-        </>
-      }
+      middle={<RecentreButton />}
+      right={hasControls && <AssistantButton isWake={mode === 'navigating'} />}
       corner={hasControls && <ReportButton />}
       bottom={bottom ?? <Dock />}
+      isBottomTall={mode === 'choosing'}
       sheet={sheet}
     />
   );

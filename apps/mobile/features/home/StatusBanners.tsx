@@ -1,3 +1,4 @@
+import { counted } from '@driver-alert/core';
 import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
 import IconClockExclamation from '@tabler/icons-react-native/IconClockExclamation';
 import IconWifiOff from '@tabler/icons-react-native/IconWifiOff';
@@ -5,9 +6,9 @@ import IconX from '@tabler/icons-react-native/IconX';
 import { useStore } from 'zustand';
 import { useAccount, useIsOnline, WRITE_RULES, writesTo } from '../../runtime';
 import { Banner, IconButton } from '../../ui';
-import { OutsideTownBanner } from '../map';
+import { MapNote, OutsideTownNote } from '../map';
 
-function ConnectionBanner() {
+function ConnectionNote() {
   const { nearby, outbox } = useAccount();
   const isOnline = useIsOnline();
   const isStale = useStore(nearby.hazards, (hazards) => hazards.isStale);
@@ -18,13 +19,11 @@ function ConnectionBanner() {
   if (isOnline && !isStale) return null;
 
   const state = isOnline ? 'Alerts may be out of date' : 'Offline';
-  const waiting = `${reportCount} ${reportCount === 1 ? 'report' : 'reports'} waiting`;
   return (
-    <Banner
-      text={reportCount > 0 ? `${state} · ${waiting}` : state}
+    <MapNote
+      text={reportCount > 0 ? `${state} · ${counted(reportCount, 'report')} waiting` : state}
       icon={isOnline ? IconClockExclamation : IconWifiOff}
       tone="warning"
-      overMap
     />
   );
 }
@@ -32,7 +31,7 @@ function ConnectionBanner() {
 function Trouble({ text, onDismiss }: { text: string; onDismiss: () => void }) {
   return (
     <Banner text={text} icon={IconAlertCircle} tone="danger" overMap>
-      <IconButton label="Dismiss" icon={IconX} kind="danger" onPress={onDismiss} />
+      <IconButton label="Dismiss" icon={IconX} kind="danger" driving onPress={onDismiss} />
     </Banner>
   );
 }
@@ -40,10 +39,10 @@ function Trouble({ text, onDismiss }: { text: string; onDismiss: () => void }) {
 /** One at a time. Writes that failed alike are told of, and dismissed, together. */
 function TroubleBanner() {
   const { outbox, isStorageFull } = useAccount();
-  const failures = useStore(outbox.store, ({ failed }) => failed).map(({ id, name, reason }) => ({
-    id,
-    text: [WRITE_RULES[name].failure, reason].join('. '),
-  }));
+  const failures = useStore(outbox.store, ({ failed }) => failed)
+    // A message is marked in its thread, and dismissing it here would lose its text.
+    .filter(({ name }) => name !== 'sendMessage')
+    .map(({ id, name, reason }) => ({ id, text: [WRITE_RULES[name].failure, reason].join('. ') }));
   const text = failures[0]?.text;
 
   if (useStore(isStorageFull)) {
@@ -63,9 +62,9 @@ function TroubleBanner() {
 export function StatusBanners() {
   return (
     <>
-      <ConnectionBanner />
       <TroubleBanner />
-      <OutsideTownBanner />
+      <ConnectionNote />
+      <OutsideTownNote />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { bboxAround } from '@driver-alert/core';
 import IconMapOff from '@tabler/icons-react-native/IconMapOff';
 import { useHere, useTown } from '../../runtime';
-import { Banner } from '../../ui';
+import { MapNote } from './MapNote';
 
 /** From this near its edge, the town's map is still in sight. */
 const MARGIN_M = 1000;
@@ -13,8 +13,8 @@ export function useIsInTown(): boolean {
 }
 
 /** Says why the map is blank. */
-export function OutsideTownBanner() {
+export function OutsideTownNote() {
   const { name } = useTown();
   if (useIsInTown()) return null;
-  return <Banner text={`You're outside the map of ${name}`} icon={IconMapOff} overMap />;
+  return <MapNote text={`You're outside the map of ${name}`} icon={IconMapOff} tone="neutral" />;
 }

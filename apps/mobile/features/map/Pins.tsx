@@ -1,11 +1,10 @@
-import { MAP_FONT } from '@driver-alert/contract';
+import { MAP_FONT, MAP_IMAGES } from '@driver-alert/contract';
 import type { LatLng } from '@driver-alert/core';
 import type { Feature, FeatureCollection } from 'geojson';
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 import type { MapLayer, SymbolLayer } from '../../device';
 import { fromLngLat, toLngLat } from '../../device/map/coordinates';
-import { mapView, zoomInOn } from './mapView';
+import { useShownRoutes, zoomInOn } from './mapView';
 import { MapSource } from './TownMap';
 
 /** From the zoom at which the map follows a car, every pin stands by itself. */
@@ -13,6 +12,16 @@ const CLUSTER = { radius: 44, maxZoom: 14 };
 
 /** The `text-font` of any label. */
 export const LABEL_FONT: ['literal', string[]] = ['literal', [MAP_FONT]];
+
+export const DESTINATION_PIN: SymbolLayer = {
+  id: 'destination',
+  type: 'symbol',
+  layout: {
+    'icon-image': MAP_IMAGES.destination,
+    'icon-anchor': 'bottom',
+    'icon-allow-overlap': true,
+  },
+};
 
 /** Each point's other fields become its feature's properties. */
 export const toPointFeatures = (points: readonly LatLng[]): FeatureCollection => ({
@@ -74,7 +83,7 @@ export function Pins({
   mattersOnRoutes = false,
   onPress,
 }: PinsProps) {
-  const isShown = useStore(mapView, ({ showsRoutes }) => mattersOnRoutes || !showsRoutes);
+  const isShown = useShownRoutes() === null || mattersOnRoutes;
   const data = useMemo(() => toPointFeatures(isShown ? pins : []), [pins, isShown]);
   const layers = useMemo(() => layersOf(id, look, clusterColor), [id, look, clusterColor]);
 

@@ -3,7 +3,7 @@ import IconCurrentLocation from '@tabler/icons-react-native/IconCurrentLocation'
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useDevice } from '../../runtime';
-import { IconButton } from '../../ui';
+import { MapButton } from './MapButton';
 import { mapView, recentre } from './mapView';
 
 /** A driver who brushed the map should not have to reach for it again. */
@@ -20,12 +20,6 @@ export function RecentreButton() {
 
   if (!isLetGo) return null;
   return (
-    <IconButton
-      label="Recenter"
-      icon={IconCurrentLocation}
-      kind="floating"
-      driving
-      onPress={recentre}
-    />
+    <MapButton label="Recenter" icon={IconCurrentLocation} color="accent" onPress={recentre} />
   );
 }

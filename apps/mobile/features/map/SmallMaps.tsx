@@ -1,4 +1,3 @@
-import { MAP_IMAGES } from '@driver-alert/contract';
 import { distanceBetweenM, metresPerDegreeLng, type LatLng } from '@driver-alert/core';
 import IconMapPinFilled from '@tabler/icons-react-native/IconMapPinFilled';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -16,7 +15,7 @@ import {
   themedStyles,
   useColors,
 } from '../../ui';
-import { toPointFeatures } from './Pins';
+import { DESTINATION_PIN, toPointFeatures } from './Pins';
 import { MapCredit, MapSource, TownMap } from './TownMap';
 
 const PREVIEW_ZOOM = 14.5;
@@ -40,16 +39,6 @@ function Frame({ height, children }: { height: number; children: ReactNode }) {
     </View>
   );
 }
-
-const PIN: MapLayer = {
-  id: 'spot',
-  type: 'symbol',
-  layout: {
-    'icon-image': MAP_IMAGES.destination,
-    'icon-anchor': 'bottom',
-    'icon-allow-overlap': true,
-  },
-};
 
 function disc(lat: number, radiusM: number, color: string): MapLayer {
   const metresPerDp = (360 * metresPerDegreeLng(lat)) / (TILE_DP * 2 ** PREVIEW_ZOOM);
@@ -79,7 +68,7 @@ export function MapPreview({ label, point: { lat, lng }, radiusM }: MapPreviewPr
   const styles = useStyles();
   const data = useMemo(() => toPointFeatures([{ lat, lng }]), [lat, lng]);
   const layers = useMemo(
-    () => [radiusM ? disc(lat, radiusM, accent) : PIN],
+    () => [radiusM ? disc(lat, radiusM, accent) : DESTINATION_PIN],
     [lat, radiusM, accent],
   );
   return (

@@ -1,7 +1,7 @@
 /** What the one map looks at. Features say what they need; `useCameraMove` makes moves of it. */
-import type { BBox, LatLng } from '@driver-alert/core';
+import type { BBox, LatLng, Path } from '@driver-alert/core';
 import { useEffect } from 'react';
-import { createStore } from 'zustand';
+import { createStore, useStore } from 'zustand';
 import type { Padding, PointCamera, Viewport } from '../../device';
 
 const CLUSTER_ZOOM_STEP = 2;
@@ -13,8 +13,8 @@ interface MapView {
   target: PointCamera | null;
   /** A box to show in place of the car. */
   frame: BBox | null;
-  /** The box holds routes, which most pins would only clutter. */
-  showsRoutes: boolean;
+  /** Those in the box, which most pins would only clutter. */
+  routes: readonly Path[] | null;
   isDriving: boolean;
   /** How much of each edge lies under cards and sheets. */
   covered: Padding;
@@ -25,7 +25,7 @@ export const mapView = createStore<MapView>(() => ({
   isLetGo: false,
   target: null,
   frame: null,
-  showsRoutes: false,
+  routes: null,
   isDriving: false,
   covered: { top: 0, right: 0, bottom: 0, left: 0 },
   viewport: null,
@@ -45,7 +45,7 @@ export function zoomInOn(centre: LatLng): void {
   mapView.setState({ isLetGo: true, target });
 }
 
-function useRequest<Name extends 'frame' | 'showsRoutes' | 'isDriving'>(
+function useRequest<Name extends 'frame' | 'routes' | 'isDriving'>(
   name: Name,
   value: MapView[Name],
 ) {
@@ -59,11 +59,14 @@ function useRequest<Name extends 'frame' | 'showsRoutes' | 'isDriving'>(
 /** Shows a box whole, clear of cards and sheets, while one is given. It is compared by identity. */
 export const useMapFrame = (box: BBox | null): void => useRequest('frame', box);
 
-/** As `useMapFrame`, with only the pins that bear on the choice of a route. */
-export function useRouteFrame(box: BBox | null): void {
-  useMapFrame(box);
-  useRequest('showsRoutes', box !== null);
+/** As `useMapFrame`, with only the pins that bear on these routes. */
+export function useRouteFrame(view: { box: BBox; routes: readonly Path[] } | null): void {
+  useMapFrame(view?.box ?? null);
+  useRequest('routes', view?.routes ?? null);
 }
+
+export const useShownRoutes = (): readonly Path[] | null =>
+  useStore(mapView, ({ routes }) => routes);
 
 /** Follows from closer behind the car, with the road ahead filling the screen. */
 export const useDrivingView = (isOn: boolean): void => useRequest('isDriving', isOn);

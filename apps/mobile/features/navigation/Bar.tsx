@@ -5,7 +5,7 @@ import { floating, radius, Row, space, themedStyles } from '../../ui';
 /** One row of controls along the bottom edge. */
 export function Bar(props: ViewProps) {
   const styles = useStyles();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.md);
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom + space.xs, space.md);
   return <Row {...props} gap="sm" style={[styles.bar, { paddingBottom }]} />;
 }
 

@@ -1,31 +1,36 @@
 import { formatDuration, HAZARD_KINDS } from '@driver-alert/core';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../runtime';
-import { Button, Row, Sheet, SymbolDisc, useIsCramped } from '../../ui';
+import { Button, Column, Row, Sheet, space, SymbolDisc, Text, useIsCramped } from '../../ui';
 import { Bar } from './Bar';
 
 /** Left unanswered, the offer lapses and the route stays as it is. */
 export function FasterRouteSheet({ savedS, roadName }: { savedS: number; roadName: string }) {
   const { answerOffer } = useAccount().drive;
+  const isCramped = useIsCramped();
   const saving = `Save ${formatDuration(savedS)}`;
-  const answers = (accept: string) => (
+  const style = isCramped ? styles.narrow : styles.wide;
+  const answers = (
     <>
       <Button
         label="Stay"
         kind="neutral"
         driving
-        style={styles.answer}
+        style={style}
         onPress={() => answerOffer(false)}
       />
-      <Button label={accept} driving style={styles.answer} onPress={() => answerOffer(true)} />
+      <Button label="Take it" driving style={style} onPress={() => answerOffer(true)} />
     </>
   );
 
   // Under the maneuver and the crash's own alert, a short screen has room for one row.
-  if (useIsCramped()) {
+  if (isCramped) {
     return (
-      <Bar role="dialog" aria-label="Faster route">
-        {answers(saving)}
+      <Bar role="dialog" aria-label={saving}>
+        <Column grow>
+          <Text variant="headline">{saving}</Text>
+        </Column>
+        {answers}
       </Bar>
     );
   }
@@ -35,9 +40,12 @@ export function FasterRouteSheet({ savedS, roadName }: { savedS: number; roadNam
       subtitle={roadName ? `Avoid the crash via ${roadName}` : 'Avoid the crash ahead'}
       leading={<SymbolDisc symbol={HAZARD_KINDS.crash} size={48} />}
     >
-      <Row gap="sm">{answers('Take it')}</Row>
+      <Row gap="sm">{answers}</Row>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ answer: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  wide: { flexGrow: 1 },
+  narrow: { paddingHorizontal: space.lg },
+});

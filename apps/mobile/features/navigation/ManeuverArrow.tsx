@@ -53,7 +53,7 @@ export function LaneArrows({ directions, follow }: Lane) {
   const { drivingSide } = useTown();
   const marked = directions.length > 0 ? directions : (['straight'] as const);
   return (
-    <Svg width="100%" height={42} viewBox={GRID}>
+    <Svg width="100%" height={40} viewBox={GRID}>
       <G opacity={FADED}>
         {marked.map((direction) => (
           <ArrowShape key={direction} {...laneArrow(direction, drivingSide)} />

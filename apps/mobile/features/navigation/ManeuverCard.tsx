@@ -22,6 +22,12 @@ import { useGuidance } from './useGuidance';
 const FOOTNOTE_WITHIN_M = 800;
 const NOW_WITHIN_M = 15;
 
+interface CardProps {
+  destinationName: string;
+  /** Leaves the room to Route options. */
+  isBrief: boolean;
+}
+
 const isArrival = (step: RouteStep) => step.maneuver.startsWith('arrive');
 
 function Distance() {
@@ -36,20 +42,26 @@ function Distance() {
   );
 }
 
-function Maneuver({ step, destinationName }: { step: RouteStep; destinationName: string }) {
+function Maneuver({ step, destinationName, isBrief }: CardProps & { step: RouteStep }) {
   const styles = useStyles();
-  const isCramped = useIsCramped();
+  const isCramped = useIsCramped() || isBrief;
   const exit = exitLabel(step);
   return (
-    <Row gap="lg" style={styles.main}>
+    <Row gap="lg" style={[styles.main, isCramped && styles.short]}>
       <View accessible role="img" aria-label={isArrival(step) ? 'Arrive' : step.instruction}>
-        <ManeuverArrow step={step} size={68} />
+        <ManeuverArrow step={step} size={isCramped ? 56 : 68} />
       </View>
       <Column grow>
-        <Row gap="md" wrap>
+        <Row gap="sm">
           <Distance />
           {exit !== undefined && (
-            <Text variant="label" color="onInverse" style={styles.exit}>
+            <Text
+              variant="label"
+              color="onInverse"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1}
+              style={styles.exit}
+            >
               {exit}
             </Text>
           )}
@@ -144,7 +156,7 @@ function Footnote({ destinationName }: { destinationName: string }) {
   );
 }
 
-export function ManeuverCard({ destinationName }: { destinationName: string }) {
+export function ManeuverCard(props: CardProps) {
   const styles = useStyles();
   const step = useGuidance((guidance) => guidance.step);
   const status = useGuidance((guidance) => guidance.status);
@@ -154,8 +166,8 @@ export function ManeuverCard({ destinationName }: { destinationName: string }) {
         <Rerouting hasFailed={status === 'offRoute'} />
       ) : (
         <>
-          {step && <Maneuver step={step} destinationName={destinationName} />}
-          <Footnote destinationName={destinationName} />
+          {step && <Maneuver step={step} {...props} />}
+          {!props.isBrief && <Footnote destinationName={props.destinationName} />}
         </>
       )}
     </View>
@@ -163,9 +175,11 @@ export function ManeuverCard({ destinationName }: { destinationName: string }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: { ...floating, borderRadius: radius.xl, backgroundColor: colors.inverse },
+  card: { ...floating, borderRadius: radius.xl, backgroundColor: colors.maneuver },
   main: { minHeight: 96, paddingHorizontal: space.lg, paddingVertical: space.md },
+  short: { minHeight: 0, gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.xs },
   exit: {
+    flexShrink: 1,
     paddingHorizontal: space.sm,
     paddingVertical: 2,
     borderWidth: 1.5,
@@ -173,7 +187,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.mutedOnInverse,
   },
   strip: {
-    minHeight: 46,
+    minHeight: 40,
     paddingHorizontal: space.lg,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.outline,
@@ -181,7 +195,7 @@ const useStyles = themedStyles((colors) => ({
     borderBottomRightRadius: radius.xl,
   },
   lost: { backgroundColor: colors.warningSoft },
-  lanes: { justifyContent: 'center', paddingVertical: space.xs },
+  lanes: { justifyContent: 'center', paddingBottom: space.xs },
   lane: { flexBasis: 48, flexShrink: 1 },
   thenRoad: { flexShrink: 1 },
 }));

@@ -1,4 +1,4 @@
-import { bboxOf, decodePolyline, formatDuration, type Route } from '@driver-alert/core';
+import { bboxOf, decodePolyline, formatDuration, type Path, type Route } from '@driver-alert/core';
 import IconChevronUp from '@tabler/icons-react-native/IconChevronUp';
 import IconNavigation from '@tabler/icons-react-native/IconNavigation';
 import IconRoute from '@tabler/icons-react-native/IconRoute';
@@ -36,16 +36,24 @@ function Eta() {
   );
 }
 
+interface TripBarProps {
+  route: Route;
+  path: Path;
+}
+
 /** Shows the rest of the route whole. After the next maneuver it goes back to the road. */
-function OverviewButton({ route }: { route: Route }) {
+function OverviewButton({ route, path }: TripBarProps) {
   const stepIndex = useGuidance((guidance) => guidance.stepIndex) ?? 1;
   const legStart = route.steps[stepIndex - 1];
   const [openedAt, setOpenedAt] = useState<typeof legStart | null>(null);
   const isOpen = openedAt === legStart;
-  const frame = useMemo(
-    () => (isOpen ? bboxOf(decodePolyline(route.polyline).slice(legStart?.pointIndex)) : null),
-    [isOpen, route, legStart],
-  );
+  const frame = useMemo(() => {
+    if (!isOpen) return null;
+    return {
+      box: bboxOf(decodePolyline(route.polyline).slice(legStart?.pointIndex)),
+      routes: [path],
+    };
+  }, [isOpen, route, path, legStart]);
   useRouteFrame(frame);
   return (
     <IconButton
@@ -58,7 +66,7 @@ function OverviewButton({ route }: { route: Route }) {
   );
 }
 
-export function TripBar({ route }: { route: Route }) {
+export function TripBar(props: TripBarProps) {
   const { drive } = useAccount();
 
   // A slip of the thumb must not cost the route, least of all where there is no signal for another.
@@ -69,7 +77,7 @@ export function TripBar({ route }: { route: Route }) {
 
   return (
     <Bar>
-      <OverviewButton route={route} />
+      <OverviewButton {...props} />
       <Eta />
       <Button label="End" kind="danger" driving style={styles.end} onPress={end} />
     </Bar>

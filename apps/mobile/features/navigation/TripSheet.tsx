@@ -5,7 +5,7 @@ import IconSettings from '@tabler/icons-react-native/IconSettings';
 import { router } from 'expo-router';
 import { useStore } from 'zustand';
 import { useAccount } from '../../runtime';
-import { IconDisc, Sheet, showFailure, Tile, TILE_DISC_DP, Tiles, type IconShape } from '../../ui';
+import { IconDisc, Sheet, showFailure, Tile, Tiles, type IconShape } from '../../ui';
 import { closeMapSheet, useClosesWhen } from '../map';
 
 function Action({ label, icon, run }: { label: string; icon: IconShape; run: () => unknown }) {
@@ -14,9 +14,11 @@ function Action({ label, icon, run }: { label: string; icon: IconShape; run: () 
     run();
   }
   return (
-    <Tile label={label} onPress={press}>
-      <IconDisc icon={icon} size={TILE_DISC_DP} tone="accent" />
-    </Tile>
+    <Tile
+      label={label}
+      disc={(size) => <IconDisc icon={icon} size={size} tone="accent" />}
+      onPress={press}
+    />
   );
 }
 

@@ -18,7 +18,7 @@ export function VoiceModeButton() {
   const { label, icon, next } = MODES[mode];
   function cycle() {
     setMode(next);
-    showToast(MODES[next].label, { durationMs: TOAST_MS });
+    showToast(MODES[next].label, { topic: 'voice', durationMs: TOAST_MS });
   }
   return <IconButton label={label} icon={icon} kind="floating" driving onPress={cycle} />;
 }

@@ -19,7 +19,7 @@ interface DrivePanels {
 /** What the stage of the drive puts over the map. No fix changes it. */
 export function useDrivePanels(): DrivePanels {
   const { drive } = useAccount();
-  const { isOn, plan, offer, arrivedAt } = useStore(drive.trip);
+  const { isOn, plan, path, offer, arrivedAt } = useStore(drive.trip);
   const destination = useStore(drive.preview, (preview) => preview.destination);
   useDrivingView(isOn);
 
@@ -28,13 +28,13 @@ export function useDrivePanels(): DrivePanels {
     if (offer) {
       return <FasterRouteSheet savedS={offer.savedS} roadName={offer.course.plan.route.name} />;
     }
-    if (plan) return <TripBar route={plan.route} />;
+    if (plan && path) return <TripBar route={plan.route} path={path} />;
     return arrivedAt && <ArrivalSheet destination={arrivedAt} />;
   }
 
   return {
     mode: destination ? 'choosing' : plan ? 'navigating' : 'browsing',
-    top: plan && <ManeuverCard destinationName={plan.destination.name} />,
+    top: plan && <ManeuverCard destinationName={plan.destination.name} isBrief={!!destination} />,
     bottom: bottom(),
     closeBottom: destination && drive.closeRoutes,
   };

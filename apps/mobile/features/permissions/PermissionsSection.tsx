@@ -1,36 +1,23 @@
 import { keysOf } from '@driver-alert/core';
 import type { PermissionName } from '../../device';
-import { useDevice } from '../../runtime';
 import { ListRow, Section, Tag } from '../../ui';
 import { usePermission } from './usePermission';
-
-const ROWS: Record<PermissionName, { title: string; without: string }> = {
-  location: { title: 'Location', without: 'No alerts, reports or guidance' },
-  backgroundLocation: {
-    title: 'Location all the time',
-    without: 'Alerts work only while the app is open',
-  },
-  notifications: { title: 'Notifications', without: 'Alerts show only in the app' },
-  microphone: { title: 'Microphone', without: 'You type to the assistant' },
-  camera: { title: 'Camera', without: 'Photos come from your library' },
-};
+import { PERMISSION_WORDS } from './words';
 
 function PermissionRow({ name }: { name: PermissionName }) {
-  const { openSettings } = useDevice().permissions;
-  const { state, ask } = usePermission(name);
-  const { title, without } = ROWS[name];
+  const { state, turnOn } = usePermission(name);
+  const { name: title, without } = PERMISSION_WORDS[name];
   if (state === 'unavailable') return null;
   if (state === 'granted')
     return <ListRow title={title} trailing={<Tag label="On" tone="success" />} />;
 
-  const turnOn = state === 'undetermined' ? () => void ask() : (openSettings ?? undefined);
   return (
     <ListRow
       title={title}
       detail={without}
       trailing={<Tag label="Off" />}
-      chevron
-      onPress={turnOn}
+      chevron={!!turnOn}
+      onPress={turnOn ?? undefined}
     />
   );
 }
@@ -39,7 +26,7 @@ function PermissionRow({ name }: { name: PermissionName }) {
 export function PermissionsSection() {
   return (
     <Section title="Permissions">
-      {keysOf(ROWS).map((name) => (
+      {keysOf(PERMISSION_WORDS).map((name) => (
         <PermissionRow key={name} name={name} />
       ))}
     </Section>

@@ -1,3 +1,5 @@
-export { LocationBanner, useAskForLocation } from './LocationBanner';
+export { ForegroundOnlyNotice } from './ForegroundOnlyNotice';
+export { LocationBanner } from './LocationBanner';
 export { PermissionsSection } from './PermissionsSection';
+export { useAskForLocation, useAskForTrip } from './useAskForLocation';
 export { usePermission } from './usePermission';

@@ -3,32 +3,11 @@ import { useStore } from 'zustand';
 import type { PermissionName } from '../../device';
 import { useRuntime } from '../../runtime';
 import { confirm } from '../../ui';
+import { PERMISSION_WORDS } from './words';
 
-const REASONS: Record<PermissionName, { title: string; message: string }> = {
-  location: {
-    title: 'Use your location?',
-    message: 'It puts you on the map, guides you, and warns you of hazards ahead.',
-  },
-  backgroundLocation: {
-    title: 'Keep going with the screen locked?',
-    message:
-      'Allow location all the time, and alerts, guidance and a shared business position go on while the app is closed. It is used only during a drive or while you share.',
-  },
-  camera: { title: 'Use the camera?', message: 'It takes the photos for your listing.' },
-  microphone: {
-    title: 'Use the microphone?',
-    message: 'The assistant listens only when you open it, so your hands can stay on the wheel.',
-  },
-  notifications: {
-    title: 'Turn on notifications?',
-    message:
-      "They tell you of new messages and of items that you pass while you're in another app.",
-  },
-};
-
-/** A permission's state, and two ways to ask for it. Both resolve to whether it is granted. */
+/** A permission's state, and the ways to get it. `ask` and `offer` resolve to whether it is granted. */
 export function usePermission(name: PermissionName) {
-  const { permissions, settings } = useRuntime();
+  const { device, permissions, settings } = useRuntime();
   const state = useStore(permissions.store, (states) => states[name]);
 
   const actions = useMemo(() => {
@@ -36,7 +15,8 @@ export function usePermission(name: PermissionName) {
 
     async function ask() {
       if (current() !== 'undetermined') return current() === 'granted';
-      const question = { ...REASONS[name], confirmLabel: 'Continue', cancelLabel: 'Not now' };
+      const { question: title, reason: message } = PERMISSION_WORDS[name];
+      const question = { title, message, confirmLabel: 'Continue', cancelLabel: 'Not now' };
       return (await confirm(question)) && (await permissions.request(name)) === 'granted';
     }
 
@@ -55,5 +35,11 @@ export function usePermission(name: PermissionName) {
     };
   }, [name, permissions, settings]);
 
-  return { state, ...actions };
+  const settingsPage = state === 'denied' ? device.permissions.openSettings : null;
+  return {
+    state,
+    ...actions,
+    /** The way back for one that is off: the question again, or the system's settings. Null if neither. */
+    turnOn: state === 'undetermined' ? () => void actions.ask() : settingsPage,
+  };
 }

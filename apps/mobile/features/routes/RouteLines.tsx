@@ -1,16 +1,18 @@
 import { MAP_IMAGES, MAP_LAYERS } from '@driver-alert/contract';
+import { formatDuration, hazardsOnPath, measurePath, type Route } from '@driver-alert/core';
 import type { Feature } from 'geojson';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { MapLayer } from '../../device';
 import { useAccount } from '../../runtime';
 import { PALETTES, useThemeName } from '../../ui';
-import { LABEL_FONT, MapSource, toPointFeatures } from '../map';
-import { timeLabels, toLineFeatures } from './routeFeatures';
+import { DESTINATION_PIN, LABEL_FONT, MapSource, toPointFeatures } from '../map';
+import { labelSpots } from './labelSpots';
+import { toLineFeatures } from './routeFeatures';
 
 const LINE_COLORS = {
   day: { chosen: '#2479FF', chosenEdge: '#0A4BB5', other: '#AFC8F2', otherEdge: '#6F8FC4' },
-  night: { chosen: '#4C94FF', chosenEdge: '#0B2F6B', other: '#7487A8', otherEdge: '#1B2A45' },
+  night: { chosen: '#4C94FF', chosenEdge: '#0B2F6B', other: '#8499BF', otherEdge: '#1B2A45' },
 };
 
 const line = (id: string, isChosen: boolean, color: string, extraDp: number): MapLayer => ({
@@ -20,15 +22,38 @@ const line = (id: string, isChosen: boolean, color: string, extraDp: number): Ma
   layout: { 'line-cap': 'round', 'line-join': 'round' },
   paint: {
     'line-color': color,
-    'line-width': ['interpolate', ['linear'], ['zoom'], 12, 4.5 + extraDp, 17, 11 + extraDp],
+    'line-width': [
+      'interpolate',
+      ['linear'],
+      ['zoom'],
+      12,
+      4.5 + extraDp,
+      14,
+      6 + extraDp,
+      17,
+      15 + extraDp,
+    ],
   },
 });
+
+/** Unseen symbols along the routes, which keep the map's names and shops off them. */
+const CLEARANCE: MapLayer = {
+  id: 'route-clearance',
+  type: 'symbol',
+  layout: {
+    'symbol-placement': 'line',
+    'symbol-spacing': 30,
+    'icon-image': MAP_IMAGES.clearance,
+    'icon-allow-overlap': true,
+  },
+};
 
 const linesIn = (colors: typeof LINE_COLORS.day) => [
   line('other-routes-edge', false, colors.otherEdge, 3),
   line('other-routes', false, colors.other, 0),
   line('route-edge', true, colors.chosenEdge, 4),
   line('route', true, colors.chosen, 1),
+  CLEARANCE,
 ];
 const LINE_LAYERS = { day: linesIn(LINE_COLORS.day), night: linesIn(LINE_COLORS.night) };
 
@@ -38,28 +63,42 @@ const MARK_LAYERS: MapLayer[] = [
     type: 'symbol',
     filter: ['has', 'label'],
     layout: {
-      'icon-image': MAP_IMAGES.priceTag,
+      'icon-image': ['case', ['get', 'isChosen'], MAP_IMAGES.chosenTag, MAP_IMAGES.priceTag],
       'icon-text-fit': 'both',
       'text-field': ['get', 'label'],
       'text-font': LABEL_FONT,
       'text-size': 14,
-      'icon-allow-overlap': true,
-      'text-allow-overlap': true,
-      'symbol-sort-key': ['case', ['get', 'isChosen'], 1, 0],
+      // Where the map is too small for them all, the chosen route's label stays.
+      'symbol-sort-key': ['case', ['get', 'isChosen'], 0, 1],
     },
-    paint: { 'text-color': ['case', ['get', 'isChosen'], PALETTES.day.accent, PALETTES.day.muted] },
-  },
-  {
-    id: 'destination',
-    type: 'symbol',
-    filter: ['!', ['has', 'label']],
-    layout: {
-      'icon-image': MAP_IMAGES.destination,
-      'icon-anchor': 'bottom',
-      'icon-allow-overlap': true,
+    paint: {
+      'text-color': ['case', ['get', 'isChosen'], PALETTES.day.onAccent, PALETTES.day.text],
     },
   },
+  { ...DESTINATION_PIN, filter: ['!', ['has', 'label']] },
 ];
+
+/** Each route's time, where there is a choice. */
+function useTimeLabels(routes: readonly Route[], chosenIndex: number) {
+  const hazards = useStore(
+    useAccount().nearby.hazards,
+    ({ things }) => routes.length > 1 && things,
+  );
+  const spots = useMemo(() => {
+    if (!hazards) return [];
+    const paths = routes.map(({ polyline }) => measurePath(polyline));
+    const pins = paths.flatMap((path) => hazardsOnPath(path, hazards));
+    return labelSpots(paths, pins);
+  }, [routes, hazards]);
+  return useMemo(
+    () =>
+      spots.map((spot, index) => {
+        const label = formatDuration(routes[index]!.durationS);
+        return { ...spot, index, label, isChosen: index === chosenIndex };
+      }),
+    [spots, routes, chosenIndex],
+  );
+}
 
 /** The routes on offer or, while navigating, the way ahead and any faster one beside it. */
 export function RouteLines() {
@@ -74,11 +113,12 @@ export function RouteLines() {
     return toLineFeatures(routes, 0, plan.route.steps[stepIndex - 1]?.pointIndex ?? 0);
   }, [preview, plan, offer, stepIndex]);
 
-  const marks = useMemo(() => {
-    const destination = preview.destination ?? plan?.destination ?? arrivedAt;
-    const labels = timeLabels(preview.routes, preview.chosenIndex);
-    return toPointFeatures(destination ? [...labels, destination] : []);
-  }, [preview, plan, arrivedAt]);
+  const labels = useTimeLabels(preview.routes, preview.chosenIndex);
+  const destination = preview.destination ?? plan?.destination ?? arrivedAt;
+  const marks = useMemo(
+    () => toPointFeatures(destination ? [...labels, destination] : []),
+    [labels, destination],
+  );
 
   function choose({ properties }: Feature) {
     if (typeof properties?.index === 'number') drive.chooseRoute(properties.index);

@@ -1,4 +1,4 @@
-import { bboxOf, decodePolyline, type Destination } from '@driver-alert/core';
+import { bboxOf, measurePath, type Destination } from '@driver-alert/core';
 import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconWifiOff from '@tabler/icons-react-native/IconWifiOff';
@@ -51,8 +51,9 @@ export function RouteOptionsSheet({ destination }: { destination: Destination })
   const chosen = routes[chosenIndex];
 
   const frame = useMemo(() => {
-    const points = routes.flatMap(({ polyline }) => decodePolyline(polyline));
-    return bboxOf([whereabouts.getState().here, destination, ...points]);
+    const paths = routes.map(({ polyline }) => measurePath(polyline));
+    const points = paths.flatMap(({ segments }) => segments.map(({ to }) => to));
+    return { box: bboxOf([whereabouts.getState().here, destination, ...points]), routes: paths };
   }, [routes, destination, whereabouts]);
   useRouteFrame(frame);
 
@@ -79,11 +80,12 @@ export function RouteOptionsSheet({ destination }: { destination: Destination })
         />
       )}
       {chosen && (
-        <Row gap="sm" wrap role="radiogroup" aria-label="Routes" style={styles.cards}>
+        <Row gap="sm" role="radiogroup" aria-label="Routes" style={styles.cards}>
           {routes.map((route, index) => (
             <RouteCard
               key={route.id}
               route={route}
+              path={frame.routes[index]!}
               isChosen={route === chosen}
               isAlone={routes.length === 1}
               onPress={() => drive.chooseRoute(index)}

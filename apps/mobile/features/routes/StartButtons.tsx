@@ -3,19 +3,17 @@ import IconNavigation from '@tabler/icons-react-native/IconNavigation';
 import { useStore } from 'zustand';
 import { useAccount } from '../../runtime';
 import { Button, ButtonRow, showFailure } from '../../ui';
-import { useAskForLocation, usePermission } from '../permissions';
+import { useAskForTrip } from '../permissions';
 
 /** During a trip, another place can be a stop on the way as well as the new destination. */
 export function StartButtons(props: { destination: Destination; disabled: boolean }) {
   const { destination, disabled } = props;
   const { drive } = useAccount();
   const mayStop = useStore(drive.trip, ({ plan }) => !!plan && plan.destination !== destination);
-  const askForLocation = useAskForLocation();
-  const background = usePermission('backgroundLocation');
+  const askForTrip = useAskForTrip();
 
   async function start(isStop: boolean) {
-    if (!(await askForLocation())) return;
-    await background.offer();
+    if (!(await askForTrip())) return;
     await drive
       .startRoute({ isStop })
       .catch((error: unknown) => showFailure("The stop wasn't added", error));
@@ -34,7 +32,7 @@ export function StartButtons(props: { destination: Destination; disabled: boolea
       )}
       <Button
         label="Start"
-        icon={IconNavigation}
+        icon={mayStop ? undefined : IconNavigation}
         driving
         disabled={disabled}
         onPress={() => void start(false)}

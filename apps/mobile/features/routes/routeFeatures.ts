@@ -1,4 +1,4 @@
-import { decodePolyline, formatDuration, type LatLng, type Route } from '@driver-alert/core';
+import { decodePolyline, type Route } from '@driver-alert/core';
 import type { FeatureCollection } from 'geojson';
 import { toLngLat } from '../../device/map/coordinates';
 
@@ -21,23 +21,3 @@ export const toLineFeatures = (
     };
   }),
 });
-
-const keyOf = ({ lat, lng }: LatLng) => `${lat},${lng}`;
-
-/** Each route's time, in the middle of the stretch that it shares with the fewest others. */
-export function timeLabels(routes: readonly Route[], chosenIndex: number) {
-  if (routes.length < 2) return [];
-  const lines = routes.map(({ polyline, durationS }) => {
-    const points = decodePolyline(polyline);
-    return { points, keys: new Set(points.map(keyOf)), label: formatDuration(durationS) };
-  });
-  return lines.flatMap(({ points, label }, index) => {
-    const sharers = points
-      .map(keyOf)
-      .map((key) => lines.filter(({ keys }) => keys.has(key)).length);
-    const fewest = Math.min(...new Set(sharers));
-    const own = points.filter((_, at) => sharers[at] === fewest);
-    const middle = own[Math.floor(own.length / 2)];
-    return middle ? { ...middle, index, label, isChosen: index === chosenIndex } : [];
-  });
-}

@@ -4,7 +4,16 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useEndpoint, useFormatDistance, useHere, useIsOnline } from '../../runtime';
-import { Column, EmptyState, IconDisc, ListRow, Loaded, Section, Text } from '../../ui';
+import {
+  Column,
+  DrivingText,
+  EmptyState,
+  IconDisc,
+  ListRow,
+  Loaded,
+  Section,
+  Text,
+} from '../../ui';
 import { iconOfCategory } from './categories';
 
 function PlaceRow({ place, onPress }: { place: Place; onPress: () => void }) {
@@ -21,16 +30,18 @@ function PlaceRow({ place, onPress }: { place: Place; onPress: () => void }) {
         />
       }
       trailing={
-        <Column style={styles.facts}>
-          <Text variant="detail" color="muted">
-            {formatDistance(place.distanceM)}
-          </Text>
-          {place.openNow !== null && (
-            <Text variant="caption" color={place.openNow ? 'success' : 'danger'}>
-              {place.openNow ? 'Open' : 'Closed'}
+        <DrivingText value>
+          <Column style={styles.facts}>
+            <Text variant="detail" color="muted">
+              {formatDistance(place.distanceM)}
             </Text>
-          )}
-        </Column>
+            {place.openNow !== null && (
+              <Text variant="caption" color={place.openNow ? 'success' : 'danger'}>
+                {place.openNow ? 'Open' : 'Closed'}
+              </Text>
+            )}
+          </Column>
+        </DrivingText>
       }
       onPress={onPress}
     />

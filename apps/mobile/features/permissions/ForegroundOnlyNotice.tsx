@@ -1,25 +1,24 @@
 import { SECOND_MS } from '@driver-alert/core';
-import IconLock from '@tabler/icons-react-native/IconLock';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAccount, useDevice } from '../../runtime';
 import { Banner, Button } from '../../ui';
-import { usePermission } from '../permissions';
+import { usePermission } from './usePermission';
+import { PERMISSION_WORDS } from './words';
 
 /** It goes by itself: a driver should not have to reach for it. */
 const SHOWN_MS = 15 * SECOND_MS;
 
 function Notice() {
   const { clock } = useDevice();
-  const { state, ask } = usePermission('backgroundLocation');
+  const { state, turnOn } = usePermission('backgroundLocation');
   const [isOver, setIsOver] = useState(false);
   useEffect(() => clock.every(SHOWN_MS, () => setIsOver(true)), [clock]);
   if (state === 'granted' || isOver) return null;
+  const { without, icon } = PERMISSION_WORDS.backgroundLocation;
   return (
-    <Banner text="Alerts work only while the app is open" icon={IconLock} tone="warning" overMap>
-      {state === 'undetermined' && (
-        <Button label="Change" kind="plain" onPress={() => void ask()} />
-      )}
+    <Banner text={without} icon={icon} tone="warning" overMap>
+      {turnOn && <Button label="Change" kind="plain" onPress={turnOn} />}
     </Banner>
   );
 }
