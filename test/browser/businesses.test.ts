@@ -43,6 +43,7 @@ test('an owner lists a business with an address, a photo and copied hours past m
   await diego.restart();
   await expect(field('Address')).toHaveValue('Second Street');
   await diego.tap('Publish');
+  await expect(diego.text('Your business is on the map')).toBeVisible();
   await expect
     .poll(mine)
     .toMatchObject({ name: 'Night Owl', photoUrl: expect.stringContaining('/photos/') });

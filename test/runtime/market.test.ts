@@ -1,15 +1,17 @@
 import { bboxAround, SECOND_MS } from '@driver-alert/core';
+import { movePoint } from '@driver-alert/core';
 import { PER_REPLY } from '@driver-alert/server/limits';
-import { QueryObserver } from '@tanstack/react-query';
+import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
 import { expect, onTestFinished, test } from 'vitest';
 import { endpointQuery } from '../../apps/mobile/runtime/queries';
 import { north } from '../server/support/hazards';
 import { lowerLimits } from '../server/support/limits';
-import { on, sell } from '../server/support/market';
+import { itemBody, listBusiness, on, sell } from '../server/support/market';
+import { CENTRE } from '../server/support/standIns';
 import { startTown } from '../server/support/town';
 import { eventually, signedInApp } from './support/app';
 
-lowerLimits(PER_REPLY, { itemsOnMap: 2 });
+lowerLimits(PER_REPLY, { itemsOnMap: 2, itemsInList: 2 });
 
 async function meet() {
   const town = await startTown();
@@ -82,4 +84,54 @@ test("a seller's next edit starts from the last one, also if the signal goes rig
     item: { priceCents: 0 },
     pickup: {},
   });
+});
+
+/** A list of two pages, with the first in. Its items lie 1, 2 and 3 km to the north. */
+async function browse() {
+  const town = await startTown();
+  const carla = await town.signIn('Carla');
+  const away = (km) => sell(carla, { title: `${km} km`, ...movePoint(CENTRE, km * 1000, 0) });
+  const [nearest] = await Promise.all([1, 2, 3].map(away));
+  const app = await signedInApp(town);
+  const { queries, market } = app.account;
+  const list = new InfiniteQueryObserver(queries, market.listQuery({}));
+  await list.refetch();
+  return { app, list, nearest };
+}
+
+const titlesOf = ({ pages }) => pages.flatMap(({ items }) => items.map(({ title }) => title));
+
+test('a list keeps its order while a passenger pages through it, and takes a new one when renewed', async () => {
+  const { app, list } = await browse();
+  app.phone.moveTo(movePoint(CENTRE, 3000, 0));
+  expect(titlesOf((await list.fetchNextPage()).data)).toEqual(['1 km', '2 km', '3 km']);
+  expect(titlesOf((await list.refetch()).data)).toEqual(['3 km', '2 km', '1 km']);
+});
+
+test("the market's first page and the user's business are there after a start with no signal", async () => {
+  const { app, list, nearest } = await browse();
+  const { api, queries, market } = app.account;
+  const myBusiness = endpointQuery(api, 'getMyBusiness', {});
+  await listBusiness({ call: api });
+  await Promise.all([queries.query(myBusiness), list.fetchNextPage()]);
+
+  const { account } = await app.restart('offline');
+  const kept = ({ queryKey }) => account.queries.getQueryData(queryKey);
+  expect(titlesOf(kept(market.listQuery({})))).toEqual(['1 km', '2 km']);
+  expect(account.market.knownItem(nearest.id)).toEqual(nearest);
+  expect(kept(myBusiness).business.name).toBe('Taco Wheels');
+});
+
+test("a draft goes when the server takes its editor's save, and outlasts Mark sold", async () => {
+  const { app } = await meet();
+  const { api, outbox, drafts } = app.account;
+  const { id, ...fields } = await itemBody({ call: api });
+  const keys = () => Object.keys(drafts.items.store.getState());
+  drafts.items.store.setState({ new: { id, photos: [] } });
+  await outbox.submit('createItem', { body: { id, ...fields } });
+  drafts.items.store.setState({ [id]: { id, photos: [] } });
+  await outbox.submit('updateItem', on({ id }, { state: 'sold' }));
+  expect(keys()).toEqual([id]);
+  await outbox.submit('updateItem', on({ id }, fields));
+  expect(keys()).toEqual([]);
 });

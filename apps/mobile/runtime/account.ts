@@ -1,12 +1,12 @@
 import { createAssistant } from './assistant/assistant';
 import { createBlocks } from './blocks';
-import { createBusinessDraft } from './businessDraft';
 import { createChats } from './chats/chats';
+import { createDrafts } from './drafts';
 import { createDrive } from './drive/drive';
 import { createEvents } from './events';
 import { createInbox } from './inbox';
-import { createItemDrafts } from './itemDrafts';
-import { followItemNews } from './itemNews';
+import { keepOwnLists } from './keptReplies';
+import { createMarket } from './market';
 import { createArea } from './nearby/area';
 import { createNearbyThings } from './nearby/kinds';
 import { createOutbox } from './outbox/outbox';
@@ -46,14 +46,14 @@ export function openAccount(scope: Scope) {
   const connected = connect(scope);
   const driving = { ...connected, drive: createDrive(connected) };
   const chats = createChats(connected);
-  followItemNews(connected);
+  keepOwnLists(connected);
   return {
     ...driving,
     assistant: createAssistant(driving),
     chats,
     inbox: createInbox(connected, chats),
-    itemDrafts: createItemDrafts(connected),
-    businessDraft: createBusinessDraft(connected),
+    market: createMarket(connected),
+    drafts: createDrafts(connected),
     tracking: createTracking(connected),
   };
 }

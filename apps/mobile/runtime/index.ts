@@ -1,5 +1,6 @@
 export type { Account } from './account';
-export type { BusinessDraft } from './businessDraft';
+export { discardLocalPhotos, UNLISTED } from './drafts';
+export type { BusinessDraft, Draft, DraftPhoto, DraftShelf, ItemDraft } from './drafts';
 export type { SavedPlaceName } from './drive/places';
 export { ROUTE_FAILURES, type RouteFailure } from './drive/routing';
 export type { AssistantPhase } from './assistant/assistant';
@@ -7,7 +8,7 @@ export { threadPath } from './chats/chats';
 export { counterpartOf, deliveryOf, isSameTurn } from './chats/thread';
 export * from './hooks';
 export { noticePath } from './inbox';
-export { discardLocalPhotos, NEW_ITEM, type DraftPhoto, type ItemDraft } from './itemDrafts';
+export { USUAL_RADIUS_M, type ItemSearch } from './market';
 export { WRITE_RULES, writesTo, type Write } from './outbox/writes';
 export { partIn } from './reports';
 export { startRuntime } from './runtime';

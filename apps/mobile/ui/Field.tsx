@@ -4,6 +4,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import {
   useController,
   type Control,
+  type FieldPath,
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
@@ -100,9 +101,19 @@ type TextFieldProps = FieldProps & InputProps;
 export function TextField({ hint, error, ...input }: TextFieldProps) {
   return (
     <Field label={input.label} hint={hint} error={error}>
-      <Input {...input} invalid={!!error} />
+      {/* A long text grows its field, so that the screen's own scrolling follows the caret. */}
+      <Input {...input} scrollEnabled={false} invalid={!!error} />
     </Field>
   );
+}
+
+/** The props that tie any other field, such as a `ChipChoice`, to a react-hook-form. */
+export function useFormField<Values extends FieldValues, Name extends FieldPath<Values>, Output>(
+  control: Control<Values, unknown, Output>,
+  name: Name,
+) {
+  const { field, fieldState } = useController({ control, name });
+  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
 }
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {

@@ -2,6 +2,7 @@ import type { MapSymbol } from '@driver-alert/core';
 import type { ComponentType } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
+import { Text } from './Text';
 import { TONES, type ColorName, type Tone } from './theme';
 import { useColors } from './useTheme';
 
@@ -36,6 +37,24 @@ export function IconDisc({ icon, size = 40, tone = 'neutral' }: IconDiscProps) {
   return (
     <View style={{ padding: size / 4.5, borderRadius: size, backgroundColor }}>
       <Icon icon={icon} size={size - size / 2.25} color={ink} />
+    </View>
+  );
+}
+
+/** A person, by the first letter of their name. */
+export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
+  const backgroundColor = useColors().accentSoft;
+  const disc = { width: size, height: size, borderRadius: size, backgroundColor };
+  return (
+    <View aria-hidden style={[disc, { justifyContent: 'center' }]}>
+      <Text
+        variant={size > 40 ? 'title' : 'headline'}
+        color="accent"
+        centred
+        maxFontSizeMultiplier={1}
+      >
+        {/[\p{L}\p{N}]/u.exec(name)?.[0].toUpperCase()}
+      </Text>
     </View>
   );
 }

@@ -1,11 +1,12 @@
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
-import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconShape } from './Icon';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
+import { Switch } from './Switch';
 import { Text } from './Text';
 import { radius, space } from './theme';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 import { themedStyles } from './useTheme';
 
 interface SectionProps {
@@ -36,48 +37,59 @@ export function Section({ title, footnote, children }: SectionProps) {
   );
 }
 
-interface RowListProps<Entry> {
-  rows: readonly Entry[];
-  renderRow: (row: Entry) => ReactElement;
-  empty: ReactElement;
-}
-
-/** Fills a `plain` screen with rows, however many. */
-export function RowList<Entry extends { id: string }>({
-  rows,
-  renderRow,
-  empty,
-}: RowListProps<Entry>) {
-  return (
-    <FlatList
-      data={rows}
-      renderItem={({ item }) => renderRow(item)}
-      ListEmptyComponent={empty}
-      contentContainerStyle={{ flexGrow: 1 }}
-    />
-  );
-}
-
-interface RowContentProps {
-  title: string;
-  detail?: string;
-  icon?: IconShape;
-  /** In place of the icon: a disc or a photo. */
+interface RowFrameProps extends Omit<TouchableProps, 'children' | 'style'> {
+  /** A disc or a photo. The line under the row starts after it. */
   leading?: ReactNode;
+  children: ReactNode;
+}
+
+function RowFrame({ leading, children, ...touchable }: RowFrameProps) {
+  const styles = useStyles();
+  const content = (
+    <Row gap="md" style={styles.row}>
+      {!!leading && <View style={styles.leading}>{leading}</View>}
+      <Row grow gap="sm" style={styles.ruled}>
+        {children}
+      </Row>
+    </Row>
+  );
+  return touchable.onPress ? <Touchable {...touchable}>{content}</Touchable> : content;
+}
+
+interface ListRowProps extends Omit<RowFrameProps, 'children'> {
+  title: string;
+  /** At the end of the title's line, or under it where there is no room. */
+  value?: string;
+  detail?: string;
+  /** In place of `leading`. */
+  icon?: IconShape;
   trailing?: ReactNode;
   danger?: boolean;
   /** Cuts the title and the detail short, each after this many lines. */
   lines?: number;
+  /** Shows that the row opens another screen. */
+  chevron?: boolean;
 }
 
-function RowContent({ title, detail, icon, leading, trailing, danger, lines }: RowContentProps) {
+export function ListRow(props: ListRowProps) {
+  const { title, value, detail, icon, leading, trailing, danger, lines, chevron, ...frame } = props;
+  const styles = useStyles();
   return (
-    <>
-      {icon ? <Icon icon={icon} color={danger ? 'danger' : 'accent'} /> : leading}
+    <RowFrame
+      {...frame}
+      leading={icon ? <Icon icon={icon} color={danger ? 'danger' : 'accent'} /> : leading}
+    >
       <Column grow>
-        <Text color={danger ? 'danger' : 'text'} numberOfLines={lines}>
-          {title}
-        </Text>
+        <Row wrap style={styles.titleLine}>
+          <Text color={danger ? 'danger' : 'text'} numberOfLines={lines} style={styles.shrinks}>
+            {title}
+          </Text>
+          {value !== undefined && (
+            <Text color="muted" style={styles.shrinks}>
+              {value}
+            </Text>
+          )}
+        </Row>
         {!!detail && (
           <Text variant="detail" color="muted" numberOfLines={lines}>
             {detail}
@@ -85,67 +97,82 @@ function RowContent({ title, detail, icon, leading, trailing, danger, lines }: R
         )}
       </Column>
       {trailing}
-    </>
-  );
-}
-
-interface ListRowProps extends RowContentProps {
-  onPress?: () => void;
-  /** Shows that the row opens another screen. */
-  chevron?: boolean;
-}
-
-export function ListRow({ onPress, chevron, ...content }: ListRowProps) {
-  const styles = useStyles();
-  if (!onPress)
-    return (
-      <View style={styles.row}>
-        <RowContent {...content} />
-      </View>
-    );
-  return (
-    <Touchable onPress={onPress} style={styles.row}>
-      <RowContent {...content} />
-      {chevron && <Icon icon={IconChevronRight} size={20} color="outline" />}
-    </Touchable>
+      {chevron && frame.onPress && <Icon icon={IconChevronRight} size={20} color="outline" />}
+    </RowFrame>
   );
 }
 
 /** A row that holds a control of its own, such as `Segmented`, under its title. */
 export function ControlRow({ title, children }: { title?: string; children: ReactNode }) {
-  const styles = useStyles();
   return (
-    <View style={styles.row}>
+    <RowFrame>
       <Column grow gap="sm">
         {title !== undefined && <Text>{title}</Text>}
         {children}
       </Column>
-    </View>
+    </RowFrame>
   );
 }
 
-interface SwitchRowProps extends Pick<RowContentProps, 'title' | 'detail' | 'icon' | 'leading'> {
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'detail' | 'icon' | 'leading' | 'disabled'
+> {
   value: boolean;
-  disabled?: boolean;
   onChange: (value: boolean) => void;
 }
 
 /** The whole row is the switch, so it is one large target and one stop for a screen reader. */
-export function SwitchRow({ value, disabled, onChange, ...content }: SwitchRowProps) {
-  const styles = useStyles();
+export function SwitchRow({ value, onChange, ...row }: SwitchRowProps) {
   return (
-    <Touchable
+    <ListRow
+      {...row}
       role="switch"
       aria-checked={value}
-      disabled={disabled}
+      trailing={<Switch isOn={value} />}
       onPress={() => onChange(!value)}
-      style={styles.row}
-    >
-      <RowContent {...content} />
-      <View style={[styles.track, value && styles.trackOn]}>
-        <View style={styles.thumb} />
-      </View>
-    </Touchable>
+    />
+  );
+}
+
+interface NewsRowProps extends Pick<RowFrameProps, 'leading' | 'onPress'> {
+  title: string;
+  age: string;
+  subject?: string;
+  text: string;
+  /** Set while it is unread. */
+  badge?: ReactNode;
+}
+
+/** Who wrote what, and when. It is cut short only where a press leads to the whole. */
+export function NewsRow({ title, age, subject, text, badge, ...frame }: NewsRowProps) {
+  const styles = useStyles();
+  const lines = subject === undefined ? 2 : 1;
+  const cut = { numberOfLines: frame.onPress ? lines : undefined, style: styles.shrinks };
+  return (
+    <RowFrame {...frame}>
+      <Column grow>
+        <Row style={[styles.titleLine, styles.onBaseline]}>
+          <Text variant="headline" {...cut}>
+            {title}
+          </Text>
+          <Text variant="caption" color={badge ? 'accent' : 'muted'} style={styles.whole}>
+            {age}
+          </Text>
+        </Row>
+        {subject !== undefined && (
+          <Text variant="detail" {...cut}>
+            {subject}
+          </Text>
+        )}
+        <Row style={styles.titleLine}>
+          <Text variant="detail" color={badge ? 'text' : 'muted'} {...cut}>
+            {text}
+          </Text>
+          {badge}
+        </Row>
+      </Column>
+    </RowFrame>
   );
 }
 
@@ -153,18 +180,19 @@ const useStyles = themedStyles((colors) => ({
   aside: { paddingHorizontal: space.lg },
   card: { borderRadius: radius.lg, backgroundColor: colors.surface, overflow: 'hidden' },
   // Each row draws the line under it; this pushes the last one out of the card.
-  rows: { marginBottom: -StyleSheet.hairlineWidth },
-  row: {
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
+  rows: { marginBottom: -2 * StyleSheet.hairlineWidth },
+  row: { paddingLeft: space.lg },
+  leading: { paddingVertical: space.sm },
+  ruled: {
+    alignSelf: 'stretch',
+    minHeight: 52,
+    paddingRight: space.lg,
     paddingVertical: 10,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.hairline,
   },
-  track: { width: 51, padding: 2, borderRadius: radius.pill, backgroundColor: colors.outline },
-  trackOn: { alignItems: 'flex-end', backgroundColor: colors.accent },
-  thumb: { width: 27, height: 27, borderRadius: radius.pill, backgroundColor: colors.onInverse },
+  titleLine: { justifyContent: 'space-between', columnGap: space.sm },
+  onBaseline: { alignItems: 'baseline' },
+  whole: { flexShrink: 0 },
+  shrinks: { flexShrink: 1 },
 }));

@@ -1,13 +1,16 @@
 import IconChevronLeft from '@tabler/icons-react-native/IconChevronLeft';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Column, Row } from './Stack';
-import { Text } from './Text';
+import { MaxTextScale, Text } from './Text';
 import { MAX_COLUMN_WIDTH, space } from './theme';
-import { themedStyles } from './useTheme';
+import { themedStyles, useColors } from './useTheme';
+
+const TOP_BAR_DP = 56;
+const MAX_TOP_BAR_TEXT_SCALE = 1.2;
 
 /** A screen that a link opened has nothing behind it but the map. */
 export function goBack(): void {
@@ -15,15 +18,49 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-export const CARD_SPACING = { flexGrow: 1, gap: space.xl, padding: space.lg, paddingTop: space.sm };
-
-interface ScreenProps {
+interface TopBarProps {
   /** With neither `title` nor `header`, the screen has no top bar and no way back. */
   title?: string;
   /** In place of the title, such as a search field. */
   header?: ReactNode;
   /** Buttons at the end of the top bar. */
   actions?: ReactNode;
+}
+
+function TopBar({ title, header, actions, isRuled }: TopBarProps & { isRuled: boolean }) {
+  const styles = useStyles();
+  if (title === undefined && header === undefined) return null;
+  return (
+    <Row gap="xs" style={[styles.topBar, isRuled && styles.ruled]}>
+      <IconButton label="Back" icon={IconChevronLeft} onPress={goBack} />
+      <MaxTextScale value={MAX_TOP_BAR_TEXT_SCALE}>
+        <Column grow>
+          {header ?? (
+            <Text variant="title" role="heading" numberOfLines={1}>
+              {title}
+            </Text>
+          )}
+        </Column>
+        {actions}
+      </MaxTextScale>
+    </Row>
+  );
+}
+
+/** Whether the content, past any cover, has scrolled up to the top bar. */
+function useIsUnderTopBar() {
+  const measures = useRef({ offsetDp: 0, coverDp: TOP_BAR_DP });
+  const [isUnder, setIsUnder] = useState(false);
+  function measure(change: Partial<typeof measures.current>) {
+    const { offsetDp, coverDp } = Object.assign(measures.current, change);
+    setIsUnder(offsetDp > coverDp - TOP_BAR_DP);
+  }
+  return [isUnder, measure] as const;
+}
+
+interface ScreenProps extends TopBarProps {
+  /** A picture that leads a `grouped` screen. The top bar comes once it has scrolled away. */
+  cover?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   /**
@@ -35,41 +72,48 @@ interface ScreenProps {
 }
 
 /** The frame of every screen but the map. It keeps content clear of notches and the keyboard. */
-export function Screen({
-  title,
-  header,
-  actions,
-  footer,
-  layout = 'grouped',
-  children,
-}: ScreenProps) {
+export function Screen({ cover, footer, layout = 'grouped', children, ...bar }: ScreenProps) {
   const styles = useStyles();
+  const ground = { backgroundColor: useColors()[layout === 'plain' ? 'surface' : 'ground'] };
+  const homeBarDp = useSafeAreaInsets().bottom;
+  const [isScrolled, measure] = useIsUnderTopBar();
+  const topBar = <TopBar {...bar} isRuled={isScrolled} />;
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={styles[layout]}>
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      // The keyboard takes the room that is kept for the home bar.
+      keyboardVerticalOffset={-homeBarDp}
+      style={[styles.screen, ground]}
+    >
       <SafeAreaView style={styles.safeArea}>
         <View style={styles.column}>
-          {(title !== undefined || header !== undefined) && (
-            <Row gap="xs" style={styles.topBar}>
-              <IconButton label="Back" icon={IconChevronLeft} onPress={goBack} />
-              <Column grow>
-                {header ?? (
-                  <Text
-                    variant="title"
-                    role="heading"
-                    numberOfLines={1}
-                    // Beside buttons it has no room to grow, and is large as it is.
-                    maxFontSizeMultiplier={actions ? 1 : undefined}
-                  >
-                    {title}
-                  </Text>
-                )}
-              </Column>
-              {actions}
-            </Row>
+          {!cover && topBar}
+          {!!cover && isScrolled && <View style={[styles.overCover, ground]}>{topBar}</View>}
+          {!!cover && !isScrolled && (
+            <IconButton
+              label="Back"
+              icon={IconChevronLeft}
+              kind="floating"
+              style={styles.backOverCover}
+              onPress={goBack}
+            />
           )}
           {layout === 'grouped' ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={CARD_SPACING}>
-              {children}
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              scrollEventThrottle={50}
+              onScroll={({ nativeEvent }) => measure({ offsetDp: nativeEvent.contentOffset.y })}
+              contentContainerStyle={styles.content}
+            >
+              {!!cover && (
+                <View
+                  onLayout={({ nativeEvent }) => measure({ coverDp: nativeEvent.layout.height })}
+                >
+                  {cover}
+                </View>
+              )}
+              <View style={styles.cards}>{children}</View>
             </ScrollView>
           ) : (
             <Column grow>{children}</Column>
@@ -82,12 +126,21 @@ export function Screen({
 }
 
 const useStyles = themedStyles((colors) => ({
-  grouped: { flex: 1, backgroundColor: colors.ground },
-  cards: { flex: 1, backgroundColor: colors.ground },
-  plain: { flex: 1, backgroundColor: colors.surface },
+  screen: { flex: 1 },
   safeArea: { flex: 1, alignItems: 'center' },
   column: { flex: 1, width: '100%', maxWidth: MAX_COLUMN_WIDTH },
-  topBar: { minHeight: 56, paddingLeft: space.xs, paddingRight: space.md },
+  content: { flexGrow: 1, gap: space.sm },
+  cards: { flexGrow: 1, gap: space.xl, padding: space.lg, paddingTop: space.sm },
+  topBar: {
+    minHeight: TOP_BAR_DP,
+    paddingLeft: space.xs,
+    paddingRight: space.md,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: 'transparent',
+  },
+  ruled: { borderBottomColor: colors.hairline },
+  overCover: { position: 'absolute', zIndex: 1, width: '100%' },
+  backOverCover: { position: 'absolute', zIndex: 1, top: space.md, left: space.md },
   footer: {
     gap: space.sm,
     paddingHorizontal: space.lg,

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Text } from './Text';
-import { radius, space } from './theme';
+import { radius } from './theme';
 import { Touchable } from './Touchable';
 import { themedStyles } from './useTheme';
 
@@ -26,7 +26,7 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
             onPress={() => onChange(option.value)}
             style={[styles.segment, chosen && styles.chosen]}
           >
-            <Text variant="label" color={chosen ? 'onAccent' : 'text'} centred>
+            <Text variant="label" color={chosen ? 'accent' : 'text'} centred>
               {option.label}
             </Text>
           </Touchable>
@@ -40,15 +40,16 @@ const useStyles = themedStyles((colors) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    padding: 2,
     borderRadius: radius.md,
     backgroundColor: colors.fill,
   },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
-    borderRadius: radius.md - 2,
+    paddingHorizontal: 2,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: radius.md,
   },
-  chosen: { backgroundColor: colors.accent },
+  chosen: { borderColor: colors.accent, backgroundColor: colors.surface },
 }));

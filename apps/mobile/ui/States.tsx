@@ -1,9 +1,10 @@
 import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
 import IconWifiOff from '@tabler/icons-react-native/IconWifiOff';
-import type { FetchStatus } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { onlineManager, type FetchStatus } from '@tanstack/react-query';
+import { useSyncExternalStore, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View, type ViewProps } from 'react-native';
 import { Button } from './Button';
+import { Banner } from './Card';
 import { IconDisc, type IconShape } from './Icon';
 import { Text } from './Text';
 import { space } from './theme';
@@ -29,7 +30,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
           {message}
         </Text>
       )}
-      {children}
+      {!!children && <View style={styles.action}>{children}</View>}
     </View>
   );
 }
@@ -43,14 +44,45 @@ export function Loading() {
   );
 }
 
-interface Fetching {
+export interface Query<Data> {
+  data: Data | undefined;
   error: Error | null;
   fetchStatus: FetchStatus;
-  refetch: () => unknown;
+  refetch: () => Promise<unknown>;
+}
+
+const watchLink = (onChange: () => void) => onlineManager.subscribe(onChange);
+
+export const useCanFetch = (): boolean =>
+  useSyncExternalStore(watchLink, () => onlineManager.isOnline());
+
+/** Stands above a query's data, and shows while that cannot be renewed. */
+export function OutdatedNote({
+  query,
+  style,
+}: { query: Query<unknown> } & Pick<ViewProps, 'style'>) {
+  const canFetch = useCanFetch();
+  if (canFetch && !query.error) return null;
+  return (
+    <View style={style}>
+      {canFetch ? (
+        <Banner text="Couldn't refresh" icon={IconAlertCircle} tone="warning">
+          <Button
+            label="Retry"
+            kind="plain"
+            busy={query.fetchStatus === 'fetching'}
+            onPress={() => void query.refetch()}
+          />
+        </Banner>
+      ) : (
+        <Banner text="You're offline" icon={IconWifiOff} tone="warning" />
+      )}
+    </View>
+  );
 }
 
 interface LoadedProps<Data> {
-  query: Fetching & { data: Data | undefined };
+  query: Query<Data>;
   children: (data: Data) => ReactNode;
 }
 
@@ -60,7 +92,7 @@ export function Loaded<Data>({ query, children }: LoadedProps<Data>) {
 }
 
 /** Offline, failed or loading. */
-export function NotLoaded({ query }: { query: Fetching }) {
+export function NotLoaded({ query }: { query: Query<unknown> }) {
   if (query.fetchStatus === 'paused') {
     return (
       <EmptyState
@@ -73,7 +105,7 @@ export function NotLoaded({ query }: { query: Fetching }) {
   if (query.error && query.fetchStatus === 'idle') {
     return (
       <EmptyState icon={IconAlertCircle} title="This didn't load" message={query.error.message}>
-        <Button label="Try again" kind="secondary" onPress={() => query.refetch()} />
+        <Button label="Try again" kind="secondary" onPress={() => void query.refetch()} />
       </EmptyState>
     );
   }
@@ -86,6 +118,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.md,
-    padding: space.xxl,
+    padding: space.xl,
   },
+  action: { paddingTop: space.sm },
 });

@@ -33,10 +33,17 @@ export function CountBadge({ count }: { count: number }) {
   if (count === 0) return null;
   return (
     <View style={[styles.count, { backgroundColor }]}>
-      <Text variant="caption" color="onAccent" centred>
+      <Text variant="caption" color="onAccent" centred maxFontSizeMultiplier={1}>
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </Text>
     </View>
+  );
+}
+
+export function UnreadDot() {
+  const backgroundColor = useColors().accent;
+  return (
+    <View accessible role="img" aria-label="Unread" style={[styles.dot, { backgroundColor }]} />
   );
 }
 
@@ -47,5 +54,6 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: radius.sm,
   },
+  dot: { width: 11, height: 11, borderRadius: radius.pill },
   count: { minWidth: 21, paddingHorizontal: 6, paddingVertical: 2, borderRadius: radius.pill },
 });

@@ -15,6 +15,9 @@ const DRIVING_GROWTH_DP = 3;
 /** Text that is read while driving is large to begin with. It grows little, to leave the road in view. */
 export const DrivingText = createContext(false);
 
+/** How far the text inside may grow, where it shares one line with buttons. */
+export const MaxTextScale = createContext(MAX_TEXT_SCALE);
+
 export function typeStyle(variant: TextVariant, maxScale = MAX_TEXT_SCALE): TextStyle {
   const { size, line, weight } = TYPE_SCALE[variant];
   return {
@@ -44,7 +47,7 @@ export function Text({
   const colors = useColors();
   const usualMax = use(DrivingText)
     ? 1 + DRIVING_GROWTH_DP / TYPE_SCALE[variant].size
-    : MAX_TEXT_SCALE;
+    : use(MaxTextScale);
   const maxScale = maxFontSizeMultiplier ?? usualMax;
   return (
     <NativeText

@@ -1,5 +1,5 @@
 import { Button } from './Button';
-import type { IconShape } from './Icon';
+import { IconDisc, type IconShape } from './Icon';
 import { ListRow } from './List';
 import { presentSheet } from './ModalSheets';
 import { Sheet, SheetRows } from './Sheet';
@@ -8,6 +8,7 @@ import { Text } from './Text';
 interface Question {
   title: string;
   message: string;
+  icon?: IconShape;
   confirmLabel: string;
   cancelLabel?: string;
   danger?: boolean;
@@ -16,6 +17,7 @@ interface Question {
 export async function confirm({
   title,
   message,
+  icon,
   confirmLabel,
   cancelLabel = 'Cancel',
   danger,
@@ -23,6 +25,7 @@ export async function confirm({
   const answer = await presentSheet<true>((close) => (
     <Sheet
       title={title}
+      leading={icon && <IconDisc icon={icon} size={48} tone={danger ? 'danger' : 'accent'} />}
       footer={
         <>
           <Button

@@ -1,4 +1,5 @@
 export * from './ask';
+export * from './Bubble';
 export * from './Button';
 export * from './Card';
 export * from './Chip';
@@ -6,6 +7,7 @@ export * from './Field';
 export * from './Icon';
 export * from './List';
 export * from './ModalSheets';
+export * from './RowList';
 export * from './Screen';
 export * from './Segmented';
 export * from './Sheet';

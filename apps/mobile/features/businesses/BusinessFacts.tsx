@@ -14,9 +14,10 @@ import IconClock from '@tabler/icons-react-native/IconClock';
 import IconMapPin from '@tabler/icons-react-native/IconMapPin';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDevice, useNowMs } from '../../runtime';
-import { ControlRow, Icon, ListRow, radius, Row, Tag, Text } from '../../ui';
-import { Photo } from '../photos';
+import { useStore } from 'zustand';
+import { useAccount, useDevice, useNowMs } from '../../runtime';
+import { ControlRow, Icon, ListRow, radius, Row, Tag, Text, Touchable } from '../../ui';
+import { Photo, viewPhotos } from '../photos';
 import { describeDay, describePositionAge, describeStatus, WEEK } from './words';
 
 interface FactsProps {
@@ -47,10 +48,12 @@ export function StatusTags({ business }: FactsProps) {
   );
 }
 
+/** A press shows it whole, but not over the road. */
 export function BusinessPhoto({ business: { photoUrl, name } }: FactsProps) {
-  return (
-    photoUrl !== null && <Photo url={photoUrl} label={`Photo of ${name}`} style={styles.photo} />
-  );
+  const isOnTrip = useStore(useAccount().drive.trip, ({ isOn }) => isOn);
+  if (photoUrl === null) return null;
+  const photo = <Photo url={photoUrl} label={`Photo of ${name}`} style={styles.photo} />;
+  return isOnTrip ? photo : <Touchable onPress={() => viewPhotos([photoUrl])}>{photo}</Touchable>;
 }
 
 function Week({ business }: FactsProps) {
@@ -77,17 +80,16 @@ function Week({ business }: FactsProps) {
   );
 }
 
-/** Where it is, and when it next opens or closes. That row unfolds into the whole week. */
+/** When it next opens or closes, which unfolds into the whole week, and where it is. */
 export function FactRows({ business }: FactsProps) {
   const { locale } = useDevice();
   const nowMs = useNowMs();
   const [showsWeek, setShowsWeek] = useState(false);
   return (
     <>
-      {business.address !== '' && <ListRow title={business.address} icon={IconMapPin} />}
       <ListRow
         title={describeNextChange(business, nowMs, locale)}
-        detail={showsWeek ? 'Hide hours' : 'Show all hours'}
+        aria-expanded={showsWeek}
         icon={IconClock}
         trailing={
           <Icon icon={showsWeek ? IconChevronUp : IconChevronDown} size={20} color="outline" />
@@ -95,6 +97,7 @@ export function FactRows({ business }: FactsProps) {
         onPress={() => setShowsWeek(!showsWeek)}
       />
       {showsWeek && <Week business={business} />}
+      {business.address !== '' && <ListRow title={business.address} icon={IconMapPin} />}
     </>
   );
 }

@@ -14,8 +14,7 @@ import { describeStatus } from './words';
 function toMarker(business: Business, nowMs: number) {
   const { id, lat, lng, name, category, lastPositionAt } = business;
   const status = businessStatus(business, nowMs);
-  // MapLibre Native sets a font file's text on one line, and would draw a line break as a box.
-  const note = status === 'open' ? '' : ` · ${describeStatus(status, lastPositionAt, nowMs)}`;
+  const note = status === 'open' ? '' : `\n${describeStatus(status, lastPositionAt, nowMs)}`;
   return { id, lat, lng, status, image: MAP_IMAGES.business(category, status), label: name + note };
 }
 

@@ -8,25 +8,28 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount, useFormatDistance, useHere, useUser } from '../../runtime';
-import { Button, ButtonRow, ListRow, Sheet, SheetRows, SymbolDisc } from '../../ui';
+import { Button, ButtonRow, ListRow, Sheet, SheetRows, SymbolDisc, useIsCramped } from '../../ui';
 import { useOpenConversation } from '../chats';
 import { closeMapSheet, useClosesWhen, useMapFrame } from '../map';
 import { showFlagSheet } from '../moderation';
 import { useShowRoutes } from '../routes';
 import { BusinessPhoto, FactRows, StatusTags } from './BusinessFacts';
 
-const IN_VIEW_M = 80;
+/** So close that the marker stays out of a cluster, also in a small phone's strip of map. */
+const IN_VIEW_M = 45;
 const MAX_SCREEN_SHARE = 0.58;
 
 function Actions({ business, isOwn }: { business: Business; isOwn: boolean }) {
   const { id: businessId, address } = business;
   const showRoutes = useShowRoutes();
   const { open, isOpening } = useOpenConversation({ businessId });
+  // With no icons the two share a line, also in large type.
+  const isCramped = useIsCramped();
   return (
     <ButtonRow>
       <Button
         label="Navigate"
-        icon={IconNavigation}
+        icon={isCramped ? undefined : IconNavigation}
         onPress={() => showRoutes({ ...business, businessId, detail: address })}
       />
       {isOwn ? (
@@ -34,7 +37,7 @@ function Actions({ business, isOwn }: { business: Business; isOwn: boolean }) {
       ) : (
         <Button
           label="Message"
-          icon={IconMessage}
+          icon={isCramped ? undefined : IconMessage}
           kind="secondary"
           busy={isOpening}
           onPress={open}
@@ -78,17 +81,19 @@ export function BusinessSheet({ id }: { id: string }) {
       onClose={closeMapSheet}
     >
       <StatusTags business={business} />
-      <BusinessPhoto business={business} />
       <SheetRows>
         <FactRows business={business} />
-        {!isOwn && (
+      </SheetRows>
+      <BusinessPhoto business={business} />
+      {!isOwn && (
+        <SheetRows>
           <ListRow
             title="Report business"
             icon={IconFlag}
             onPress={() => showFlagSheet({ targetType: 'business', targetId: id })}
           />
-        )}
-      </SheetRows>
+        </SheetRows>
+      )}
     </Sheet>
   );
 }

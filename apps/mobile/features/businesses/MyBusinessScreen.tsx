@@ -6,7 +6,7 @@ import IconEyeOff from '@tabler/icons-react-native/IconEyeOff';
 import IconTrash from '@tabler/icons-react-native/IconTrash';
 import { router } from 'expo-router';
 import { useStore } from 'zustand';
-import { useAccount, useEndpoint, useWrite, writesTo } from '../../runtime';
+import { useAccount, useEndpoint, writesTo } from '../../runtime';
 import {
   Banner,
   Button,
@@ -16,14 +16,14 @@ import {
   EmptyState,
   ListRow,
   Loaded,
+  OutdatedNote,
   Row,
   Screen,
   Section,
-  showFailure,
-  showOutcome,
   SymbolDisc,
   Text,
 } from '../../ui';
+import { useToldWrite } from '../writes';
 import { BusinessPhoto, FactRows, StatusTags } from './BusinessFacts';
 import { LiveSwitches } from './LiveSwitches';
 
@@ -60,17 +60,15 @@ function NoBusiness() {
 }
 
 function DeleteRow({ business: { id, name } }: { business: Business }) {
-  const remove = useWrite('deleteBusiness');
+  const remove = useToldWrite('deleteBusiness');
   async function askAndDelete() {
-    const message = 'It leaves the map, and its conversations close.';
-    if (
-      !(await confirm({ title: `Delete ${name}?`, message, confirmLabel: 'Delete', danger: true }))
-    )
-      return;
-    await remove.mutateAsync({ params: { id } }).then(
-      (reply) => showOutcome('Your business is deleted', reply),
-      (error: unknown) => showFailure("Your business wasn't deleted", error),
-    );
+    const question = {
+      title: `Delete ${name}?`,
+      message: 'It leaves the map, and its conversations close.',
+      confirmLabel: 'Delete',
+      danger: true,
+    };
+    if (await confirm(question)) await remove.send({ params: { id } }, 'Your business is deleted');
   }
   return (
     <ListRow title="Delete business" icon={IconTrash} danger onPress={() => void askAndDelete()} />
@@ -84,7 +82,6 @@ function Overview({ business }: { business: Business }) {
     <>
       {state !== 'active' && <Banner text={MODERATED[state]} icon={IconEyeOff} tone="warning" />}
       <Card>
-        <BusinessPhoto business={business} />
         <Row gap="md">
           <SymbolDisc symbol={kind} size={48} />
           <Column grow>
@@ -102,6 +99,7 @@ function Overview({ business }: { business: Business }) {
       <Section>
         <FactRows business={business} />
       </Section>
+      <BusinessPhoto business={business} />
       <Section>
         <DeleteRow business={business} />
       </Section>
@@ -117,6 +115,7 @@ export function MyBusinessScreen() {
       title="My business"
       actions={state !== 'removed' && <Button label="Edit" kind="plain" onPress={openEditor} />}
     >
+      {query.data && <OutdatedNote query={query} />}
       <Loaded query={query}>
         {({ business }) => (business ? <Overview business={business} /> : <NoBusiness />)}
       </Loaded>

@@ -1,31 +1,11 @@
 import type { Conversation, Message } from '@driver-alert/contract';
 import { formatDay, formatTimeOfDay, SECOND_MS } from '@driver-alert/core';
 import IconNavigation from '@tabler/icons-react-native/IconNavigation';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { deliveryOf, useAccount, useDevice, useIsOnline, useUser, type Write } from '../../runtime';
-import { Button, Column, radius, Row, space, Text, themedStyles } from '../../ui';
+import { Bubble, Button, Row, space, Text } from '../../ui';
 import { useShowRoutes } from '../routes';
-
-interface BubbleProps {
-  text: string;
-  isOwn: boolean;
-  /** Under the bubble. */
-  children: ReactNode;
-}
-
-function Bubble({ text, isOwn, children }: BubbleProps) {
-  const styles = useStyles();
-  return (
-    <Column gap="xs" style={[styles.message, isOwn && styles.ownMessage]}>
-      <Column style={[styles.bubble, isOwn && styles.ownBubble]}>
-        <Text selectable color={isOwn ? 'onAccent' : 'text'}>
-          {text}
-        </Text>
-      </Column>
-      {children}
-    </Column>
-  );
-}
 
 const DELIVERY_WORDS = { sent: 'Sent', delivered: 'Delivered', read: 'Read' };
 
@@ -33,7 +13,6 @@ export const dayOf = (time: string | number): string => new Date(time).toDateStr
 
 export function DayHeading({ time, nowMs }: { time: string; nowMs: number }) {
   const { locale } = useDevice();
-  const styles = useStyles();
   return (
     <Text variant="caption" color="muted" centred style={styles.day}>
       {dayOf(time) === dayOf(nowMs) ? 'Today' : formatDay(Date.parse(time), locale)}
@@ -49,12 +28,11 @@ interface SentBubbleProps {
 
 export function SentBubble({ message, conversation, endsTurn }: SentBubbleProps) {
   const { locale } = useDevice();
-  const styles = useStyles();
   const showRoutes = useShowRoutes();
   const isOwn = message.senderId === useUser().id;
   const { pickup } = message;
   return (
-    <Bubble text={message.text} isOwn={isOwn}>
+    <Bubble text={message.text} isOwn={isOwn} hasTail={endsTurn}>
       {pickup && (
         <Button
           label="Navigate to pickup"
@@ -77,7 +55,6 @@ const USUAL_SENDING_MS = 3 * SECOND_MS;
 
 /** Every message passes through the outbox, so only one that stays there is called unsent. */
 function Waiting() {
-  const styles = useStyles();
   const isOnline = useIsOnline();
   const [isLate, setIsLate] = useState(false);
   useEffect(() => {
@@ -102,7 +79,7 @@ export function UnsentBubble({
 }) {
   const { outbox } = useAccount();
   return (
-    <Bubble text={request.body.text} isOwn>
+    <Bubble text={request.body.text} isOwn hasTail>
       {reason === undefined ? (
         <Waiting />
       ) : (
@@ -126,22 +103,7 @@ export function UnsentBubble({
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  message: {
-    maxWidth: '85%',
-    alignSelf: 'flex-start',
-    alignItems: 'flex-start',
-    paddingBottom: 3,
-  },
+const styles = StyleSheet.create({
   status: { paddingHorizontal: space.xs, paddingBottom: space.xs },
   day: { paddingVertical: space.sm },
-  ownMessage: { alignSelf: 'flex-end', alignItems: 'flex-end' },
-  bubble: {
-    maxWidth: '100%',
-    paddingHorizontal: 14,
-    paddingVertical: 9,
-    borderRadius: radius.lg + 4,
-    backgroundColor: colors.fill,
-  },
-  ownBubble: { backgroundColor: colors.accent },
-}));
+});

@@ -5,19 +5,8 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useStore } from 'zustand';
 import { threadPath, useAccount, useNowMs, useUser, writesTo } from '../../runtime';
-import {
-  Column,
-  ControlRow,
-  CountBadge,
-  EmptyState,
-  NotLoaded,
-  Row,
-  RowList,
-  Screen,
-  Text,
-  Touchable,
-} from '../../ui';
-import { Thumbnail } from '../photos';
+import { CountBadge, EmptyState, NewsRow, RowList, Screen } from '../../ui';
+import { ThreadPicture } from './ThreadHeading';
 import { describeSubject } from './words';
 
 interface Summary extends Conversation {
@@ -25,42 +14,17 @@ interface Summary extends Conversation {
   timeMs: number;
 }
 
-function ConversationRow({ summary, nowMs }: { summary: Summary; nowMs: number }) {
-  const isUnread = summary.unreadCount > 0;
-  return (
-    <Touchable onPress={() => router.push(threadPath(summary.id))}>
-      <ControlRow>
-        <Row gap="md">
-          <Thumbnail url={summary.photoUrl} size={60} />
-          <Column grow>
-            <Row gap="sm">
-              <Text variant="headline" numberOfLines={1} style={{ flex: 1 }}>
-                {summary.counterpartName}
-              </Text>
-              <Text variant="caption" color={isUnread ? 'accent' : 'muted'}>
-                {formatAge(nowMs - summary.timeMs)}
-              </Text>
-            </Row>
-            <Text variant="detail" numberOfLines={1}>
-              {describeSubject(summary)}
-            </Text>
-            <Row gap="sm">
-              <Text
-                variant={isUnread ? 'label' : 'detail'}
-                color={isUnread ? 'text' : 'muted'}
-                numberOfLines={1}
-                style={{ flex: 1 }}
-              >
-                {summary.preview}
-              </Text>
-              <CountBadge count={summary.unreadCount} />
-            </Row>
-          </Column>
-        </Row>
-      </ControlRow>
-    </Touchable>
-  );
-}
+const ConversationRow = ({ summary, nowMs }: { summary: Summary; nowMs: number }) => (
+  <NewsRow
+    leading={<ThreadPicture conversation={summary} size={56} />}
+    title={summary.counterpartName}
+    age={formatAge(nowMs - summary.timeMs)}
+    subject={describeSubject(summary)}
+    text={summary.preview}
+    badge={summary.unreadCount > 0 && <CountBadge count={summary.unreadCount} />}
+    onPress={() => router.push(threadPath(summary.id))}
+  />
+);
 
 /** The threads in which anything was written, sent or not, latest first. */
 function useSummaries(): Summary[] {
@@ -94,22 +58,23 @@ function useSummaries(): Summary[] {
 export function ConversationsScreen() {
   const { chats } = useAccount();
   const query = useQuery(chats.listQuery);
-  const isListed = useStore(chats.conversations, (state) => state.isListed);
+  const hasMore = useStore(chats.conversations, ({ nextCursor }) => nextCursor !== null);
   const summaries = useSummaries();
   const nowMs = useNowMs();
-  const none = (
-    <EmptyState
-      icon={IconMessageCircle}
-      title="No conversations yet"
-      message="Message a seller or a business to start one."
-    />
-  );
   return (
     <Screen title="Conversations" layout="plain">
       <RowList
+        query={query}
         rows={summaries}
         renderRow={(summary) => <ConversationRow summary={summary} nowMs={nowMs} />}
-        empty={isListed ? none : <NotLoaded query={query} />}
+        loadMore={hasMore ? chats.loadMore : undefined}
+        empty={
+          <EmptyState
+            icon={IconMessageCircle}
+            title="No conversations yet"
+            message="Message a seller or a business to start one."
+          />
+        }
       />
     </Screen>
   );

@@ -1,10 +1,9 @@
 import type { Conversation } from '@driver-alert/contract';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { isSameTurn, useAccount, useNowMs, writesTo } from '../../runtime';
-import { Button, Column, showFailure, space, useColors } from '../../ui';
+import { Column, space, useColors, usePaging } from '../../ui';
 import { DayHeading, dayOf, SentBubble, UnsentBubble } from './Bubbles';
 
 interface MessageListProps {
@@ -20,10 +19,6 @@ export function MessageList({ conversation, empty }: MessageListProps) {
   const nowMs = useNowMs();
   const { messages = [], hasEarlier } = useStore(chats.threads, (threads) => threads[id]) ?? {};
   const { pending, failed } = useStore(outbox.store);
-  const earlier = useMutation({
-    mutationFn: () => chats.loadEarlier(id),
-    onError: (error) => showFailure("Earlier messages didn't load", error),
-  });
 
   // A push can overtake the reply to the write that it tells of.
   const unsent = writesTo('sendMessage', [...failed, ...pending]).filter(
@@ -31,6 +26,11 @@ export function MessageList({ conversation, empty }: MessageListProps) {
       write.request.params.id === id && !messages.some((message) => message.id === write.id),
   );
   const newestFirst = [...messages, ...unsent].reverse();
+  const paging = usePaging(
+    'Earlier messages',
+    newestFirst.length,
+    hasEarlier ? () => chats.loadEarlier(id) : undefined,
+  );
 
   // What the user sends comes into view, however far back they have scrolled.
   const list = useRef<FlatList<(typeof newestFirst)[number]>>(null);
@@ -61,19 +61,7 @@ export function MessageList({ conversation, empty }: MessageListProps) {
           </Column>
         );
       }}
-      // After a failure, only the button tries again.
-      onEndReached={() => hasEarlier && !earlier.isPending && !earlier.isError && earlier.mutate()}
-      onEndReachedThreshold={1}
-      ListFooterComponent={
-        hasEarlier ? (
-          <Button
-            label="Earlier messages"
-            kind="plain"
-            busy={earlier.isPending}
-            onPress={() => earlier.mutate()}
-          />
-        ) : null
-      }
+      {...paging}
       keyboardShouldPersistTaps="handled"
       // Inverted, so this line is under the heading.
       style={{ borderBottomWidth: StyleSheet.hairlineWidth, borderColor: hairline }}

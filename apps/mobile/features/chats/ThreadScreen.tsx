@@ -1,35 +1,15 @@
 import type { Conversation } from '@driver-alert/contract';
 import IconMessageCircle from '@tabler/icons-react-native/IconMessageCircle';
 import { useQuery } from '@tanstack/react-query';
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
-import { useAccount } from '../../runtime';
-import { Chip, Column, EmptyState, NotLoaded, Row, Screen, space, Text, Touchable } from '../../ui';
-import { Thumbnail } from '../photos';
+import { counterpartOf, useAccount, useUser } from '../../runtime';
+import { Chip, EmptyState, NotLoaded, Screen } from '../../ui';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
+import { ThreadHeading } from './ThreadHeading';
 import { ThreadMenu } from './ThreadMenu';
-import { describeSubject } from './words';
-
-function Heading({ conversation }: { conversation: Conversation }) {
-  const { itemId, photoUrl, counterpartName } = conversation;
-  const heading = (
-    <Row gap="sm" style={{ paddingVertical: space.xs }}>
-      <Thumbnail url={photoUrl} size={40} />
-      <Column grow>
-        <Text variant="headline" role="heading" numberOfLines={1}>
-          {counterpartName}
-        </Text>
-        <Text variant="caption" color="muted" numberOfLines={1}>
-          {describeSubject(conversation)}
-        </Text>
-      </Column>
-    </Row>
-  );
-  if (itemId === null) return heading;
-  return <Touchable onPress={() => router.push(`/market/${itemId}`)}>{heading}</Touchable>;
-}
 
 function NoMessages({ conversation: { id, itemId, closed } }: { conversation: Conversation }) {
   const { chats } = useAccount();
@@ -50,6 +30,7 @@ function NoMessages({ conversation: { id, itemId, closed } }: { conversation: Co
 export function ThreadScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { chats } = useAccount();
+  const userId = useUser().id;
   const query = useQuery(chats.threadQuery(id));
   const conversation = useStore(chats.conversations, ({ byId }) => byId[id]);
   useFocusEffect(useCallback(() => chats.view(id), [chats, id]));
@@ -61,11 +42,16 @@ export function ThreadScreen() {
       </Screen>
     );
   }
+  const counterpartId = counterpartOf(conversation, userId);
   return (
     <Screen
       layout="plain"
-      header={<Heading conversation={conversation} />}
-      actions={<ThreadMenu conversation={conversation} />}
+      header={<ThreadHeading conversation={conversation} />}
+      actions={
+        counterpartId !== null && (
+          <ThreadMenu conversation={conversation} counterpartId={counterpartId} />
+        )
+      }
       footer={<Composer conversation={conversation} />}
     >
       <MessageList

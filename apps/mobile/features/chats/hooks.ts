@@ -3,7 +3,8 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useStore } from 'zustand';
 import { threadPath, useAccount } from '../../runtime';
-import { showFailure } from '../../ui';
+import { confirm, showFailure } from '../../ui';
+import { useToldWrite } from '../writes';
 
 /** For a Message button. */
 export function useOpenConversation(subject: ApiRequest<'openConversation'>['body']) {
@@ -15,6 +16,22 @@ export function useOpenConversation(subject: ApiRequest<'openConversation'>['bod
   return {
     open: () => mutate(subject, { onSuccess: (id) => router.push(threadPath(id)) }),
     isOpening: isPending,
+  };
+}
+
+export function useBlocking(id: string, name: string) {
+  const [block, unblock] = [useToldWrite('blockUser'), useToldWrite('unblockUser')];
+  const question = {
+    title: `Block ${name}?`,
+    message: "Neither of you can message the other, and you won't see their listings.",
+    confirmLabel: 'Block',
+    danger: true,
+  };
+  return {
+    askAndBlock: async () => {
+      if (await confirm(question)) await block.send({ params: { id } }, `${name} is blocked`);
+    },
+    unblock: () => unblock.send({ params: { id } }, `${name} is no longer blocked`),
   };
 }
 

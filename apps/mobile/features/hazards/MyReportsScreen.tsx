@@ -1,10 +1,9 @@
 import type { OwnReport } from '@driver-alert/contract';
 import { formatAge, HAZARD_KINDS, type HazardType } from '@driver-alert/core';
 import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
-import { FlatList } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount, useEndpoint, useNowMs, writesTo } from '../../runtime';
-import { EmptyState, ListRow, NotLoaded, Screen, SymbolDisc, Tag } from '../../ui';
+import { EmptyState, ListRow, RowList, Screen, SymbolDisc, Tag } from '../../ui';
 import { describeConfirms } from './words';
 
 const STATES = {
@@ -59,22 +58,17 @@ export function MyReportsScreen() {
 
   return (
     <Screen title="My reports" layout="plain">
-      <FlatList
-        data={rows}
-        renderItem={({ item }) => <ReportRow {...item} />}
-        ListEmptyComponent={
-          query.data ? (
-            <EmptyState
-              icon={IconAlertTriangle}
-              title="No reports yet"
-              message="See something on the road? Tap Report on the map to warn the drivers behind you."
-            />
-          ) : (
-            <NotLoaded query={query} />
-          )
+      <RowList
+        query={query}
+        rows={rows}
+        renderRow={(row) => <ReportRow {...row} />}
+        empty={
+          <EmptyState
+            icon={IconAlertTriangle}
+            title="No reports yet"
+            message="See something on the road? Tap Report on the map to warn the drivers behind you."
+          />
         }
-        ListFooterComponent={!query.data && rows.length > 0 ? <NotLoaded query={query} /> : null}
-        contentContainerStyle={{ flexGrow: 1 }}
       />
     </Screen>
   );

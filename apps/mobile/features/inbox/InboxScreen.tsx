@@ -7,17 +7,7 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback, type ComponentProps } from 'react';
 import { useStore } from 'zustand';
 import { noticePath, useAccount, useEndpoint, useNowMs } from '../../runtime';
-import {
-  Column,
-  EmptyState,
-  IconDisc,
-  ListRow,
-  NotLoaded,
-  RowList,
-  Screen,
-  Tag,
-  Text,
-} from '../../ui';
+import { EmptyState, IconDisc, NewsRow, RowList, Screen, UnreadDot } from '../../ui';
 import { openItem, useFormatPrice } from '../market';
 import { Thumbnail } from '../photos';
 
@@ -27,7 +17,7 @@ interface Entry {
   id: string;
   timeMs: number;
   isRead: boolean;
-  row: ComponentProps<typeof ListRow>;
+  row: Omit<ComponentProps<typeof NewsRow>, 'age'>;
 }
 
 function entryOf(notice: Notice): Entry {
@@ -35,7 +25,6 @@ function entryOf(notice: Notice): Entry {
     notice.kind === 'message'
       ? {
           leading: <IconDisc icon={IconMessageCircle} tone="accent" size={LEADING_DP} />,
-          lines: 2,
           onPress: () => router.push(noticePath(notice)),
         }
       : { leading: <IconDisc icon={IconShield} tone="warning" size={LEADING_DP} /> };
@@ -43,7 +32,7 @@ function entryOf(notice: Notice): Entry {
     id: notice.id,
     timeMs: Date.parse(notice.createdAt),
     isRead: notice.read,
-    row: { title: notice.title, detail: notice.body, ...row },
+    row: { title: notice.title, text: notice.body, ...row },
   };
 }
 
@@ -56,8 +45,7 @@ function useDriveByEntries(): Entry[] {
     isRead,
     row: {
       title: item.title,
-      detail: `You passed it · ${formatPrice(item)}`,
-      lines: 2,
+      text: `You passed it · ${formatPrice(item)}`,
       leading: <Thumbnail url={item.photoUrls[0]} size={LEADING_DP} />,
       onPress: () => openItem(item.id),
     },
@@ -83,31 +71,21 @@ export function InboxScreen() {
     ),
   );
 
-  const none = (
-    <EmptyState
-      icon={IconBell}
-      title="Your inbox is empty"
-      message="New messages, and items that you drive past, show up here."
-    />
-  );
   return (
     <Screen title="Inbox" layout="plain">
       <RowList
+        query={query}
         rows={entries}
         renderRow={({ row, timeMs, isRead }) => (
-          <ListRow
-            {...row}
-            trailing={
-              <Column gap="xs" style={{ alignItems: 'flex-end' }}>
-                <Text variant="caption" color="muted">
-                  {formatAge(nowMs - timeMs)}
-                </Text>
-                {!isRead && <Tag label="New" tone="accent" />}
-              </Column>
-            }
-          />
+          <NewsRow {...row} age={formatAge(nowMs - timeMs)} badge={!isRead && <UnreadDot />} />
         )}
-        empty={query.data ? none : <NotLoaded query={query} />}
+        empty={
+          <EmptyState
+            icon={IconBell}
+            title="Your inbox is empty"
+            message="New messages, and items that you drive past, show up here."
+          />
+        }
       />
     </Screen>
   );

@@ -1,25 +1,24 @@
 import { METRES_PER_MILE, priceToText, type Units } from '@driver-alert/core';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { useDevice, useFormatDistance, useTown, useUser } from '../../runtime';
-import { Button, ChipChoice, Column, FormTextField, Row, Sheet } from '../../ui';
+import {
+  useDevice,
+  useFormatDistance,
+  useTown,
+  useUser,
+  USUAL_RADIUS_M,
+  type ItemSearch,
+} from '../../runtime';
+import { Button, ChipChoice, Column, FormTextField, Row, Sheet, useFormField } from '../../ui';
 import { priceField } from './price';
 
-export interface Filters {
-  radiusM: number;
-  minPriceCents?: number;
-  maxPriceCents?: number;
-}
+export type Filters = Pick<ItemSearch, 'radiusM' | 'minPriceCents' | 'maxPriceCents'>;
 
 const RADII_M: Record<Units, number[]> = {
   metric: [2, 5, 10, 25, 50, 100].map((km) => km * 1000),
   imperial: [1, 3, 5, 15, 30, 60].map((miles) => miles * METRES_PER_MILE),
 };
-
-export const defaultFilters = (units: Units): Filters => ({
-  radiusM: units === 'metric' ? 25_000 : 15 * METRES_PER_MILE,
-});
 
 function filtersForm(currency: string, locale: string) {
   const bound = z
@@ -49,11 +48,14 @@ export function FilterSheet({ filters, onClose }: FilterSheetProps) {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(filtersForm(currency, locale)),
     defaultValues: {
-      radiusM: filters.radiusM,
+      radiusM: filters.radiusM ?? USUAL_RADIUS_M[units],
       minPriceCents: toText(filters.minPriceCents),
       maxPriceCents: toText(filters.maxPriceCents),
     },
   });
+  const apply = handleSubmit(({ radiusM, ...prices }) =>
+    onClose(radiusM === USUAL_RADIUS_M[units] ? prices : { radiusM, ...prices }),
+  );
 
   return (
     <Sheet
@@ -61,30 +63,17 @@ export function FilterSheet({ filters, onClose }: FilterSheetProps) {
       onClose={() => onClose()}
       footer={
         <Row gap="sm">
-          <Button label="Reset" kind="neutral" onPress={() => onClose(defaultFilters(units))} />
+          <Button label="Reset" kind="neutral" onPress={() => onClose({})} />
           <Column grow>
-            <Button
-              label="Show items"
-              onPress={() => void handleSubmit((chosen) => onClose(chosen))()}
-            />
+            <Button label="Show items" onPress={() => void apply()} />
           </Column>
         </Row>
       }
     >
-      <Controller
-        control={control}
-        name="radiusM"
-        render={({ field: { value, onChange } }) => (
-          <ChipChoice
-            label="Within"
-            options={RADII_M[units].map((radiusM) => ({
-              value: radiusM,
-              label: formatDistance(radiusM),
-            }))}
-            value={value}
-            onChange={onChange}
-          />
-        )}
+      <ChipChoice
+        label="Within"
+        options={RADII_M[units].map((value) => ({ value, label: formatDistance(value) }))}
+        {...useFormField(control, 'radiusM')}
       />
       <Row gap="md" style={{ alignItems: 'flex-start' }}>
         <Column grow>

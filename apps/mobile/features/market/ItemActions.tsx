@@ -1,12 +1,13 @@
 import type { Item } from '@driver-alert/contract';
 import IconFlag from '@tabler/icons-react-native/IconFlag';
+import IconTag from '@tabler/icons-react-native/IconTag';
 import IconTrash from '@tabler/icons-react-native/IconTrash';
 import { router } from 'expo-router';
-import { useWrite } from '../../runtime';
-import { Button, ButtonRow, confirm, goBack, ListRow, showFailure, showOutcome } from '../../ui';
+import { Button, ButtonRow, confirm, goBack, ListRow } from '../../ui';
 import { useOpenConversation } from '../chats';
 import { showFlagSheet } from '../moderation';
 import { useShowRoutes } from '../routes';
+import { useToldWrite } from '../writes';
 import { useItemState } from './item';
 
 export function BuyerButtons({ item }: { item: Item }) {
@@ -24,41 +25,38 @@ export function BuyerButtons({ item }: { item: Item }) {
   );
 }
 
+const NEXT_STATES = {
+  active: { state: 'sold', label: 'Mark sold', done: 'Marked as sold' },
+  sold: { state: 'active', label: 'List again', done: 'Listed again' },
+} as const;
+
+/** Null where a moderator has taken the item off. */
+function useSoldSwitch(item: Item) {
+  const now = useItemState(item);
+  const { send, isPending } = useToldWrite('updateItem');
+  if (now !== 'active' && now !== 'sold') return null;
+  const { state, label, done } = NEXT_STATES[now];
+  const onPress = () => void send({ params: { id: item.id }, body: { state } }, done);
+  return { label, busy: isPending, onPress };
+}
+
 export function SellerButtons({ item }: { item: Item }) {
-  const { id } = item;
-  const state = useItemState(item);
-  const update = useWrite('updateItem');
-  const setState = (next: 'active' | 'sold', done: string) =>
-    update.mutate(
-      { params: { id }, body: { state: next } },
-      {
-        onSuccess: (reply) => showOutcome(done, reply),
-        onError: (error) => showFailure("Your item wasn't changed", error),
-      },
-    );
+  const sold = useSoldSwitch(item);
   return (
     <ButtonRow>
-      <Button label="Edit" kind="secondary" onPress={() => router.push(`/sell?id=${id}`)} />
-      {state === 'active' && (
-        <Button
-          label="Mark sold"
-          busy={update.isPending}
-          onPress={() => setState('sold', 'Marked as sold')}
-        />
-      )}
-      {state === 'sold' && (
-        <Button
-          label="List again"
-          busy={update.isPending}
-          onPress={() => setState('active', 'Listed again')}
-        />
-      )}
+      <Button label="Edit" kind="secondary" onPress={() => router.push(`/sell?id=${item.id}`)} />
+      {sold && <Button {...sold} />}
     </ButtonRow>
   );
 }
 
+export function SoldRow({ item }: { item: Item }) {
+  const sold = useSoldSwitch(item);
+  return sold && <ListRow title={sold.label} icon={IconTag} onPress={sold.onPress} />;
+}
+
 export function DeleteItemRow({ item: { id } }: { item: Item }) {
-  const remove = useWrite('deleteItem');
+  const remove = useToldWrite('deleteItem');
 
   async function askAndDelete() {
     const question = {
@@ -68,16 +66,8 @@ export function DeleteItemRow({ item: { id } }: { item: Item }) {
       danger: true,
     };
     if (!(await confirm(question))) return;
-    remove.mutate(
-      { params: { id } },
-      {
-        onSuccess(reply) {
-          showOutcome('Item deleted', reply);
-          goBack();
-        },
-        onError: (error) => showFailure("Your item wasn't deleted", error),
-      },
-    );
+    goBack();
+    await remove.send({ params: { id } }, 'Item deleted');
   }
 
   return (

@@ -1,34 +1,23 @@
 import { MAX_ITEM_PHOTOS } from '@driver-alert/contract';
 import { ITEM_CATEGORIES, ITEM_CATEGORY_LABELS } from '@driver-alert/core';
-import { Controller, type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import type { ItemDraft } from '../../runtime';
-import { ChipChoice, FormTextField, Text } from '../../ui';
+import { ChipChoice, FormTextField, Text, useFormField } from '../../ui';
+import { PlaceField } from '../listings';
 import { PhotoField } from '../photos';
-import { PickupField } from './PickupField';
-import type { ItemFormValues } from './useItemForm';
+import type { ItemValues } from './itemForm';
 
 const CATEGORIES = ITEM_CATEGORIES.map((value) => ({ value, label: ITEM_CATEGORY_LABELS[value] }));
 
 interface ItemFieldsProps {
-  control: Control<ItemDraft, unknown, ItemFormValues>;
+  control: Control<ItemDraft, unknown, ItemValues>;
   currency: string;
 }
 
 export function ItemFields({ control, currency }: ItemFieldsProps) {
   return (
     <>
-      <Controller
-        control={control}
-        name="photos"
-        render={({ field: { value, onChange }, fieldState: { error } }) => (
-          <PhotoField
-            photos={value}
-            limit={MAX_ITEM_PHOTOS}
-            error={error?.message}
-            onChange={onChange}
-          />
-        )}
-      />
+      <PhotoField limit={MAX_ITEM_PHOTOS} {...useFormField(control, 'photos')} />
       <FormTextField
         control={control}
         name="title"
@@ -43,19 +32,7 @@ export function ItemFields({ control, currency }: ItemFieldsProps) {
         inputMode="decimal"
         leading={<Text color="muted">{currency}</Text>}
       />
-      <Controller
-        control={control}
-        name="category"
-        render={({ field: { value, onChange }, fieldState: { error } }) => (
-          <ChipChoice
-            label="Category"
-            options={CATEGORIES}
-            value={value}
-            error={error?.message}
-            onChange={onChange}
-          />
-        )}
-      />
+      <ChipChoice label="Category" options={CATEGORIES} {...useFormField(control, 'category')} />
       <FormTextField
         control={control}
         name="description"
@@ -64,12 +41,10 @@ export function ItemFields({ control, currency }: ItemFieldsProps) {
         multiline
         style={{ minHeight: 112 }}
       />
-      <Controller
-        control={control}
-        name="pickup"
-        render={({ field: { value, onChange }, fieldState: { error } }) => (
-          <PickupField point={value} error={error?.message} onChange={onChange} />
-        )}
+      <PlaceField
+        label="Pickup location"
+        hint="Buyers see a pin some way off. The exact spot stays private until you send it."
+        {...useFormField(control, 'location')}
       />
     </>
   );

@@ -1,94 +1,85 @@
-import type { ApiRequest, Item } from '@driver-alert/contract';
-import { distanceBetweenM, type LatLng } from '@driver-alert/core';
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
-import { useAccount, useFormatDistance, useHere } from '../../runtime';
-import { Button, Loaded, Loading, radius, space, Text, Touchable } from '../../ui';
-import { Photo } from '../photos';
+import type { Item } from '@driver-alert/contract';
+import { distanceBetweenM } from '@driver-alert/core';
+import { hashKey, keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, type FlatList } from 'react-native';
+import { useAccount, useFormatDistance, useHere, type ItemSearch } from '../../runtime';
+import { Column, MAX_COLUMN_WIDTH, RowList, space, Text, Touchable } from '../../ui';
+import { Thumbnail } from '../photos';
 import { openItem, useFormatPrice } from './item';
 
-function ItemTile({ item, from }: { item: Item; from: LatLng }) {
+const LEAST_TILE_DP = 150;
+
+const useColumnCount = () =>
+  Math.floor(Math.min(useWindowDimensions().width, MAX_COLUMN_WIDTH) / LEAST_TILE_DP) || 1;
+
+function ItemTile({ item, distanceM }: { item: Item; distanceM: number }) {
   const formatPrice = useFormatPrice();
   const formatDistance = useFormatDistance();
+  const width = `${100 / useColumnCount()}%` as const;
   return (
-    <Touchable onPress={() => openItem(item.id)} style={styles.tile}>
-      <Photo url={item.photoUrls[0] ?? ''} thumbnail style={styles.photo} />
-      <Text variant="headline">{formatPrice(item)}</Text>
-      <Text variant="detail" numberOfLines={2}>
-        {item.title}
-      </Text>
-      <Text variant="caption" color="muted">
-        {formatDistance(distanceBetweenM(from, item))}
-      </Text>
+    <Touchable onPress={() => openItem(item.id)} style={[styles.tile, { width }]}>
+      <Thumbnail url={item.photoUrls[0]} size="100%" />
+      <Column>
+        <Text variant="headline">{formatPrice(item)}</Text>
+        <Text variant="detail" numberOfLines={2}>
+          {item.title}
+        </Text>
+        <Text variant="caption" color="muted">
+          {formatDistance(distanceM)}
+        </Text>
+      </Column>
     </Touchable>
   );
 }
 
-interface ItemGridProps {
-  search: Omit<ApiRequest<'browseItems'>['query'], keyof LatLng>;
-  empty: ReactElement;
-}
-
-/** The items that match, nearest first. It loads more as its end comes into view. */
-export function ItemGrid({ search, empty }: ItemGridProps) {
-  const { api, blocks } = useAccount();
-  const blockedIds = useStore(blocks, ({ userIds }) => userIds);
-  // A list that is scrolled keeps its order, or a passenger would lose their place every 100 m.
+/** The items that match, nearest first. */
+export function ItemGrid({ search, empty }: { search: ItemSearch; empty: ReactElement }) {
+  const { market } = useAccount();
   const here = useHere();
-  const [heldAt, holdAt] = useState<LatLng | null>(null);
-  const query = { ...search, ...(heldAt ?? here) };
-  const result = useInfiniteQuery({
-    queryKey: ['browseItems', query],
-    queryFn: ({ pageParam, signal }) =>
-      api('browseItems', { query: { ...query, cursor: pageParam } }, { signal }),
-    initialPageParam: query.cursor,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
+  const columnCount = useColumnCount();
+  const query = useInfiniteQuery({
+    ...market.listQuery(search),
     placeholderData: keepPreviousData,
-    select: ({ pages }) =>
-      pages.map(({ items }) => items.filter(({ sellerId }) => !blockedIds.includes(sellerId))),
   });
-  const { fetchNextPage, hasNextPage, isFetchNextPageError, isPlaceholderData } = result;
-  const canLoadMore = hasNextPage && !result.isFetching && !isFetchNextPageError;
+  const { refetch, fetchNextPage, hasNextPage, isPlaceholderData, isPaused } = query;
+  // The last search's items stand in only while the next are on their way.
+  const data = isPlaceholderData && isPaused ? undefined : query.data;
+  const from = data?.pages[0]?.from ?? here;
 
-  // A blocked seller's items can fill a whole page, and then the list's end does not move.
-  const isLastPageEmpty = result.data?.at(-1)?.length === 0;
+  // A list that is scrolled keeps its order, or a passenger would lose their place every 100 m.
+  const [isScrolled, setIsScrolled] = useState(false);
+  const isOutOfOrder = !isScrolled && (from.lat !== here.lat || from.lng !== here.lng);
   useEffect(() => {
-    if (isLastPageEmpty && canLoadMore) void fetchNextPage();
-  }, [isLastPageEmpty, canLoadMore, fetchNextPage]);
+    if (isOutOfOrder) void refetch({ cancelRefetch: false });
+  }, [isOutOfOrder, from, here, refetch]);
 
-  const footer = isFetchNextPageError ? (
-    <Button label="Try again" kind="plain" onPress={() => void fetchNextPage()} />
-  ) : (
-    <Loading />
-  );
+  const list = useRef<FlatList<Item>>(null);
+  const searched = hashKey([search]);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    return market.forgetLaterPages;
+  }, [searched, market]);
+
   return (
-    <Loaded query={isPlaceholderData && result.isPaused ? { ...result, data: undefined } : result}>
-      {(pages) => (
-        <FlatList
-          data={pages.flat()}
-          numColumns={2}
-          renderItem={({ item }) => <ItemTile item={item} from={query} />}
-          ListEmptyComponent={hasNextPage ? null : empty}
-          ListFooterComponent={hasNextPage ? footer : null}
-          onEndReached={() => canLoadMore && void fetchNextPage()}
-          onScroll={({ nativeEvent }) =>
-            holdAt(nativeEvent.contentOffset.y > 0 ? (heldAt ?? here) : null)
-          }
-          refreshing={false}
-          onRefresh={() => void result.refetch()}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.grid}
-        />
-      )}
-    </Loaded>
+    <RowList
+      key={columnCount}
+      ref={list}
+      query={{ ...query, data }}
+      rows={data?.pages.flatMap(({ items }) => items)}
+      numColumns={columnCount}
+      renderRow={(item) => <ItemTile item={item} distanceM={distanceBetweenM(from, item)} />}
+      empty={empty}
+      loadMore={
+        hasNextPage ? () => fetchNextPage({ cancelRefetch: false, throwOnError: true }) : undefined
+      }
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+      contentContainerStyle={styles.grid}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexGrow: 1, paddingHorizontal: 10, paddingBottom: space.lg },
-  tile: { width: '50%', padding: 6, paddingBottom: space.md },
-  photo: { aspectRatio: 1, marginBottom: 6, borderRadius: radius.md },
+  grid: { paddingHorizontal: 10, paddingBottom: space.lg },
+  tile: { gap: 6, padding: 6, paddingBottom: space.md },
 });

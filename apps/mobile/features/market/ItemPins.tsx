@@ -1,4 +1,5 @@
 import { MAP_IMAGES, type Item } from '@driver-alert/contract';
+import { counted } from '@driver-alert/core';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useAccount, useSetting } from '../../runtime';
@@ -24,7 +25,8 @@ const PRICE_TAG: PinLook = {
 /** The Marketplace layer. */
 export function ItemPins() {
   const [{ market: isShown }] = useSetting('layers');
-  const items = useStore(useAccount().nearby.items, ({ things }) => things);
+  const { drive, nearby } = useAccount();
+  const items = useStore(nearby.items, ({ things }) => things);
   const formatPrice = useFormatPrice();
   const spots = useMemo(() => bySpot(isShown ? items : []), [items, isShown]);
 
@@ -41,10 +43,11 @@ export function ItemPins() {
 
   function open(id: string) {
     const spot = spots.find(([first]) => first.id === id) ?? [];
-    if (spot.length <= 1) openItem(id);
-    else {
+    // On a trip, a brush of the finger must not put a whole screen over the road.
+    if (spot.length === 1 && !drive.trip.getState().isOn) openItem(id);
+    else if (spot.length > 0) {
       openMapSheet(
-        <Sheet title={`${spot.length} items here`} onClose={closeMapSheet}>
+        <Sheet title={`${counted(spot.length, 'item')} here`} onClose={closeMapSheet}>
           <SheetRows>
             {spot.map((item) => (
               <ItemRow key={item.id} item={item} />

@@ -13,7 +13,7 @@ export function ItemRow({ item, trailing }: { item: Item; trailing?: ReactNode }
       lines={2}
       leading={<Thumbnail url={item.photoUrls[0]} />}
       trailing={trailing}
-      chevron
+      chevron={!trailing}
       onPress={() => openItem(item.id)}
     />
   );

@@ -8,7 +8,6 @@ import {
   SECOND_MS,
 } from '@driver-alert/core';
 import IconTagOff from '@tabler/icons-react-native/IconTagOff';
-import IconUser from '@tabler/icons-react-native/IconUser';
 import { useLocalSearchParams } from 'expo-router';
 import {
   useAccount,
@@ -19,19 +18,20 @@ import {
   useUser,
 } from '../../runtime';
 import {
+  Avatar,
   Banner,
   Column,
   EmptyState,
-  IconDisc,
   ListRow,
-  Loaded,
+  NotLoaded,
+  OutdatedNote,
   Row,
   Screen,
   Section,
   Text,
 } from '../../ui';
 import { MapPreview } from '../map';
-import { Gallery } from './Gallery';
+import { Gallery } from '../photos';
 import { ItemStateTag, useFormatPrice, useItemState } from './item';
 import { BuyerButtons, DeleteItemRow, FlagItemRow, SellerButtons } from './ItemActions';
 
@@ -48,8 +48,7 @@ function ItemDetails({ item, isOwn }: { item: Item; isOwn: boolean }) {
       {(state === 'hidden' || state === 'removed') && (
         <Banner tone="warning" text={`A moderator has ${state} this item. Buyers can't see it.`} />
       )}
-      <Column gap="lg">
-        <Gallery urls={item.photoUrls} title={item.title} />
+      <Column gap="md">
         <Column gap="xs">
           <Row gap="md" wrap>
             <Text variant="display">{formatPrice(item)}</Text>
@@ -64,6 +63,13 @@ function ItemDetails({ item, isOwn }: { item: Item; isOwn: boolean }) {
         </Column>
         {item.description !== '' && <Text selectable>{item.description}</Text>}
       </Column>
+      <Section footnote="There are no fees. Payment is arranged between buyer and seller.">
+        <ListRow
+          title={item.sellerName}
+          detail={isOwn ? 'You' : 'Seller'}
+          leading={<Avatar name={item.sellerName} />}
+        />
+      </Section>
       <Column gap="sm">
         <MapPreview
           label="Roughly where the item is"
@@ -75,51 +81,53 @@ function ItemDetails({ item, isOwn }: { item: Item; isOwn: boolean }) {
           a message.
         </Text>
       </Column>
-      <Section footnote="There are no fees. Payment is arranged between buyer and seller.">
-        <ListRow
-          title={item.sellerName}
-          detail={isOwn ? 'You' : 'Seller'}
-          leading={<IconDisc icon={IconUser} />}
-        />
-        {isOwn ? <DeleteItemRow item={item} /> : <FlagItemRow item={item} />}
-      </Section>
+      <Section>{isOwn ? <DeleteItemRow item={item} /> : <FlagItemRow item={item} />}</Section>
     </>
   );
 }
 
 export function ItemScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { nearby } = useAccount();
+  const { market } = useAccount();
   const userId = useUser().id;
   const query = useEndpoint(
     'getItem',
     { params: { id } },
     {
       refetchInterval: REFETCH_INTERVAL_MS,
-      // The map's copy shows at once, and with no connection.
       initialData() {
-        const item = nearby.items.getState().things.find((each) => each.id === id);
+        const item = market.knownItem(id);
         return item && { item };
       },
     },
   );
 
-  if (isRefusal(query.error, 'not_found')) {
+  const isGone = isRefusal(query.error, 'not_found');
+  if (isGone || !query.data) {
     return (
       <Screen title="Item">
-        <EmptyState icon={IconTagOff} title="This item is no longer listed" />
+        {isGone ? (
+          <EmptyState icon={IconTagOff} title="This item is no longer listed" />
+        ) : (
+          <NotLoaded query={query} />
+        )}
       </Screen>
     );
   }
 
-  const item = query.data?.item;
-  const isOwn = item?.sellerId === userId;
+  const { item } = query.data;
+  const isOwn = item.sellerId === userId;
   const footer = isOwn
     ? item.state !== 'removed' && <SellerButtons item={item} />
-    : item?.state === 'active' && <BuyerButtons item={item} />;
+    : item.state === 'active' && <BuyerButtons item={item} />;
   return (
-    <Screen title="Item" footer={footer}>
-      <Loaded query={query}>{(reply) => <ItemDetails item={reply.item} isOwn={isOwn} />}</Loaded>
+    <Screen
+      title={item.title}
+      cover={<Gallery urls={item.photoUrls} title={item.title} />}
+      footer={footer}
+    >
+      <OutdatedNote query={query} />
+      <ItemDetails item={item} isOwn={isOwn} />
     </Screen>
   );
 }

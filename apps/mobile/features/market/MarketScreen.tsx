@@ -6,7 +6,7 @@ import IconSearch from '@tabler/icons-react-native/IconSearch';
 import IconTag from '@tabler/icons-react-native/IconTag';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useFormatDistance, useUser } from '../../runtime';
+import { useFormatDistance, useTown, useUser, USUAL_RADIUS_M } from '../../runtime';
 import {
   Button,
   Chip,
@@ -19,20 +19,47 @@ import {
   SearchField,
   space,
 } from '../../ui';
-import { defaultFilters, FilterSheet, type Filters } from './FilterSheet';
+import { FilterSheet, type Filters } from './FilterSheet';
+import { useFormatPrice } from './item';
 import { ItemGrid } from './ItemGrid';
-import { SellButton } from './SellButton';
+import { sell, SellButton } from './SellButton';
+
+function FilterChips({ filters, onPress }: { filters: Filters; onPress: () => void }) {
+  const { currency } = useTown();
+  const { units } = useUser();
+  const formatDistance = useFormatDistance();
+  const formatPrice = useFormatPrice();
+  const [lowest, highest] = [filters.minPriceCents, filters.maxPriceCents].map((priceCents) =>
+    priceCents === undefined ? undefined : formatPrice({ priceCents, currency }),
+  );
+  const bound = lowest ? `From ${lowest}` : highest && `Up to ${highest}`;
+  const prices = lowest && highest ? `${lowest} – ${highest}` : bound;
+  return (
+    <>
+      <Chip
+        role="button"
+        label={`Within ${formatDistance(filters.radiusM ?? USUAL_RADIUS_M[units])}`}
+        icon={IconAdjustmentsHorizontal}
+        selected={filters.radiusM !== undefined}
+        onPress={onPress}
+      />
+      <Chip
+        role="button"
+        label={(filters.maxPriceCents === 0 ? highest : prices) ?? 'Price'}
+        selected={prices !== undefined}
+        onPress={onPress}
+      />
+    </>
+  );
+}
 
 export function MarketScreen() {
-  const formatDistance = useFormatDistance();
-  const unfiltered = defaultFilters(useUser().units);
   const [keyword, setKeyword] = useState('');
   const [category, setCategory] = useState<ItemCategory>();
-  const [filters, setFilters] = useState(unfiltered);
+  const [filters, setFilters] = useState<Filters>({});
 
-  const q = keyword.trim() || undefined;
-  const hasPrice = (filters.minPriceCents ?? filters.maxPriceCents) !== undefined;
-  const hasFilters = hasPrice || filters.radiusM !== unfiltered.radiusM;
+  const search = { ...filters, q: keyword.trim() || undefined, category };
+  const isNarrowed = Object.values(search).some((value) => value !== undefined);
 
   async function editFilters() {
     setFilters(
@@ -44,21 +71,22 @@ export function MarketScreen() {
   function clear() {
     setKeyword('');
     setCategory(undefined);
-    setFilters(unfiltered);
+    setFilters({});
   }
 
-  const empty =
-    hasFilters || q || category ? (
-      <EmptyState icon={IconSearch} title="Nothing matches">
-        <Button label="Show everything" kind="secondary" onPress={clear} />
-      </EmptyState>
-    ) : (
-      <EmptyState
-        icon={IconTag}
-        title="No items near you — list the first one"
-        message="Selling is free, and so is buying."
-      />
-    );
+  const empty = isNarrowed ? (
+    <EmptyState icon={IconSearch} title="Nothing matches">
+      <Button label="Show everything" kind="secondary" onPress={clear} />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon={IconTag}
+      title="No items near you — list the first one"
+      message="Selling is free, and so is buying."
+    >
+      <Button label="Sell an item" kind="secondary" onPress={sell} />
+    </EmptyState>
+  );
 
   return (
     <Screen
@@ -84,13 +112,7 @@ export function MarketScreen() {
         />
       </Column>
       <ChipStrip>
-        <Chip
-          role="button"
-          label={`Within ${formatDistance(filters.radiusM)}${hasPrice ? ' · Price' : ''}`}
-          icon={IconAdjustmentsHorizontal}
-          selected={hasFilters}
-          onPress={() => void editFilters()}
-        />
+        <FilterChips filters={filters} onPress={() => void editFilters()} />
         {ITEM_CATEGORIES.map((each) => (
           <Chip
             key={each}
@@ -100,7 +122,7 @@ export function MarketScreen() {
           />
         ))}
       </ChipStrip>
-      <ItemGrid search={{ ...filters, q, category }} empty={empty} />
+      <ItemGrid search={search} empty={empty} />
     </Screen>
   );
 }

@@ -2,13 +2,11 @@ import type { ModerationCase } from '@driver-alert/contract';
 import { BUSINESS_KINDS, formatPrice, HAZARD_KINDS } from '@driver-alert/core';
 import IconMap from '@tabler/icons-react-native/IconMap';
 import IconTag from '@tabler/icons-react-native/IconTag';
-import IconUser from '@tabler/icons-react-native/IconUser';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useDevice, useEndpoint } from '../../runtime';
-import { Column, IconButton, IconDisc, radius, Row, SymbolDisc, Text } from '../../ui';
+import { Avatar, Column, IconButton, IconDisc, Row, SymbolDisc, Text, Touchable } from '../../ui';
 import { MapPreview } from '../map';
-import { Photo } from '../photos';
+import { Thumbnail, viewPhotos } from '../photos';
 
 interface SubjectProps {
   leading: ReactNode;
@@ -36,8 +34,14 @@ function Subject({ leading, trailing, title, detail, text, photoUrls = [] }: Sub
       </Row>
       {photoUrls.length > 0 && (
         <Row gap="sm" wrap>
-          {photoUrls.map((url) => (
-            <Photo key={url} url={url} contentFit="contain" style={styles.photo} />
+          {photoUrls.map((url, index) => (
+            <Touchable
+              key={url}
+              aria-label={`Photo ${index + 1}`}
+              onPress={() => viewPhotos(photoUrls, index)}
+            >
+              <Thumbnail url={url} size={92} />
+            </Touchable>
           ))}
         </Row>
       )}
@@ -106,11 +110,11 @@ export function CaseSubject({
   }
   if (targetType === 'user' && owner)
     return (
-      <Subject leading={<IconDisc icon={IconUser} />} title={owner.displayName} detail="User" />
+      <Subject
+        leading={<Avatar name={owner.displayName} />}
+        title={owner.displayName}
+        detail="User"
+      />
     );
   return <Text color="muted">This {targetType} has been deleted.</Text>;
 }
-
-const styles = StyleSheet.create({
-  photo: { width: '48%', aspectRatio: 4 / 3, borderRadius: radius.md },
-});

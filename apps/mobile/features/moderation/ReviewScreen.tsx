@@ -1,9 +1,8 @@
 import { SECOND_MS } from '@driver-alert/core';
 import IconShieldCheck from '@tabler/icons-react-native/IconShieldCheck';
 import { useState } from 'react';
-import { FlatList } from 'react-native';
 import { useEndpoint, useNowMs } from '../../runtime';
-import { CARD_SPACING, EmptyState, NotLoaded, Screen, Segmented } from '../../ui';
+import { Column, EmptyState, RowList, Screen, Segmented, space } from '../../ui';
 import { CaseCard } from './CaseCard';
 
 /** New flags come in, and other moderators take cases off. */
@@ -27,25 +26,23 @@ export function ReviewScreen() {
   const nowMs = useNowMs();
   return (
     <Screen title="Moderation" layout="cards">
-      <FlatList
-        data={query.data?.cases}
+      <Column style={{ paddingHorizontal: space.lg, paddingBottom: space.sm }}>
+        <Segmented label="Cases" options={STATUSES} value={status} onChange={setStatus} />
+      </Column>
+      <RowList
+        key={status}
+        query={query}
+        rows={query.data?.cases}
         keyExtractor={({ targetType, targetId }) => targetType + targetId}
-        renderItem={({ item }) => <CaseCard subject={item} nowMs={nowMs} />}
+        renderRow={(subject) => <CaseCard subject={subject} nowMs={nowMs} />}
         initialNumToRender={CARDS_ON_SCREEN}
-        ListHeaderComponent={
-          <Segmented label="Cases" options={STATUSES} value={status} onChange={setStatus} />
+        empty={
+          <EmptyState
+            icon={IconShieldCheck}
+            title={status === 'open' ? 'Nothing to review' : 'No decisions yet'}
+          />
         }
-        ListEmptyComponent={
-          query.data ? (
-            <EmptyState
-              icon={IconShieldCheck}
-              title={status === 'open' ? 'Nothing to review' : 'No decisions yet'}
-            />
-          ) : (
-            <NotLoaded query={query} />
-          )
-        }
-        contentContainerStyle={CARD_SPACING}
+        contentContainerStyle={{ gap: space.lg, padding: space.lg, paddingTop: space.sm }}
       />
     </Screen>
   );

@@ -3,12 +3,12 @@ import IconDots from '@tabler/icons-react-native/IconDots';
 import IconPhoto from '@tabler/icons-react-native/IconPhoto';
 import IconStar from '@tabler/icons-react-native/IconStar';
 import IconTrash from '@tabler/icons-react-native/IconTrash';
-import { useMutation } from '@tanstack/react-query';
-import { StyleSheet, View } from 'react-native';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { ActivityIndicator, View } from 'react-native';
 import { discardLocalPhotos, useDevice, type DraftPhoto } from '../../runtime';
 import {
-  Button,
   Field,
+  Icon,
   IconDisc,
   presentSheet,
   radius,
@@ -17,34 +17,71 @@ import {
   showMenu,
   space,
   Tag,
+  Text,
+  themedStyles,
   Touchable,
+  useColors,
+  type IconShape,
 } from '../../ui';
 import { usePermission } from '../permissions';
 import { CameraSheet } from './CameraSheet';
-import { LocalPhoto, Photo } from './Photo';
+import { DraftedPhoto } from './Photo';
 
 interface PhotoFieldProps {
-  photos: DraftPhoto[];
+  value: DraftPhoto[];
   limit: number;
   error?: string;
   onChange: (photos: DraftPhoto[]) => void;
 }
 
-export const ADDING_PHOTOS = { mutationKey: ['addPhotos'] };
+const ADDING_PHOTOS = { mutationKey: ['addPhotos'] };
+
+export const useIsAddingPhotos = (): boolean => useIsMutating(ADDING_PHOTOS) > 0;
 
 const keyOf = (photo: DraftPhoto) => ('url' in photo ? photo.url : photo.localId);
 
-export function PhotoField({ photos, limit, error, onChange }: PhotoFieldProps) {
+type Source = 'Camera' | 'Library';
+
+interface SourceTileProps {
+  source: Source;
+  icon: IconShape;
+  /** The source that is at work, if any is. */
+  busy: Source | false;
+  onPress: (source: Source) => void;
+}
+
+function SourceTile({ source, icon, busy, onPress }: SourceTileProps) {
+  const styles = useStyles();
+  const { accent } = useColors();
+  return (
+    <Touchable disabled={!!busy} style={styles.source} onPress={() => onPress(source)}>
+      {busy === source ? (
+        <ActivityIndicator aria-hidden color={accent} />
+      ) : (
+        <Icon icon={icon} size={28} color="accent" />
+      )}
+      <Text variant="label" color="accent">
+        {source}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function PhotoField({ value: photos, limit, error, onChange }: PhotoFieldProps) {
+  const styles = useStyles();
   const device = useDevice();
   const camera = usePermission('camera');
   const hasCamera = camera.state === 'granted' || camera.state === 'undetermined';
 
   const add = useMutation({
     ...ADDING_PHOTOS,
-    mutationFn: (getIds: () => Promise<string[]>) => getIds(),
+    mutationFn: (source: Source) =>
+      source === 'Camera' ? take() : device.photos.pick(limit - photos.length),
     onSuccess: (ids) => onChange([...photos, ...ids.map((localId) => ({ localId }))]),
     onError: (cause) => showFailure("The photo couldn't be added", cause),
   });
+
+  const busy = add.isPending && add.variables;
 
   async function take() {
     if (!(await camera.ask())) return [];
@@ -81,63 +118,52 @@ export function PhotoField({ photos, limit, error, onChange }: PhotoFieldProps) 
       }
       error={error}
     >
-      {photos.length > 0 && (
-        <Row wrap style={styles.grid}>
-          {photos.map((photo, index) => (
-            <Touchable
-              key={keyOf(photo)}
-              aria-label={isCover(photo) ? 'Cover photo' : `Photo ${index + 1}`}
-              style={styles.cell}
-              onPress={() => showActions(photo)}
-            >
-              {'url' in photo ? (
-                <Photo url={photo.url} thumbnail style={styles.tile} />
-              ) : (
-                <LocalPhoto id={photo.localId} style={styles.tile} />
-              )}
-              <View style={styles.more}>
-                <IconDisc icon={IconDots} size={28} />
+      <Row wrap style={styles.grid}>
+        {photos.map((photo, index) => (
+          <Touchable
+            key={keyOf(photo)}
+            aria-label={isCover(photo) ? 'Cover photo' : `Photo ${index + 1}`}
+            style={styles.cell}
+            onPress={() => showActions(photo)}
+          >
+            <DraftedPhoto photo={photo} size="100%" />
+            <View style={styles.more}>
+              <IconDisc icon={IconDots} size={28} />
+            </View>
+            {isCover(photo) && (
+              <View style={styles.cover}>
+                <Tag label="Cover" />
               </View>
-              {isCover(photo) && (
-                <View style={styles.cover}>
-                  <Tag label="Cover" />
-                </View>
-              )}
-            </Touchable>
-          ))}
-        </Row>
-      )}
-      {photos.length < limit && (
-        <Row gap="sm" wrap>
-          {hasCamera && (
-            <Button
-              label="Camera"
-              icon={IconCamera}
-              kind="secondary"
-              disabled={add.isPending}
-              style={styles.source}
-              onPress={() => add.mutate(take)}
-            />
-          )}
-          <Button
-            label="Library"
-            icon={IconPhoto}
-            kind="secondary"
-            busy={add.isPending}
-            style={styles.source}
-            onPress={() => add.mutate(() => device.photos.pick(limit - photos.length))}
-          />
-        </Row>
-      )}
+            )}
+          </Touchable>
+        ))}
+        {photos.length < limit && (
+          <Row gap="sm" style={styles.sources}>
+            {hasCamera && (
+              <SourceTile source="Camera" icon={IconCamera} busy={busy} onPress={add.mutate} />
+            )}
+            <SourceTile source="Library" icon={IconPhoto} busy={busy} onPress={add.mutate} />
+          </Row>
+        )}
+      </Row>
     </Field>
   );
 }
 
-const styles = StyleSheet.create({
-  grid: { margin: -space.xs },
+const useStyles = themedStyles((colors) => ({
+  grid: { alignItems: 'stretch', margin: -space.xs },
   cell: { width: '33.3%', padding: space.xs },
-  tile: { aspectRatio: 1, borderRadius: radius.md },
   more: { position: 'absolute', right: space.sm, top: space.sm },
   cover: { position: 'absolute', left: space.sm, bottom: space.sm },
-  source: { flexGrow: 1 },
-});
+  sources: { flexGrow: 1, alignItems: 'stretch', padding: space.xs },
+  source: {
+    flexGrow: 1,
+    minHeight: 96,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    padding: space.sm,
+    borderRadius: radius.md,
+    backgroundColor: colors.accentSoft,
+  },
+}));

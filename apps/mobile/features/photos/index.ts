@@ -1,4 +1,4 @@
-export { DraftScreen, StillSavingScreen } from './DraftScreen';
-export { Photo, Thumbnail } from './Photo';
-export { PhotoField } from './PhotoField';
-export { useDraftSave, useIsStillSaving } from './useDraftSave';
+export { Gallery } from './Gallery';
+export { DraftedPhoto, Photo, Thumbnail } from './Photo';
+export { PhotoField, useIsAddingPhotos } from './PhotoField';
+export { ViewerScreen, viewPhotos } from './ViewerScreen';

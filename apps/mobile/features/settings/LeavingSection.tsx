@@ -12,7 +12,7 @@ export function LeavingSection() {
       outbox.store.getState().pending.length > 0 ? ", with all that isn't sent yet" : '';
     const isSure = await confirm({
       title: 'Sign out?',
-      message: `Your saved places and recent destinations are removed from this phone${unsent}.`,
+      message: `Your saved places, recent destinations and drafts are removed from this phone${unsent}.`,
       confirmLabel: 'Sign out',
     });
     if (isSure) await session.signOut();

@@ -2,12 +2,11 @@ import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import IconBuildingStore from '@tabler/icons-react-native/IconBuildingStore';
 import IconGavel from '@tabler/icons-react-native/IconGavel';
 import IconTag from '@tabler/icons-react-native/IconTag';
-import IconUser from '@tabler/icons-react-native/IconUser';
 import { router } from 'expo-router';
 import { useAccount, useSetting, useUser } from '../../runtime';
 import {
+  Avatar,
   ControlRow,
-  IconDisc,
   ListRow,
   presentSheet,
   Screen,
@@ -48,19 +47,23 @@ const editName = () =>
 export function SettingsScreen() {
   const { preferences } = useAccount();
   const user = useUser();
+  const name = user.displayName ?? '';
   const [theme, setTheme] = useSetting('theme');
 
   return (
     <Screen title="Settings">
       <Section>
         <ListRow
-          title={user.displayName ?? ''}
+          title={name}
           detail={user.email}
           lines={1}
-          leading={<IconDisc icon={IconUser} size={48} tone="accent" />}
+          leading={<Avatar name={name} size={52} />}
           chevron
           onPress={editName}
         />
+      </Section>
+
+      <Section>
         <LinkRow title="My reports" icon={IconAlertTriangle} path="/my-reports" />
         <LinkRow title="My items" icon={IconTag} path="/my-items" />
         <LinkRow title="My business" icon={IconBuildingStore} path="/my-business" />

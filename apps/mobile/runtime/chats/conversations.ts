@@ -3,7 +3,6 @@ import type { Connected } from '../account';
 
 interface Conversations {
   byId: Record<string, Conversation>;
-  isListed: boolean;
   /** Null once the oldest is held. */
   nextCursor: string | null;
 }
@@ -15,7 +14,6 @@ export function createConversations(
 ) {
   const store = stored<Conversations>('conversations', 1, {
     byId: {},
-    isListed: false,
     nextCursor: null,
   });
   const held = () => store.getState().byId;
@@ -50,7 +48,7 @@ export function createConversations(
       const { fresh, nextCursor } = await fetchPages(pageCount, null);
       // The list leaves out a conversation in which nothing is written yet.
       const open = Object.values(held()).filter(({ id }) => isOpen(id));
-      store.setState({ byId: indexed([...open, ...fresh]), isListed: true, nextCursor });
+      store.setState({ byId: indexed([...open, ...fresh]), nextCursor });
       return null;
     },
 

@@ -1,50 +1,40 @@
 import type { Business } from '@driver-alert/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { useStore } from 'zustand';
-import { useAccount, useEndpoint } from '../../../runtime';
+import { UNLISTED, useAccount, useEndpoint, type BusinessDraft } from '../../../runtime';
 import { NotLoaded, Screen } from '../../../ui';
-import { DraftScreen, StillSavingScreen, useDraftSave, useIsStillSaving } from '../../photos';
+import { DraftScreen, StillSavingScreen, useDraftEditor, useIsStillSaving } from '../../listings';
 import { BusinessFields } from './BusinessFields';
-import { useBusinessForm, type BusinessValues } from './useBusinessForm';
+import { blankDraft, businessForm, toDraft, type BusinessValues } from './businessForm';
 
 function BusinessEditor({ business }: { business: Business | null }) {
-  const { businessDraft, outbox } = useAccount();
-  const form = useBusinessForm(business);
-  const hasDraft = useStore(businessDraft.store, ({ draft }) => draft !== null);
-
-  const save = useDraftSave<BusinessValues>(
-    form.getValues('id'),
-    business ? 'Changes saved' : 'Your business is on the map',
-    ({ id, ...fields }, [photoUrl = null]) => {
+  const { device, drafts, outbox } = useAccount();
+  const { form, ...editor } = useDraftEditor<BusinessDraft, BusinessValues>({
+    shelf: drafts.businesses,
+    draftKey: business?.id ?? UNLISTED,
+    untouched: business ? toDraft(business) : blankDraft(device.newId()),
+    resolver: zodResolver(businessForm),
+    write({ id, ...fields }, [photoUrl = null]) {
       const body = { ...fields, photoUrl };
       return business
         ? outbox.submit('updateBusiness', { params: { id: business.id }, body }, { id })
         : outbox.submit('createBusiness', { body: { id, ...body } }, { id });
     },
-  );
-
-  const submit = form.handleSubmit((values) =>
-    save.mutate(values, { onSuccess: () => router.dismissTo('/my-business') }),
-  );
-
+    published: 'Your business is on the map',
+    onSaved: () => router.dismissTo('/my-business'),
+  });
   return (
-    <DraftScreen
-      title={business ? 'Edit business' : 'New business'}
-      saveLabel={business ? 'Save' : 'Publish'}
-      save={save}
-      fieldErrors={form.formState.errors}
-      onSave={() => void submit()}
-      onDiscard={hasDraft ? businessDraft.discard : undefined}
-    >
+    <DraftScreen title={business ? 'Edit business' : 'New business'} {...editor}>
       <BusinessFields form={form} isTracked={business?.trackingOn ?? false} />
     </DraftScreen>
   );
 }
 
 export function BusinessEditorScreen() {
+  const { drafts } = useAccount();
   const query = useEndpoint('getMyBusiness', {});
-  const draftId = useStore(useAccount().businessDraft.store, ({ draft }) => draft?.id);
-  if (useIsStillSaving(draftId)) return <StillSavingScreen title="My business" />;
+  const isStillSaving = useIsStillSaving(drafts.businesses, query.data?.business?.id ?? UNLISTED);
+  if (isStillSaving) return <StillSavingScreen title="My business" />;
   if (query.data) return <BusinessEditor business={query.data.business} />;
   return (
     <Screen title="My business">

@@ -1,10 +1,12 @@
-import { BUSINESS_CATEGORIES, BUSINESS_KINDS } from '@driver-alert/core';
-import { useController } from 'react-hook-form';
-import { ChipChoice, Field, FormTextField, Segmented } from '../../../ui';
+import type { Place } from '@driver-alert/contract';
+import { BUSINESS_CATEGORIES, BUSINESS_KINDS, type LatLng } from '@driver-alert/core';
+import type { UseFormReturn } from 'react-hook-form';
+import { useAccount, type BusinessDraft } from '../../../runtime';
+import { ChipChoice, Field, FormTextField, Segmented, useFormField } from '../../../ui';
+import { PlaceField } from '../../listings';
 import { PhotoField } from '../../photos';
+import type { BusinessValues } from './businessForm';
 import { HoursField } from './HoursField';
-import { PlaceField } from './PlaceField';
-import type { BusinessForm } from './useBusinessForm';
 
 const CATEGORIES = BUSINESS_CATEGORIES.map((value) => ({
   value,
@@ -15,29 +17,32 @@ const MOBILITY = [
   { value: true, label: 'Mobile' },
 ];
 
-export function BusinessFields({ form, isTracked }: { form: BusinessForm; isTracked: boolean }) {
-  const { control, setValue } = form;
-  const category = useController({ control, name: 'category' });
-  const point = useController({ control, name: 'point' });
-  const { value: isMobile, onChange: setIsMobile } = useController({
-    control,
-    name: 'isMobile',
-  }).field;
-  const { value: photos, onChange: setPhotos } = useController({ control, name: 'photos' }).field;
-  const { value: openings, onChange: setOpenings } = useController({
-    control,
-    name: 'openings',
-  }).field;
+/** A named place stands for where it is, and may be the business's neighbour. */
+const addressOf = ({ category, name, detail }: Place) =>
+  ['address', 'street', 'intersection'].includes(category) ? name : detail;
+
+interface BusinessFieldsProps {
+  form: UseFormReturn<BusinessDraft, unknown, BusinessValues>;
+  isTracked: boolean;
+}
+
+export function BusinessFields({ form, isTracked }: BusinessFieldsProps) {
+  const { control, getValues, setValue } = form;
+  const { api } = useAccount();
+  const location = useFormField(control, 'location');
+  const { value: isMobile, onChange: setIsMobile } = useFormField(control, 'isMobile');
+
+  /** A pin fills in only a blank address. After that it just moves the marker to the right door. */
+  async function place(point: LatLng, found?: Place) {
+    location.onChange(point);
+    const near = found ?? (await api('describePoint', { query: point }).catch(() => null))?.place;
+    if (near && (found || getValues('address') === '')) setValue('address', addressOf(near));
+  }
+
   return (
     <>
       <FormTextField control={control} name="name" label="Name" autoCapitalize="words" />
-      <ChipChoice
-        label="Category"
-        options={CATEGORIES}
-        value={category.field.value}
-        error={category.fieldState.error?.message}
-        onChange={category.field.onChange}
-      />
+      <ChipChoice label="Category" options={CATEGORIES} {...useFormField(control, 'category')} />
       <Field
         label="Fixed or mobile"
         hint={isMobile ? 'Its marker follows you while you share your live location.' : undefined}
@@ -52,13 +57,11 @@ export function BusinessFields({ form, isTracked }: { form: BusinessForm; isTrac
       {!(isMobile && isTracked) && (
         <PlaceField
           label={isMobile ? 'Usual spot' : 'Location'}
-          point={point.field.value}
-          error={point.fieldState.error?.message}
-          onChange={point.field.onChange}
-          onAddress={(address) => setValue('address', address)}
+          {...location}
+          onChange={(point, found) => void place(point, found)}
         />
       )}
-      {!isMobile && point.field.value && (
+      {!isMobile && location.value && (
         <FormTextField
           control={control}
           name="address"
@@ -67,8 +70,8 @@ export function BusinessFields({ form, isTracked }: { form: BusinessForm; isTrac
           autoComplete="street-address"
         />
       )}
-      <HoursField openings={openings} onChange={setOpenings} />
-      <PhotoField photos={photos} limit={1} onChange={setPhotos} />
+      <HoursField {...useFormField(control, 'openings')} />
+      <PhotoField limit={1} {...useFormField(control, 'photos')} />
     </>
   );
 }

@@ -17,7 +17,7 @@ import {
   TextField,
 } from '../../../ui';
 import { isAllDay, WEEK } from '../words';
-import { USUAL_OPENING } from './useBusinessForm';
+import { USUAL_OPENING } from './businessForm';
 
 const MAX_OPENINGS_PER_DAY = 3;
 
@@ -56,12 +56,10 @@ function OpeningFields({ typed, showsErrors, onChange, onRemove }: OpeningFields
         </Column>
       ))}
       {onRemove && (
-        <IconButton
-          label="Remove these hours"
-          icon={IconX}
-          style={styles.remove}
-          onPress={onRemove}
-        />
+        // A blank label keeps it level with the inputs.
+        <Field label=" ">
+          <IconButton label="Remove these hours" icon={IconX} onPress={onRemove} />
+        </Field>
       )}
     </Row>
   );
@@ -162,7 +160,5 @@ export function DaySheet({ day, title, openings, onClose }: DaySheetProps) {
 
 const styles = StyleSheet.create({
   opening: { alignItems: 'flex-start' },
-  // Level with the inputs, under their labels.
-  remove: { marginTop: space.xxl - 2 },
   days: { columnGap: space.sm },
 });

@@ -5,11 +5,11 @@ import { describeDay, WEEK } from '../words';
 import { DaySheet } from './DaySheet';
 
 interface HoursFieldProps {
-  openings: Hours[];
+  value: Hours[];
   onChange: (openings: Hours[]) => void;
 }
 
-export function HoursField({ openings, onChange }: HoursFieldProps) {
+export function HoursField({ value: openings, onChange }: HoursFieldProps) {
   const { locale } = useDevice();
 
   async function edit(day: number, name: string) {
@@ -26,7 +26,7 @@ export function HoursField({ openings, onChange }: HoursFieldProps) {
           <ListRow
             key={day}
             title={name}
-            detail={describeDay(openings, day, locale)}
+            value={describeDay(openings, day, locale)}
             chevron
             onPress={() => void edit(day, name)}
           />

@@ -1,9 +1,8 @@
 import IconCloudUpload from '@tabler/icons-react-native/IconCloudUpload';
-import { useIsMutating } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { Banner, Button, Column, confirm, EmptyState, goBack, Screen } from '../../ui';
-import { ADDING_PHOTOS } from './PhotoField';
+import { Banner, Button, Column, confirm, EmptyState, goBack, Screen, Text } from '../../ui';
+import { useIsAddingPhotos } from '../photos';
 import { UploadProgress } from './UploadProgress';
 
 const DISCARD_QUESTION = {
@@ -15,9 +14,9 @@ const DISCARD_QUESTION = {
 
 interface DraftScreenProps {
   title: string;
-  saveLabel: string;
-  save: { isPending: boolean; error: Error | null; progress: number | null };
-  fieldErrors: object;
+  isNew: boolean;
+  saving: { isPending: boolean; error: Error | null; progress: number | null };
+  wrongFields: string[];
   onSave: () => void;
   /** Left out while nothing has been entered. */
   onDiscard?: () => void;
@@ -26,8 +25,8 @@ interface DraftScreenProps {
 
 /** The frame of an editor that keeps a draft, and uploads its photos on saving. */
 export function DraftScreen(props: DraftScreenProps) {
-  const { title, saveLabel, save, fieldErrors, onSave, onDiscard, children } = props;
-  const isAddingPhotos = useIsMutating(ADDING_PHOTOS) > 0;
+  const { title, isNew, saving, wrongFields, onSave, onDiscard, children } = props;
+  const isAddingPhotos = useIsAddingPhotos();
 
   async function askAndDiscard() {
     if (!(await confirm(DISCARD_QUESTION))) return;
@@ -35,12 +34,6 @@ export function DraftScreen(props: DraftScreenProps) {
     goBack();
   }
 
-  // The field itself may have scrolled out of view.
-  const wrong = Object.keys(fieldErrors).map((name) => (name === 'point' ? 'location' : name));
-  const trouble =
-    wrong.length > 0
-      ? `Check the ${wrong.join(', ').replace(/, (?=\w+$)/, ' and ')}.`
-      : save.error && `${save.error.message} Your draft is kept.`;
   return (
     <Screen
       title={title}
@@ -49,18 +42,27 @@ export function DraftScreen(props: DraftScreenProps) {
           <Button
             label="Discard"
             kind="plain"
-            disabled={save.isPending}
+            disabled={saving.isPending}
             onPress={() => void askAndDiscard()}
           />
         )
       }
       footer={
         <>
-          {!!trouble && <Banner tone="danger" text={trouble} />}
-          <UploadProgress progress={save.progress} />
+          {wrongFields.length > 0 ? (
+            // The field itself may have scrolled out of view.
+            <Text variant="caption" color="danger" centred>
+              Check the {wrongFields.join(', ').replace(/, (?=\w+$)/, ' and ')}.
+            </Text>
+          ) : (
+            saving.error && (
+              <Banner tone="danger" text={`${saving.error.message} Your draft is kept.`} />
+            )
+          )}
+          <UploadProgress progress={saving.progress} />
           <Button
-            label={saveLabel}
-            busy={save.isPending}
+            label={isNew ? 'Publish' : 'Save'}
+            busy={saving.isPending}
             disabled={isAddingPhotos}
             onPress={() => {
               Keyboard.dismiss();
@@ -71,7 +73,7 @@ export function DraftScreen(props: DraftScreenProps) {
       }
     >
       {/* A change during the save would be lost with the draft. */}
-      <Column gap="xl" style={save.isPending && { pointerEvents: 'none', opacity: 0.5 }}>
+      <Column gap="xl" style={saving.isPending && { pointerEvents: 'none', opacity: 0.5 }}>
         {children}
       </Column>
     </Screen>
