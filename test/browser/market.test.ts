@@ -1,6 +1,12 @@
 import { movePoint } from '@driver-alert/core';
-import { askAbout, say, sell } from '../server/support/market';
+import { PER_REPLY } from '@driver-alert/server/limits';
+import { askAbout, flag, say, sell } from '../server/support/market';
 import { expect, test } from './support';
+
+// Pages so short that each list here has to load a second.
+const usualLimits = { ...PER_REPLY };
+test.beforeAll(() => Object.assign(PER_REPLY, { itemsInList: 2, conversations: 1 }));
+test.afterAll(() => Object.assign(PER_REPLY, usualLimits));
 
 test('a draft outlasts a failed upload and a restart, and its item can be edited and deleted', async ({
   town,
@@ -40,7 +46,23 @@ test('a draft outlasts a failed upload and a restart, and its item can be edited
   await expect(carla.text('photos come from the library')).toBeVisible();
   await expect(carla.button('Camera')).toBeHidden();
   await carla.tap('Publish');
+  await expect(carla.text('1 / 3')).toBeVisible();
   await carla.screenshot('item-gallery');
+
+  await carla.tap('Road bike, photo 1');
+  await carla.tap('Show photo 2');
+  await expect(carla.text('2 of 3')).toBeVisible();
+  await carla.screenshot('photo-viewer');
+  const { width, height } = page.viewportSize();
+  const photo = page.getByRole('img', { name: 'Photo 2', exact: true });
+  const zoom = async () => (await photo.boundingBox()).width / width;
+  // On a loaded machine, two taps can come too far apart to be a double one.
+  await expect(async () => {
+    await page.mouse.dblclick(width / 2, height / 2);
+    await expect.poll(zoom, { timeout: 3000 }).toBeCloseTo(3);
+  }).toPass();
+  await carla.tap('Back');
+
   await carla.tap('Edit');
   const [listed] = await myItems();
   expect(listed.priceCents).toBe(120_050);
@@ -53,6 +75,11 @@ test('a draft outlasts a failed upload and a restart, and its item can be edited
   await expect(carla.text(/^Free$/)).toBeVisible();
   expect((await myItems())[0].photoUrls[0]).toBe(listed.photoUrls[2]);
 
+  await carla.tap('Edit');
+  await expect(carla.text('Edit item')).toBeVisible();
+  await carla.tap('Mark sold');
+  await expect(carla.button('List again')).toBeVisible();
+  await carla.screenshot('item-editor-end');
   await carla.tap('Delete item');
   await carla.tap('Delete');
   await expect.poll(myItems).toEqual([]);
@@ -75,6 +102,7 @@ test('the list goes by distance, and narrows by keyword, category, price and rad
   await ana.page.getByLabel('Search items').fill('CAFE ');
   await expect(titles).toHaveText(['Café table']);
   await ana.page.getByRole('checkbox', { name: 'Tools' }).click();
+  await ana.screenshot('market-no-match');
   await ana.tap('Show everything');
 
   await ana.tap('Within 25 km');
@@ -82,16 +110,26 @@ test('the list goes by distance, and narrows by keyword, category, price and rad
   await ana.page.getByLabel('Lowest price').fill('25,50');
   await ana.expectAccessible();
   await ana.screenshot('market-filters');
+  await ana.setLink('offline');
   await ana.tap('Show items');
+  await expect(ana.text("This will load once you're connected.")).toBeVisible();
+  await ana.screenshot('market-offline');
+  await ana.setLink('online');
   await expect(titles).toHaveText(['Café table']);
+  await expect(ana.button('From €25.50')).toBeVisible();
 });
 
 test('with notifications refused a message shows in the app, and its sender can be blocked', async ({
   town,
 }) => {
+  const seller = await town.person('Carla');
+  const desk = await sell(seller, town.at('B'));
+  for (const name of ['Ana', 'Diego']) {
+    await say(seller, await askAbout(await town.person(name), desk), `Hello ${name}`);
+  }
   const carla = await town.phone('Carla', { permissions: { notifications: 'denied' } });
   const bruno = await town.person('Bruno');
-  const thread = await askAbout(bruno, await sell(carla, town.at('B')));
+  const thread = await askAbout(bruno, desk);
   await say(bruno, thread, '<b>Half</b> the price?');
   await expect(carla.text('<b>Half</b> the price?')).toBeVisible();
   await carla.tap('Open');
@@ -105,14 +143,20 @@ test('with notifications refused a message shows in the app, and its sender can 
   await expect(carla.text('· Sent')).toBeVisible();
 
   await carla.tap('More');
+  await carla.screenshot('thread-menu');
   await carla.tap('Block user');
   await carla.tap('Block');
   await expect(carla.text('You blocked Bruno.')).toBeVisible();
   await expect(say(bruno, thread)).rejects.toThrow();
+  await carla.screenshot('thread-closed');
 
+  await carla.tap('Back');
+  await carla.tap('Chats');
+  await expect(carla.text(/^You: /)).toHaveText(['You: No.', 'You: Hello Diego', 'You: Hello Ana']);
   await carla.tap('Back');
   await carla.tap('Settings');
   await carla.tap('Blocked users');
+  await carla.screenshot('blocked');
   await carla.tap('Unblock');
   await expect(carla.text("You haven't blocked anyone")).toBeVisible();
   await carla.expectAccessible();
@@ -138,7 +182,8 @@ test('a flagged listing is removed by a moderator, and its seller is told', asyn
   await marta.screenshot('review');
   await marta.tap('Remove');
   await marta.page.getByLabel('Note').fill('Not a real desk');
-  await marta.tap('Confirm');
+  await marta.screenshot('decision');
+  await marta.tap('Remove item');
   await expect(marta.text('Nothing to review')).toBeVisible();
   await marta.page.getByRole('radio', { name: 'Decided' }).click();
   await expect(marta.page.getByRole('article')).toContainText(/trust -5.*Removed by Marta/);
@@ -148,4 +193,12 @@ test('a flagged listing is removed by a moderator, and its seller is told', asyn
   await carla.screenshot('inbox');
   const ana = await town.person('Ana');
   await expect(ana.call('getItem', { params: item })).rejects.toMatchObject({ status: 404 });
+
+  await test.step("a flagged user's case shows what they wrote", async () => {
+    await say(carla, await askAbout(carla, await sell(ana, town.at('B'))), 'Or else.');
+    await flag(ana, 'user', carla, 'Harassment');
+    await marta.page.getByRole('radio', { name: 'Waiting' }).click();
+    await expect(marta.page.getByRole('article')).toContainText(/Harassment.*Or else\.Carla/);
+    await marta.screenshot('review-user');
+  });
 });

@@ -16,6 +16,7 @@ import {
 } from '../../ui';
 import { CaseSubject } from './CaseSubject';
 import { DECISIONS, DecisionSheet } from './DecisionSheet';
+import { Exchange } from './Exchange';
 
 const NEXT_ACTIONS: Record<Standing, ModerationAction[]> = {
   visible: ['hide', 'remove'],
@@ -44,6 +45,7 @@ export function CaseCard({ subject, nowMs }: { subject: ModerationCase; nowMs: n
   const isDeleted = !(subject.targetType === 'user'
     ? owner
     : (subject.hazard ?? subject.item ?? subject.business));
+  const byline = subject.targetType === 'user' ? 'Trust' : `${owner?.displayName ?? ''} · trust`;
   const choices = [
     ...(isOpen ? (['dismiss'] as const) : []),
     ...(isDeleted ? [] : NEXT_ACTIONS[standing]),
@@ -57,12 +59,15 @@ export function CaseCard({ subject, nowMs }: { subject: ModerationCase; nowMs: n
     <Card role="article">
       <CaseSubject subject={subject} />
       <Row gap="sm" wrap>
-        <Tag label={owner ? `${owner.displayName} · trust ${owner.trustScore}` : 'Deleted user'} />
+        <Tag label={owner ? `${byline} ${owner.trustScore}` : 'Deleted user'} />
         {standing === 'hidden' && <Tag label="Hidden" tone="warning" />}
         {standing === 'removed' && !isDeleted && <Tag label="Removed" tone="danger" />}
       </Row>
-      {flags.map(({ id, reason, createdAt }) => (
-        <LogLine key={id} icon={IconFlag} text={reason} age={ageOf(createdAt)} />
+      {flags.map(({ id, reason, createdAt, messages }) => (
+        <Column key={id} gap="sm">
+          <LogLine icon={IconFlag} text={reason} age={ageOf(createdAt)} />
+          {owner && <Exchange messages={messages} flaggedName={owner.displayName} />}
+        </Column>
       ))}
       {actions.map(({ id, action, moderatorName, note, createdAt }) => (
         <LogLine

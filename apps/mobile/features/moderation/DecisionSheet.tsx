@@ -1,7 +1,7 @@
 import { LIMITS, type FlagTarget, type ModerationAction } from '@driver-alert/contract';
 import { useState, type ComponentProps } from 'react';
 import { useDevice, useWrite } from '../../runtime';
-import { Banner, Button, Sheet, showOutcome, TextField } from '../../ui';
+import { Banner, Button, Sheet, showOutcome, Text, TextField } from '../../ui';
 
 interface Decision {
   label: string;
@@ -57,6 +57,7 @@ export function DecisionSheet({
   const moderate = useWrite('moderate');
   const [note, setNote] = useState('');
   const { label, done, effect, effectOnUser = effect } = DECISIONS[action];
+  const object = action === 'dismiss' ? 'flags' : targetType;
 
   const decide = () =>
     moderate.mutate(
@@ -71,11 +72,20 @@ export function DecisionSheet({
 
   return (
     <Sheet
-      title={action === 'dismiss' ? 'Dismiss the flags?' : `${label} this ${targetType}?`}
-      subtitle={targetType === 'user' ? effectOnUser : effect}
+      title={`${label} the ${object}?`}
       onClose={onClose}
-      footer={<Button label="Confirm" busy={moderate.isPending} onPress={decide} />}
+      footer={
+        <Button
+          label={`${label} ${object}`}
+          kind={action === 'remove' ? 'danger' : 'primary'}
+          busy={moderate.isPending}
+          onPress={decide}
+        />
+      }
     >
+      <Text variant="detail" color="muted">
+        {targetType === 'user' ? effectOnUser : effect}
+      </Text>
       <TextField
         label="Note"
         hint={

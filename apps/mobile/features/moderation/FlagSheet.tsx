@@ -1,7 +1,16 @@
 import { flagReasonSchema, type FlagTarget } from '@driver-alert/contract';
 import { useState } from 'react';
 import { useDevice, useWrite } from '../../runtime';
-import { Banner, Button, ChipChoice, presentSheet, Sheet, showOutcome, TextField } from '../../ui';
+import {
+  Banner,
+  Button,
+  ChipChoice,
+  presentSheet,
+  Sheet,
+  showOutcome,
+  Text,
+  TextField,
+} from '../../ui';
 
 const WORDS: Record<FlagTarget['targetType'], { title: string; reasons: string[] }> = {
   report: { title: 'Flag this report', reasons: ['Never there', 'Wrong type', 'Spam'] },
@@ -20,7 +29,9 @@ function FlagSheet({ target, onClose }: { target: FlagTarget; onClose: () => voi
   const [details, setDetails] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const { title, reasons } = WORDS[target.targetType];
+  const task = target.targetType === 'user' ? 'read your last messages with them' : 'look at it';
   const reason = flagReasonSchema.safeParse([chosen, details.trim()].filter(Boolean).join(': '));
+  const error = wasSubmitted ? reason.error?.issues[0]?.message : undefined;
 
   function submit() {
     setWasSubmitted(true);
@@ -39,22 +50,26 @@ function FlagSheet({ target, onClose }: { target: FlagTarget; onClose: () => voi
   return (
     <Sheet
       title={title}
-      subtitle="A moderator will look at it. Nobody is told who asked."
       onClose={onClose}
       footer={<Button label="Send to moderators" busy={flag.isPending} onPress={submit} />}
     >
+      <Text variant="detail" color="muted">
+        A moderator will {task}. Nobody is told who asked.
+      </Text>
       <ChipChoice
         label="Reason"
         options={reasons.map((label) => ({ label, value: label }))}
         value={chosen}
+        error={details.trim() ? undefined : error}
         onChange={setChosen}
       />
       <TextField
         label="Details"
+        placeholder="Optional"
         multiline
         value={details}
         onChangeText={setDetails}
-        error={wasSubmitted ? reason.error?.issues[0]?.message : undefined}
+        error={details.trim() ? error : undefined}
       />
       {flag.error && <Banner tone="danger" text={flag.error.message} />}
     </Sheet>
