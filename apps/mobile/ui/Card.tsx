@@ -9,7 +9,7 @@ import { themedStyles, useColors } from './useTheme';
 
 export function Card({ overMap, style, ...rest }: ViewProps & { overMap?: boolean }) {
   const styles = useStyles();
-  return <View {...rest} style={[styles.card, overMap && floating, style]} />;
+  return <View {...rest} style={[styles.card, overMap && styles.overMap, style]} />;
 }
 
 interface BannerProps {
@@ -50,6 +50,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.lg,
     backgroundColor: colors.surface,
   },
+  overMap: { ...floating, backgroundColor: colors.raised },
   banner: { minHeight: touch.rest, paddingHorizontal: space.md, borderRadius: radius.md },
   bannerText: { flexGrow: 1, flexShrink: 1, paddingVertical: space.sm },
 }));

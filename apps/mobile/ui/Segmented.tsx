@@ -1,8 +1,11 @@
 import { View } from 'react-native';
 import { Text } from './Text';
-import { radius } from './theme';
+import { radius, space } from './theme';
 import { Touchable } from './Touchable';
 import { themedStyles } from './useTheme';
+
+/** Four choices still share a small phone's line. */
+const MAX_LABEL_SCALE = 1.3;
 
 interface SegmentedProps<Value> {
   label: string;
@@ -26,7 +29,12 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
             onPress={() => onChange(option.value)}
             style={[styles.segment, chosen && styles.chosen]}
           >
-            <Text variant="label" color={chosen ? 'accent' : 'text'} centred>
+            <Text
+              variant="label"
+              color={chosen ? 'accent' : 'text'}
+              centred
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            >
               {option.label}
             </Text>
           </Touchable>
@@ -46,7 +54,7 @@ const useStyles = themedStyles((colors) => ({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: 2,
+    paddingHorizontal: space.xs,
     borderWidth: 1,
     borderColor: 'transparent',
     borderRadius: radius.md,

@@ -1,17 +1,24 @@
 import type { Conversation, Message } from '@driver-alert/contract';
 import { formatAge } from '@driver-alert/core';
+import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
 import IconMessageCircle from '@tabler/icons-react-native/IconMessageCircle';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useStore } from 'zustand';
 import { threadPath, useAccount, useNowMs, useUser, writesTo } from '../../runtime';
-import { CountBadge, EmptyState, NewsRow, RowList, Screen } from '../../ui';
+import { CountBadge, EmptyState, Icon, NewsRow, RowList, Screen } from '../../ui';
 import { ThreadPicture } from './ThreadHeading';
 import { describeSubject } from './words';
 
 interface Summary extends Conversation {
   preview: string;
   timeMs: number;
+  isRefused?: boolean;
+}
+
+function badgeOf({ unreadCount, isRefused }: Summary) {
+  if (unreadCount > 0) return <CountBadge count={unreadCount} />;
+  return isRefused && <Icon icon={IconAlertCircle} size={20} color="danger" />;
 }
 
 const ConversationRow = ({ summary, nowMs }: { summary: Summary; nowMs: number }) => (
@@ -21,7 +28,7 @@ const ConversationRow = ({ summary, nowMs }: { summary: Summary; nowMs: number }
     age={formatAge(nowMs - summary.timeMs)}
     subject={describeSubject(summary)}
     text={summary.preview}
-    badge={summary.unreadCount > 0 && <CountBadge count={summary.unreadCount} />}
+    badge={badgeOf(summary)}
     onPress={() => router.push(threadPath(summary.id))}
   />
 );
@@ -39,12 +46,11 @@ function useSummaries(): Summary[] {
     .flatMap((conversation) => {
       const { id, lastMessage } = conversation;
       const write = unsent.findLast(({ request }) => request.params.id === id);
-      if (write)
-        return {
-          ...conversation,
-          preview: `Unsent: ${write.request.body.text}`,
-          timeMs: write.queuedAtMs,
-        };
+      if (write) {
+        const isRefused = 'reason' in write;
+        const preview = `${isRefused ? 'Not sent' : 'Unsent'}: ${write.request.body.text}`;
+        return { ...conversation, preview, timeMs: write.queuedAtMs, isRefused };
+      }
       if (!lastMessage) return [];
       return {
         ...conversation,
