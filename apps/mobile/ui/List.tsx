@@ -26,7 +26,8 @@ export function Section({ title, footnote, children }: SectionProps) {
         </Text>
       )}
       <View style={styles.card}>
-        <View style={styles.rows}>{children}</View>
+        {children}
+        <View style={styles.lastLine} />
       </View>
       {footnote !== undefined && (
         <Text variant="caption" color="muted" style={styles.aside}>
@@ -179,8 +180,8 @@ export function NewsRow({ title, age, subject, text, badge, ...frame }: NewsRowP
 const useStyles = themedStyles((colors) => ({
   aside: { paddingHorizontal: space.lg },
   card: { borderRadius: radius.lg, backgroundColor: colors.surface, overflow: 'hidden' },
-  // Each row draws the line under it; this pushes the last one out of the card.
-  rows: { marginBottom: -2 * StyleSheet.hairlineWidth },
+  // Each row draws the line under it; this covers the last one.
+  lastLine: { height: 1, marginTop: -1, backgroundColor: colors.surface },
   row: { paddingLeft: space.lg },
   leading: { paddingVertical: space.sm },
   ruled: {
