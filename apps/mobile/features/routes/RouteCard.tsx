@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useAccount, useFormatDistance } from '../../runtime';
 import { radius, Row, space, Tag, Text, themedStyles, Touchable } from '../../ui';
+import { pathOf } from './pathOf';
 
 /** "No hazards" is said only once it is known to be true. */
 function HazardCount({ path }: { path: Path }) {
@@ -23,14 +24,13 @@ function HazardCount({ path }: { path: Path }) {
 
 interface RouteCardProps {
   route: Route;
-  path: Path;
   isChosen: boolean;
   /** The only route has the whole width, and lies in one line. */
   isAlone: boolean;
   onPress: () => void;
 }
 
-export function RouteCard({ route, path, isChosen, isAlone, onPress }: RouteCardProps) {
+export function RouteCard({ route, isChosen, isAlone, onPress }: RouteCardProps) {
   const styles = useStyles();
   const formatDistance = useFormatDistance();
   return (
@@ -47,7 +47,7 @@ export function RouteCard({ route, path, isChosen, isAlone, onPress }: RouteCard
         {formatDistance(route.distanceM)}
       </Text>
       <Row gap="xs" wrap style={styles.tags}>
-        <HazardCount path={path} />
+        <HazardCount path={pathOf(route)} />
         {route.delayS > 0 && <Tag label={`+${formatDuration(route.delayS)} crash`} tone="danger" />}
         {route.hasTolls && <Tag label="Toll" tone="warning" />}
         {route.hasHighways && <Tag label="Highway" />}

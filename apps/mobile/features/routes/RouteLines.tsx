@@ -1,5 +1,5 @@
 import { MAP_IMAGES, MAP_LAYERS } from '@driver-alert/contract';
-import { formatDuration, hazardsOnPath, measurePath, type Route } from '@driver-alert/core';
+import { formatDuration, hazardsOnPath, type Route } from '@driver-alert/core';
 import type { Feature } from 'geojson';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -8,6 +8,7 @@ import { useAccount } from '../../runtime';
 import { PALETTES, useThemeName } from '../../ui';
 import { DESTINATION_PIN, LABEL_FONT, MapSource, toPointFeatures } from '../map';
 import { labelSpots } from './labelSpots';
+import { pathOf } from './pathOf';
 import { toLineFeatures } from './routeFeatures';
 
 const LINE_COLORS = {
@@ -86,15 +87,16 @@ function useTimeLabels(routes: readonly Route[], chosenIndex: number) {
   );
   const spots = useMemo(() => {
     if (!hazards) return [];
-    const paths = routes.map(({ polyline }) => measurePath(polyline));
+    const paths = routes.map(pathOf);
     const pins = paths.flatMap((path) => hazardsOnPath(path, hazards));
     return labelSpots(paths, pins);
   }, [routes, hazards]);
   return useMemo(
     () =>
-      spots.map((spot, index) => {
-        const label = formatDuration(routes[index]!.durationS);
-        return { ...spot, index, label, isChosen: index === chosenIndex };
+      routes.flatMap(({ durationS }, index) => {
+        const spot = spots[index];
+        const isChosen = index === chosenIndex;
+        return spot ? { ...spot, index, isChosen, label: formatDuration(durationS) } : [];
       }),
     [spots, routes, chosenIndex],
   );

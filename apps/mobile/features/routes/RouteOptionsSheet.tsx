@@ -1,4 +1,4 @@
-import { bboxOf, measurePath, type Destination } from '@driver-alert/core';
+import { bboxOf, type Destination } from '@driver-alert/core';
 import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconWifiOff from '@tabler/icons-react-native/IconWifiOff';
@@ -9,6 +9,7 @@ import { ROUTE_FAILURES, useAccount, useSetting, type RouteFailure } from '../..
 import { Banner, Button, Chip, Loading, Row, Sheet } from '../../ui';
 import { useRouteFrame } from '../map';
 import { ClosedOnArrival } from './ClosedOnArrival';
+import { pathOf } from './pathOf';
 import { RouteCard } from './RouteCard';
 import { StartButtons } from './StartButtons';
 import { useFormatArrival } from './useFormatArrival';
@@ -51,7 +52,7 @@ export function RouteOptionsSheet({ destination }: { destination: Destination })
   const chosen = routes[chosenIndex];
 
   const frame = useMemo(() => {
-    const paths = routes.map(({ polyline }) => measurePath(polyline));
+    const paths = routes.map(pathOf);
     const points = paths.flatMap(({ segments }) => segments.map(({ to }) => to));
     return { box: bboxOf([whereabouts.getState().here, destination, ...points]), routes: paths };
   }, [routes, destination, whereabouts]);
@@ -85,7 +86,6 @@ export function RouteOptionsSheet({ destination }: { destination: Destination })
             <RouteCard
               key={route.id}
               route={route}
-              path={frame.routes[index]!}
               isChosen={route === chosen}
               isAlone={routes.length === 1}
               onPress={() => drive.chooseRoute(index)}

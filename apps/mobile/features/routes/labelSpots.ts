@@ -8,15 +8,17 @@ const keyOf = ({ from, to }: Path['segments'][number]) =>
   [from.lat, from.lng, to.lat, to.lng].join();
 
 /** Evenly spaced points of a path, each with the key of the stretch of road that it lies on. */
-const spotsOn = (path: Path) =>
-  Array.from({ length: SPOTS_TRIED + 1 }, (_, index) => {
-    const alongM = (path.lengthM * index) / SPOTS_TRIED;
-    const { lat, lng } = pointAlong(path, alongM);
-    return {
-      point: { lat, lng },
-      key: keyOf(path.segments.findLast(({ startM }) => startM <= alongM)!),
-    };
-  });
+function spotsOn(path: Path) {
+  const stepM = path.lengthM / SPOTS_TRIED || 1;
+  const spots: { point: LatLng; key: string }[] = [];
+  for (const segment of path.segments) {
+    while (spots.length * stepM <= segment.startM + segment.lengthM) {
+      const { lat, lng } = pointAlong(path, spots.length * stepM);
+      spots.push({ point: { lat, lng }, key: keyOf(segment) });
+    }
+  }
+  return spots;
+}
 
 /**
  * Where each route's label goes: clear of both ends, the pins and the other labels, and
@@ -39,7 +41,8 @@ export function labelSpots(paths: readonly Path[], pins: readonly LatLng[] = [])
       const sharers = roads.filter((road) => road.has(key)).length;
       return { point, room, rank: room < extentM ? roads.length + 1 : sharers };
     });
-    placed.push(rated.sort((a, b) => a.rank - b.rank || b.room - a.room)[0]!.point);
+    const best = rated.reduce((a, b) => ((a.rank - b.rank || b.room - a.room) <= 0 ? a : b));
+    placed.push(best.point);
   }
   return placed;
 }
