@@ -39,11 +39,13 @@ export function presentSheet<Answer = never>(
 /** Mounted once, inside every provider that a sheet may need. Its sheets go when it does. */
 export function ModalSheets() {
   const styles = useStyles();
-  const { top: notch } = useSafeAreaInsets();
+  const { top: notch, bottom: homeBar } = useSafeAreaInsets();
   const sheets = useStore(openSheets);
   useEffect(() => () => openSheets.getState().forEach((sheet) => sheet.dismiss()), []);
   const front = sheets.at(-1);
   if (!front) return null;
+  // A tap that is meant to put the keyboard away must not lose what was typed.
+  const onPressOutside = () => (Keyboard.isVisible() ? Keyboard.dismiss() : front.dismiss());
   return (
     <Modal
       transparent
@@ -56,9 +58,11 @@ export function ModalSheets() {
       <GestureHandlerRootView>
         <KeyboardAvoidingView
           behavior="padding"
+          // A sheet keeps room for the home bar, which the keyboard covers.
+          keyboardVerticalOffset={Math.min(0, space.md - homeBar)}
           style={[styles.scrim, { paddingTop: notch + space.lg }]}
         >
-          <Pressable aria-hidden tabIndex={-1} onPress={front.dismiss} style={styles.outside} />
+          <Pressable aria-hidden tabIndex={-1} onPress={onPressOutside} style={styles.outside} />
           {sheets.map((sheet) => (
             <View key={sheet.key} style={sheet === front ? styles.front : styles.behind}>
               {sheet.content}

@@ -95,7 +95,7 @@ export function showToast(
 
 /** Says that a write is done or, if it has no reply yet, that it waits in the outbox. */
 export function showOutcome(done: string, reply: object | null): void {
-  showToast(reply ? done : "It will be sent once you're connected");
+  showToast(reply ? done : "It will be sent once you're connected", { topic: 'outcome' });
 }
 
 /** Says what failed, and why. */

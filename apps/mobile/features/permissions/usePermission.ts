@@ -15,8 +15,8 @@ export function usePermission(name: PermissionName) {
 
     async function ask() {
       if (current() !== 'undetermined') return current() === 'granted';
-      const { question: title, reason: message } = PERMISSION_WORDS[name];
-      const question = { title, message, confirmLabel: 'Continue', cancelLabel: 'Not now' };
+      const { question: title, reason: message, icon } = PERMISSION_WORDS[name];
+      const question = { title, message, icon, confirmLabel: 'Continue', cancelLabel: 'Not now' };
       return (await confirm(question)) && (await permissions.request(name)) === 'granted';
     }
 
