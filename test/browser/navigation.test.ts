@@ -122,6 +122,9 @@ test('a confirmed crash ahead brings the offer of a faster route', async ({ town
   await searchFor(ana, 'Town Library');
   await expect(routeCards(ana).first()).toBeChecked();
   await ana.screenshot('routes-add-stop');
+  await ana.resize({ width: 430, height: 932 });
+  const times = async () => (await ana.mapFeatures('route-marks')).filter(({ label }) => label);
+  await expect.poll(times).toHaveLength(3);
   await ana.resize({ width: 640, height: 360 });
   await expect(ana.button('Add stop')).toBeInViewport({ ratio: 1 });
   await ana.tap('Add stop');
