@@ -149,7 +149,25 @@ test('home and recent destinations are kept on the phone', async ({ town }) => {
   await ana.screenshot('search-offline');
   await ana.setLink('online');
   await ana.tap(/^Fuel Stop/);
-  await ana.tap('Start');
+  await test.step('a thumb that lands twice on Start does not hit End', async () => {
+    await ana.button('Start').click({ trial: true });
+    const { x, y, width, height } = await ana.button('Start').boundingBox();
+    const thumb = [x + width - 40, y + height / 2];
+    // Read in the page as End appears, so that a slow machine cannot outwait the shield.
+    const watch = await ana.page.evaluateHandle(
+      (thumb) => ({
+        order: new Promise((resolve) => {
+          new MutationObserver(() => {
+            const texts = document.elementsFromPoint(...thumb).map((each) => each.textContent);
+            if (texts.includes('End')) resolve(texts.slice(0, 2));
+          }).observe(document.body, { childList: true, subtree: true });
+        }),
+      }),
+      thumb,
+    );
+    await ana.button('Start').click({ position: { x: width - 40, y: height / 2 } });
+    expect(await watch.evaluate(({ order }) => order)).toEqual(['', 'End']);
+  });
   await ana.tap('End');
 
   await ana.restart();
@@ -171,11 +189,15 @@ test('Route options says why there are no routes, and recovers', async ({ town }
   await expect(routeCards(ana).first()).toBeChecked();
 
   await test.step('a tap on the map chooses another route', async () => {
+    // On a small map only the chosen route may have room for its label.
+    const screen = ana.page.viewportSize();
+    await ana.resize({ width: 390, height: 800 });
     await expect(async () => {
       const { x, y } = (await ana.mapFeatures('route-marks')).find(({ index }) => index === 1);
       await ana.page.mouse.click(x, y);
       await expect(routeCards(ana).nth(1)).toBeChecked({ timeout: 2000 });
     }).toPass({ timeout: 30_000 });
+    await ana.resize(screen);
   });
 
   await ana.setLink('offline');

@@ -2,11 +2,12 @@
  * Sheets that wait for an answer, over any screen. They share one native modal, because iOS
  * drops a modal that is presented while another is up.
  */
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
+import { shieldLastTap, TapShield } from './TapShield';
 import { space } from './theme';
 import { themedStyles } from './useTheme';
 
@@ -43,6 +44,7 @@ export function ModalSheets() {
   const sheets = useStore(openSheets);
   useEffect(() => () => openSheets.getState().forEach((sheet) => sheet.dismiss()), []);
   const front = sheets.at(-1);
+  useLayoutEffect(shieldLastTap, [front]);
   if (!front) return null;
   // A tap that is meant to put the keyboard away must not lose what was typed.
   const onPressOutside = () => (Keyboard.isVisible() ? Keyboard.dismiss() : front.dismiss());
@@ -56,19 +58,21 @@ export function ModalSheets() {
       onRequestClose={front.dismiss}
     >
       <GestureHandlerRootView>
-        <KeyboardAvoidingView
-          behavior="padding"
-          // A sheet keeps room for the home bar, which the keyboard covers.
-          keyboardVerticalOffset={Math.min(0, space.md - homeBar)}
-          style={[styles.scrim, { paddingTop: notch + space.lg }]}
-        >
-          <Pressable aria-hidden tabIndex={-1} onPress={onPressOutside} style={styles.outside} />
-          {sheets.map((sheet) => (
-            <View key={sheet.key} style={sheet === front ? styles.front : styles.behind}>
-              {sheet.content}
-            </View>
-          ))}
-        </KeyboardAvoidingView>
+        <TapShield>
+          <KeyboardAvoidingView
+            behavior="padding"
+            // A sheet keeps room for the home bar, which the keyboard covers.
+            keyboardVerticalOffset={Math.min(0, space.md - homeBar)}
+            style={[styles.scrim, { paddingTop: notch + space.lg }]}
+          >
+            <Pressable aria-hidden tabIndex={-1} onPress={onPressOutside} style={styles.outside} />
+            {sheets.map((sheet) => (
+              <View key={sheet.key} style={sheet === front ? styles.front : styles.behind}>
+                {sheet.content}
+              </View>
+            ))}
+          </KeyboardAvoidingView>
+        </TapShield>
       </GestureHandlerRootView>
     </Modal>
   );

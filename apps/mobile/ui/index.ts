@@ -14,6 +14,7 @@ export * from './Sheet';
 export * from './Stack';
 export * from './States';
 export * from './Tag';
+export * from './TapShield';
 export * from './Text';
 export * from './theme';
 export * from './Tile';

@@ -7,6 +7,7 @@ import { toast, Toaster } from 'sonner-native';
 import { createStore, useStore } from 'zustand';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
+import { shieldLastTap } from './TapShield';
 import { DrivingText, Text } from './Text';
 import { floating, MAX_COLUMN_WIDTH, radius, space, touch } from './theme';
 import { Touchable } from './Touchable';
@@ -82,6 +83,7 @@ export function showToast(
     label: action.label,
     onPress() {
       toast.dismiss(id);
+      shieldLastTap();
       action.onPress();
     },
   };

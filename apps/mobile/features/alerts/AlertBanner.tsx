@@ -8,6 +8,7 @@ import {
   floating,
   radius,
   Row,
+  shieldLastTap,
   showToast,
   space,
   SymbolDisc,
@@ -32,6 +33,7 @@ function Votes({ alert }: { alert: Alert }) {
   function cast(vote: HazardVote) {
     reports.vote(alert.id, vote);
     drive.dismissAlert(alert.id);
+    shieldLastTap();
     device.haptic('success');
     showToast('Thanks for your vote', { durationMs: THANKS_MS });
   }

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { AccountContext, useRuntime } from '../../runtime';
-import { ModalSheets, PALETTES, ThemeContext, Toasts } from '../../ui';
+import { ModalSheets, PALETTES, shieldLastTap, TapShield, ThemeContext, Toasts } from '../../ui';
 import { SignedIn } from '../account';
 import { useAutoTheme } from './useAutoTheme';
 
@@ -25,14 +25,17 @@ export function AppFrame() {
       <ThemeContext value={theme}>
         <GestureHandlerRootView style={ground}>
           <StatusBar style={theme === 'night' ? 'light' : 'dark'} />
-          <Stack
-            screenOptions={{ headerShown: false, contentStyle: ground }}
-            screenLayout={({ route, children }) =>
-              route.name === 'sign-in' ? children : <SignedIn>{children}</SignedIn>
-            }
-          />
-          {account && <ModalSheets />}
-          <Toasts />
+          <TapShield>
+            <Stack
+              screenOptions={{ headerShown: false, contentStyle: ground }}
+              screenListeners={{ state: shieldLastTap }}
+              screenLayout={({ route, children }) =>
+                route.name === 'sign-in' ? children : <SignedIn>{children}</SignedIn>
+              }
+            />
+            {account && <ModalSheets />}
+            <Toasts />
+          </TapShield>
         </GestureHandlerRootView>
       </ThemeContext>
     </AccountContext>

@@ -1,6 +1,7 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, useLayoutEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { shieldLastTap } from '../../ui';
 import { AlertBanner, AlertsSwitch } from '../alerts';
 import { AssistantButton } from '../assistant';
 import { BusinessMarkers, SharingBanner } from '../businesses';
@@ -39,6 +40,7 @@ export function HomeScreen() {
   const routeToPoint = useRouteToPoint();
   const hasControls = mode !== 'choosing';
   useBackCloses(sheet ? closeMapSheet : closeBottom);
+  useLayoutEffect(shieldLastTap, [sheet, bottom?.type]);
   return (
     <HomeLayout
       map={
