@@ -118,6 +118,13 @@ test('a confirmed crash ahead brings the offer of a faster route', async ({ town
 
   await ana.tap(/Trip options$/);
   await ana.screenshot('trip-options');
+  await ana.page.route('**/routes', (request) => request.abort(), { times: 1 });
+  await ana.tap('Routes');
+  await expect(ana.text('Routes unavailable')).toBeVisible();
+  await expect.poll(() => ana.mapFeatures('routes')).toMatchObject([{ isChosen: true }]);
+  await ana.tap('Close');
+
+  await ana.tap(/Trip options$/);
   await ana.tap('Add stop');
   await searchFor(ana, 'Town Library');
   await expect(routeCards(ana).first()).toBeChecked();
@@ -189,7 +196,7 @@ test('Route options says why there are no routes, and recovers', async ({ town }
   await expect(routeCards(ana).first()).toBeChecked();
 
   await test.step('a tap on the map chooses another route', async () => {
-    // On a small map only the chosen route may have room for its label.
+    // A small map leaves out the labels that have no room.
     const screen = ana.page.viewportSize();
     await ana.resize({ width: 390, height: 800 });
     await expect(async () => {

@@ -69,7 +69,7 @@ const MARK_LAYERS: MapLayer[] = [
       'text-field': ['get', 'label'],
       'text-font': LABEL_FONT,
       'text-size': 14,
-      // Where the map is too small for them all, the chosen route's label stays.
+      // Where the map is too small for them all, the chosen route's label is tried first.
       'symbol-sort-key': ['case', ['get', 'isChosen'], 0, 1],
     },
     paint: {
@@ -110,7 +110,8 @@ export function RouteLines() {
   const stepIndex = useStore(drive.guidance, (guidance) => guidance?.stepIndex ?? 1);
 
   const lines = useMemo(() => {
-    if (preview.destination || !plan) return toLineFeatures(preview.routes, preview.chosenIndex, 0);
+    if (preview.routes.length > 0 || !plan)
+      return toLineFeatures(preview.routes, preview.chosenIndex, 0);
     const routes = offer ? [plan.route, offer.course.plan.route] : [plan.route];
     return toLineFeatures(routes, 0, plan.route.steps[stepIndex - 1]?.pointIndex ?? 0);
   }, [preview, plan, offer, stepIndex]);
@@ -125,7 +126,7 @@ export function RouteLines() {
   function choose({ properties }: Feature) {
     if (typeof properties?.index === 'number') drive.chooseRoute(properties.index);
   }
-  const onPress = preview.destination ? choose : undefined;
+  const onPress = preview.routes.length > 0 ? choose : undefined;
 
   return (
     <>
