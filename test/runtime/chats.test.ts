@@ -28,7 +28,7 @@ async function openThread(earlierCount = 0) {
     on.account.chats.threads.getState()[thread.id]?.messages.map(({ text }) => text);
   const carlasView = async () =>
     (await carla.call('getConversation', { params: thread })).conversation;
-  return { app, carla, chats, id: thread.id, write, load, texts, carlasView };
+  return { town, app, carla, chats, id: thread.id, write, load, texts, carlasView };
 }
 
 const upTo = (last) => Array.from({ length: last + 1 }, (_, index) => String(index));
@@ -41,6 +41,27 @@ test('a thread that missed pushes catches up with no gap, repeat or change of or
   await Promise.all([write(5), load()]);
   await eventually(texts).toEqual(upTo(15));
 });
+
+test.each([1, 3, 4])(
+  'after a restore that lost three messages, %i new ones all show and are read',
+  async (count) => {
+    const { town, app, chats, id, write, texts, carlasView } = await openThread();
+    chats.view(id);
+    await write(3);
+    await eventually(carlasView).toMatchObject({ counterpartReadSeq: 4 });
+    app.phone.setLink('offline');
+    await town.db.deleteFrom('messages').where('seq', '>', 1).execute();
+    await town.db.updateTable('conversations').set({ lastSeq: 1 }).execute();
+    await town.db.updateTable('conversationSides').set({ deliveredSeq: 1, readSeq: 1 }).execute();
+
+    await write(count);
+    app.phone.setLink('online');
+    await eventually(() => texts()?.at(-1)).toBe(String(3 + count));
+    await Promise.all([chats.loadEarlier(id), write(1)]);
+    await eventually(texts).toEqual(['0', ...upTo(4 + count).slice(4)]);
+    await eventually(carlasView).toMatchObject({ counterpartReadSeq: count + 2 });
+  },
+);
 
 test('a long thread opens at its end and pages back to its start', async () => {
   const { chats, id, texts } = await openThread(10);

@@ -4,7 +4,7 @@ import { noop, queryOptions } from '@tanstack/react-query';
 import type { Unsubscribe } from '../../device';
 import type { Connected } from '../account';
 import { createConversations } from './conversations';
-import { counterpartOf, lastSeqOf } from './thread';
+import { counterpartOf } from './thread';
 import { createThreads } from './threads';
 
 export type Chats = ReturnType<typeof createChats>;
@@ -17,7 +17,8 @@ export function createChats(account: Connected) {
   const conversations = createConversations(account, (id) => id === openId);
   const { held, take } = conversations;
   const threads = createThreads(account);
-  const readSeqs = new Map<string, number>();
+  /** By conversation, the last message that was acknowledged as read. */
+  const readIds = new Map<string, string>();
   let openId: string | undefined;
 
   const isInView = (id: string) => id === openId && device.foreground.get();
@@ -29,24 +30,24 @@ export function createChats(account: Connected) {
 
   function readWhatIsInView() {
     if (openId === undefined || !isInView(openId)) return;
-    const [thread, conversation] = [threads.store.getState()[openId], held()[openId]];
-    if (!thread || !conversation?.unreadCount) return;
-    const seq = lastSeqOf(thread);
-    if (seq <= (readSeqs.get(openId) ?? 0)) return;
-    readSeqs.set(openId, seq);
-    acknowledge(openId, 'read', seq);
+    const last = threads.store.getState()[openId]?.messages.at(-1);
+    const conversation = held()[openId];
+    if (!last || !conversation?.unreadCount || last.id === readIds.get(openId)) return;
+    readIds.set(openId, last.id);
+    acknowledge(openId, 'read', last.seq);
     // With no signal, the server's count may be long in coming.
-    if (!events.isLive() && seq === conversation.lastMessage?.seq) {
+    if (!events.isLive() && last.id === conversation.lastMessage?.id) {
       take({ conversation: { ...conversation, unreadCount: 0 } });
     }
   }
 
   function noteChange(conversation: Conversation, before: Conversation | undefined) {
     const { id, unreadCount, lastMessage } = conversation;
-    const seq = lastMessage?.seq ?? 0;
     // The outbox outlasts a restart, so a message that is held has had its receipt.
-    const knownSeq = Math.max(before?.lastMessage?.seq ?? 0, readSeqs.get(id) ?? 0);
-    if (unreadCount > 0 && seq > knownSeq) acknowledge(id, 'delivered', seq);
+    if (lastMessage && ![before?.lastMessage?.id, readIds.get(id)].includes(lastMessage.id)) {
+      if (unreadCount > 0) acknowledge(id, 'delivered', lastMessage.seq);
+      threads.reach(lastMessage);
+    }
     // The messages of a deleted account go from this phone too.
     if (before && counterpartOf(before, userId) !== counterpartOf(conversation, userId)) {
       threads.forget(id);

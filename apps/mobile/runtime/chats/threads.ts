@@ -20,11 +20,18 @@ export function createThreads({ api, stored, events, outbox }: Connected) {
     );
   }
 
-  /** Fetches all that came after the last message held. */
+  const forget = (id: string) => store.setState(Object.fromEntries(others(id)), true);
+
+  /**
+   * Fetches all from the last message held on. A server that was restored from a backup may have
+   * lost that one and given its number to another, and then the thread is fetched anew.
+   */
   async function catchUp(id: string): Promise<void> {
     const before = held(id);
-    const query = before ? { after: lastSeqOf(before) } : {};
+    const last = before?.messages.at(-1);
+    const query = before ? { after: last ? last.seq - 1 : 0 } : {};
     const { messages, hasMore } = await api('listMessages', { params: { id }, query });
+    if (last && messages[0]?.id !== last.id) forget(id);
     const thread = held(id);
     // A page fits only the thread that it was asked for.
     if (!thread !== !before) return catchUp(id);
@@ -42,13 +49,18 @@ export function createThreads({ api, stored, events, outbox }: Connected) {
     }
   }
 
+  /** Catches up if the message's thread is held without it. */
+  function reach({ id, conversationId }: Message) {
+    const isMissing = held(conversationId)?.messages.every((each) => each.id !== id);
+    // If this fails, the thread is caught up when it is opened.
+    if (isMissing) catchUp(conversationId).catch(noop);
+  }
+
   function receive({ message }: { message: Message }) {
     const id = message.conversationId;
     const thread = held(id);
-    if (!thread) return;
-    if (message.seq <= lastSeqOf(thread) + 1) put(id, withLater(thread, [message]));
-    // If this fails, the thread is caught up when it is opened or the socket is back.
-    else catchUp(id).catch(noop);
+    if (thread && message.seq === lastSeqOf(thread) + 1) put(id, withLater(thread, [message]));
+    else reach(message);
   }
 
   events.on('messageAdded', receive);
@@ -58,10 +70,11 @@ export function createThreads({ api, stored, events, outbox }: Connected) {
     store,
     catchUp,
     loadEarlier,
+    reach,
     trim(id: string) {
       const thread = held(id);
       if (thread) put(id, keepLatest(thread, KEPT_MESSAGES));
     },
-    forget: (id: string) => store.setState(Object.fromEntries(others(id)), true),
+    forget,
   };
 }
