@@ -12,7 +12,7 @@ import {
 import type { Road } from '../graph/road';
 import { Rank } from '../graph/tags/roadClass';
 import { directionOf, handOf, STRAIGHT_DEG, type Action } from './cue';
-import { isSameRoad } from './names';
+import { isSameRoad, labelOf } from './names';
 import { MAX_ISLAND_M, meetsRoundabout } from './roundabout';
 
 /** A road out of a junction, as the arriving driver sees it. */
@@ -29,6 +29,8 @@ interface Arm {
 const AHEAD_DEG = 50;
 /** By this much, one road looks straighter than another. */
 const CLEARLY_DEG = 25;
+/** From here on, a bend is a corner. */
+const CORNER_DEG = 70;
 
 function see(network: RoadNetwork, inEdge: number, edge: number): Arm {
   const turnDeg = turnBetweenDeg(network, inEdge, edge);
@@ -123,6 +125,9 @@ export function actionAt(network: RoadNetwork, inEdge: number, outEdge: number):
     const isAhead = !nearest && ours.bendDeg <= STRAIGHT_DEG;
     if (to.rank <= Rank.trunk) return { kind: 'ramp', direction, isAhead };
   }
+  // The graph lacks the ways that no car may use, so a mere corner may look like a junction.
+  const isNewStreet = !ours.continues && !from.isLink && labelOf(network, outEdge) !== '';
+  if (isNewStreet && ours.bendDeg >= CORNER_DEG) return turn;
   if (others.every((other) => outshines(from, ours, other))) {
     const joins = from.isLink && !to.isLink && others.some((other) => !other.road.isLink);
     return joins && isFastRoad(network, outEdge) ? { kind: 'merge', direction: 'straight' } : null;

@@ -25,12 +25,27 @@ describe('streets', () => {
       ways: {
         ABC: named('First'),
         CDE: named('Second'),
-        EF: named('Third'),
+        EF: named('Second'),
         XBY: named('Cross'),
         DZ: { highway: 'service', service: 'driveway' },
       },
     });
     expect(map.prompts('A', 'F')).toEqual([]);
+  });
+
+  test('a corner into another street is a turn, though no car could go elsewhere', async () => {
+    const map = await drawRoads({
+      drawing: `
+        P-B-C
+          |
+          A`,
+      ways: {
+        AB: named('Hill Street'),
+        BC: named('High Street'),
+        PB: named('High Street', { highway: 'pedestrian' }),
+      },
+    });
+    expect(map.prompts('A', 'C')).toEqual(['Turn right onto High Street']);
   });
 
   test('a turn is called by its angle, onto the name or number on the sign', async () => {
