@@ -103,6 +103,19 @@ describe('a drive-by alert', () => {
     expect(drive.said().slice(1)).toEqual(['4 items for sale nearby: Bike, Lamp and 2 more.']);
   });
 
+  test('in a street full of items, each alerts and the voice speaks once in 40 s', () => {
+    const items = Array.from('ABCDEFGHI', (title, index) =>
+      itemAt(at(0, 350 + 90 * index), { id: title, title }),
+    );
+    const drive = startDrive({ items }).along(north(0, 1500), 10);
+    expect(told(drive)).toEqual([...'ABCDEFGHI']);
+    expect(drive.said()).toEqual([
+      'For sale nearby: A, 25 US dollars.',
+      '4 items for sale nearby: B, C and 2 more.',
+      '4 items for sale nearby: F, G and 2 more.',
+    ]);
+  });
+
   test('keeps its card until the car stops, and hides it again above 10 km/h', () => {
     const drive = startDrive({ items: [itemAt(at(0, 400))] }).along(north(0, 900));
     const isShown = () => drive.state.driveBy.areCardsShown;
