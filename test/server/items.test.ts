@@ -142,6 +142,9 @@ describe('among many items', () => {
 
   test.each([
     [{ q: 'CARPET' }, ['Persian carpet']],
+    [{ q: 'sofas' }, ['Red sofa']],
+    [{ q: 'bicycles' }, ['Vélo rouge']],
+    [{ q: 'bikes' }, ['Vélo rouge']],
     [{ q: 'velo' }, ['Vélo rouge']],
     [{ q: 'p' }, ['Persian carpet']],
     [{ q: 'red' }, ['Vélo rouge', 'Red sofa']],

@@ -4,7 +4,7 @@
  * costs no more than a common one.
  */
 import type { Item } from '@driver-alert/contract';
-import { cellOf, wordsOf, type ItemCategory } from '@driver-alert/core';
+import { cellOf, ITEM_CATEGORY_LABELS, wordsOf, type ItemCategory } from '@driver-alert/core';
 
 const KEY_LETTERS = 4;
 const ALL_KEY = '';
@@ -13,9 +13,12 @@ const categoryKey = (category: ItemCategory) => `#${category}`;
 const wordKey = (word: string, letters = KEY_LETTERS) =>
   Array.from(word).slice(0, letters).join('');
 
+/** What an English plural has in common with its singular. */
+const stemOf = (word: string) => word.replace(/(?<=\p{L}{3})(ies|(?<=[hsx])es|(?<!s)s)$/u, '');
+
 /**
  * A row's `words` are those that start with its key, each after a space. A title is found from its
- * first typed letter on; a description by a whole word or by four letters.
+ * first typed letter on; a description or a category's name by a whole word or by four letters.
  */
 export function keyRowsOf(
   item: Pick<Item, 'id' | 'title' | 'description' | 'category' | 'priceCents' | 'lat' | 'lng'>,
@@ -25,7 +28,8 @@ export function keyRowsOf(
   for (const word of wordsOf(item.title)) {
     for (let letters = 1; letters <= KEY_LETTERS; letters++) add(wordKey(word, letters), word);
   }
-  for (const word of new Set(wordsOf(item.description))) add(wordKey(word), word);
+  const described = wordsOf(`${item.description} ${ITEM_CATEGORY_LABELS[item.category]}`);
+  for (const word of new Set([...described, ...described.map(stemOf)])) add(wordKey(word), word);
 
   const { id: itemId, lat, lng, priceCents } = item;
   return [...keys].map(([key, words]) => ({
@@ -47,7 +51,7 @@ interface Term {
 
 /** The first term is the one to walk: a long word is likely to be rare. */
 export function termsOf(text = '', category?: ItemCategory): [Term, ...Term[]] {
-  const terms = [...new Set(wordsOf(text))]
+  const terms = [...new Set(wordsOf(text).map(stemOf))]
     .sort((a, b) => b.length - a.length)
     .map((word): Term => ({ key: wordKey(word), pattern: `% ${word}%` }));
   if (category) terms.push({ key: categoryKey(category) });
