@@ -30,7 +30,9 @@ test('a draft outlasts a failed upload and a restart, and its item can be edited
   await carla.tap('Camera');
   await carla.screenshot('camera');
   await carla.tap('Take photo');
-  await carla.pickPhotos('Library', 2);
+  const broken = { name: 'broken.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('No photo') };
+  await carla.pickPhotos('Library', 2, [broken]);
+  await expect(carla.text("This file can't be read as a photo.")).toBeVisible();
   await page.getByLabel('Title').fill('Road bike');
   await page.getByLabel('Price').fill('1.200,50');
   await page.getByRole('radio', { name: 'Sports and bikes' }).click();

@@ -138,8 +138,11 @@ export type HapticKind = 'tap' | 'success' | 'warning';
  * discarded. A draft stores the id.
  */
 export interface Photos {
-  /** Opens the system's picker, which needs no permission. Empty if the user backs out. */
-  pick: (limit: number) => Promise<string[]>;
+  /**
+   * Opens the system's picker, which needs no permission. Empty if the user backs out. A file that
+   * can't be kept is left out, and `onFailure` hears why.
+   */
+  pick: (limit: number, onFailure: (cause: unknown) => void) => Promise<string[]>;
   /** An address that an image view can show. It is good for this run of the app only. */
   uriOf: (id: string) => Promise<string>;
   /** Adds the photo to a form that goes to `network.upload`. */

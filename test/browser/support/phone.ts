@@ -106,13 +106,14 @@ export function holdPhone(page: Page, advanceClock: (byMs: number) => Promise<vo
       page.evaluate((id) => simulation.phone.tapNotification(id), id),
     restart: () => page.reload(),
 
-    /** Taps the button that opens the library, and picks this many photos there. */
-    async pickPhotos(buttonName: string | RegExp, count = 1) {
+    /** Taps the button that opens the library, and picks this many photos there, after any other files. */
+    async pickPhotos(buttonName: string | RegExp, count = 1, otherFiles = []) {
       const [chooser] = await Promise.all([
         page.waitForEvent('filechooser'),
         button(buttonName).click(),
       ]);
-      await chooser.setFiles(await Promise.all(Array.from({ length: count }, photoFile)));
+      const photos = await Promise.all(Array.from({ length: count }, photoFile));
+      await chooser.setFiles([...otherFiles, ...photos]);
     },
 
     mapFeatures,

@@ -32,7 +32,7 @@ export async function keepPhoto(uri: string): Promise<string> {
 
 export const photos: Photos = {
   ...shelf,
-  async pick(limit) {
+  async pick(limit, onFailure) {
     const { assets } = await launchImageLibraryAsync({
       mediaTypes: 'images',
       allowsMultipleSelection: limit > 1,
@@ -40,13 +40,10 @@ export const photos: Photos = {
       orderedSelection: true,
     });
     const ids: string[] = [];
-    try {
-      // One at a time, as a photo takes up to 200 MB once decoded. Not every picker keeps the limit.
-      for (const { uri } of assets?.slice(0, limit) ?? []) ids.push(await keepPhoto(uri));
-      return ids;
-    } catch (error) {
-      await Promise.all(ids.map(shelf.discard));
-      throw error;
+    // One at a time, as a photo takes up to 200 MB once decoded. Not every picker keeps the limit.
+    for (const { uri } of assets?.slice(0, limit) ?? []) {
+      await keepPhoto(uri).then((id) => ids.push(id), onFailure);
     }
+    return ids;
   },
 };

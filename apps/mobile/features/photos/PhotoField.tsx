@@ -38,6 +38,8 @@ const ADDING_PHOTOS = { mutationKey: ['addPhotos'] };
 
 export const useIsAddingPhotos = (): boolean => useIsMutating(ADDING_PHOTOS) > 0;
 
+const showNotAdded = (cause: unknown) => showFailure("A photo couldn't be added", cause);
+
 const keyOf = (photo: DraftPhoto) => ('url' in photo ? photo.url : photo.localId);
 
 type Source = 'Camera' | 'Library';
@@ -76,9 +78,9 @@ export function PhotoField({ value: photos, limit, error, onChange }: PhotoField
   const add = useMutation({
     ...ADDING_PHOTOS,
     mutationFn: (source: Source) =>
-      source === 'Camera' ? take() : device.photos.pick(limit - photos.length),
+      source === 'Camera' ? take() : device.photos.pick(limit - photos.length, showNotAdded),
     onSuccess: (ids) => onChange([...photos, ...ids.map((localId) => ({ localId }))]),
-    onError: (cause) => showFailure("The photo couldn't be added", cause),
+    onError: showNotAdded,
   });
 
   const busy = add.isPending && add.variables;
