@@ -59,8 +59,13 @@ test('an owner lists a business with an address, a photo and copied hours past m
   await diego.tap('Edit');
   await expect(diego.button(/^Saturday 6:00\sPM – 2:00\sAM/)).toBeVisible();
   await field('Name').fill('Early Bird');
+  await diego.tap('Back');
+  await expect(diego.text("Your changes aren't saved yet")).toBeVisible();
+  await diego.screenshot('my-business-unsaved');
+  await diego.tap('Edit');
   await diego.tap('Save');
   await expect(diego.text('Early Bird')).toBeVisible();
+  await expect(diego.text("Your changes aren't saved yet")).toBeHidden();
   await diego.screenshot('my-business');
   await diego.tap('Delete business');
   await diego.tap('Delete');

@@ -23,6 +23,7 @@ import {
   SymbolDisc,
   Text,
 } from '../../ui';
+import { UnsavedNote } from '../listings';
 import { useToldWrite } from '../writes';
 import { BusinessPhoto, FactRows, StatusTags } from './BusinessFacts';
 import { LiveSwitches } from './LiveSwitches';
@@ -77,10 +78,12 @@ function DeleteRow({ business: { id, name } }: { business: Business }) {
 
 function Overview({ business }: { business: Business }) {
   const { name, category, isMobile, state } = business;
+  const { drafts } = useAccount();
   const kind = BUSINESS_KINDS[category];
   return (
     <>
       {state !== 'active' && <Banner text={MODERATED[state]} icon={IconEyeOff} tone="warning" />}
+      <UnsavedNote shelf={drafts.businesses} listingId={business.id} />
       <Card>
         <Row gap="md">
           <SymbolDisc symbol={kind} size={48} />

@@ -75,15 +75,21 @@ export function useDraftEditor<Kind extends Draft, Values extends Pick<Draft, 'p
   };
 }
 
+export function useDraftState<Kind extends Draft>(shelf: DraftShelf<Kind>, draftKey: string) {
+  const { store } = useAccount().outbox;
+  const draftId = useStore(shelf.store, (drafts) => drafts[draftKey]?.id);
+  const isQueued = useStore(store, ({ pending }) => pending.some(({ id }) => id === draftId));
+  const isUploading = useIsMutating({ ...savingOf(draftId), exact: true }) > 0;
+  if (draftId === undefined) return 'none';
+  return isQueued || isUploading ? 'saving' : 'unsaved';
+}
+
 /**
  * Whether a save of this draft was under way as the screen opened, and still is. Its end takes the
  * draft away, and with it whatever would be typed meanwhile.
  */
 export function useIsStillSaving<Kind extends Draft>(shelf: DraftShelf<Kind>, draftKey: string) {
-  const { store } = useAccount().outbox;
-  const draftId = useStore(shelf.store, (drafts) => drafts[draftKey]?.id);
-  const isQueued = useStore(store, ({ pending }) => pending.some(({ id }) => id === draftId));
-  const isSaving = useIsMutating({ ...savingOf(draftId), exact: true }) > 0 || isQueued;
+  const isSaving = useDraftState(shelf, draftKey) === 'saving';
   const [wasSaving, setWasSaving] = useState(isSaving);
   if (wasSaving && !isSaving) setWasSaving(false);
   return wasSaving;

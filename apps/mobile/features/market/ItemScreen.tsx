@@ -30,6 +30,7 @@ import {
   Section,
   Text,
 } from '../../ui';
+import { UnsavedNote } from '../listings';
 import { MapPreview } from '../map';
 import { Gallery } from '../photos';
 import { ItemStateTag, useFormatPrice, useItemState } from './item';
@@ -39,6 +40,7 @@ import { BuyerButtons, DeleteItemRow, FlagItemRow, SellerButtons } from './ItemA
 const REFETCH_INTERVAL_MS = 30 * SECOND_MS;
 
 function ItemDetails({ item, isOwn }: { item: Item; isOwn: boolean }) {
+  const { drafts } = useAccount();
   const formatPrice = useFormatPrice();
   const state = useItemState(item);
   const distance = useFormatDistance()(distanceBetweenM(useHere(), item));
@@ -48,6 +50,7 @@ function ItemDetails({ item, isOwn }: { item: Item; isOwn: boolean }) {
       {(state === 'hidden' || state === 'removed') && (
         <Banner tone="warning" text={`A moderator has ${state} this item. Buyers can't see it.`} />
       )}
+      <UnsavedNote shelf={drafts.items} listingId={item.id} />
       <Column gap="md">
         <Column gap="xs">
           <Row gap="md" wrap>
