@@ -37,9 +37,7 @@ const TEXT_ON_GROUND = [
   ...Object.values(TONES).map(({ ink, ground }) => [ink, ground]),
   ['onAccent', 'accent'],
   ['onReport', 'report'],
-  ...['onInverse', 'mutedOnInverse', 'accentOnInverse'].flatMap((ink) =>
-    ['inverse', 'maneuver'].map((ground) => [ink, ground]),
-  ),
+  ...['onInverse', 'mutedOnInverse', 'accentOnInverse'].map((ink) => [ink, 'inverse']),
 ];
 
 describe.each(Object.entries(PALETTES))('by %s', (_name, colors) => {

@@ -25,7 +25,6 @@ const day = {
   onReport: '#11141A',
   /** Toasts and the maneuver card, which share the `onInverse` colours. */
   inverse: '#171B22',
-  maneuver: '#171B22',
   onInverse: '#FFFFFF',
   mutedOnInverse: '#B7BECB',
   accentOnInverse: '#8DBBFF',
@@ -55,8 +54,7 @@ const night: Colors = {
   dangerSoft: '#40191D',
   report: '#FFB81F',
   onReport: '#11141A',
-  inverse: '#2C313C',
-  maneuver: '#000000',
+  inverse: '#000000',
   onInverse: '#FFFFFF',
   mutedOnInverse: '#B7BECB',
   accentOnInverse: '#8DBBFF',

@@ -49,7 +49,7 @@ function ToastCard({ text, detail, leading, action }: ToastOptions & { text: str
       ]}
     >
       <DrivingText value={isOverMap}>
-        <Row gap="md" role="status" style={[styles.card, isOverMap && styles.overMap]}>
+        <Row gap="md" role="status" style={[styles.card, !isOverMap && styles.onScreen]}>
           {leading}
           <Column grow style={styles.words}>
             <Text variant="headline" color="onInverse">
@@ -165,7 +165,8 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.lg,
     backgroundColor: colors.inverse,
   },
-  overMap: { backgroundColor: colors.maneuver },
+  // By night, black alone would not set it off from a screen's ground.
+  onScreen: { borderWidth: 1, borderColor: colors.outline },
   words: { paddingVertical: space.sm },
   action: {
     minHeight: touch.driving,

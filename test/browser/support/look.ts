@@ -11,6 +11,7 @@ export const look = {
   screen: { width: Number(width), height: Number(height) },
   /** A Wednesday, by day or by night in Montevideo and in Germany alike. */
   startTime: LOOK.includes('night') ? '2030-03-13T01:00:00Z' : '2030-03-13T14:00:00Z',
+  colorScheme: LOOK.includes('night') ? 'dark' : 'light',
   fontSizePx: LOOK.includes('large-text') ? 24 : 16,
   hasNotch: LOOK.includes('notch'),
 };

@@ -51,6 +51,7 @@ export async function openTown(
     const tab = await openTab({
       viewport: options.screen ?? look.screen,
       locale: options.locale ?? 'en-US',
+      colorScheme: look.colorScheme,
       timezoneId: timeZone,
       reducedMotion: options.isAnimated ? 'no-preference' : 'reduce',
       serviceWorkers: options.serviceWorkers ?? 'block',

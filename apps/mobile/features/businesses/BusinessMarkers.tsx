@@ -63,7 +63,7 @@ function Markers({ id, markers }: { id: string; markers: ReturnType<typeof toMar
         'icon-opacity': ['match', ['get', 'status'], 'closed', 0.7, 1],
         'text-color': ['match', ['get', 'status'], 'serving', success, 'open', text, muted],
         'text-halo-color': surface,
-        'text-halo-width': 1.5,
+        'text-halo-width': 2,
       },
     }),
     [text, muted, success, surface],

@@ -39,7 +39,8 @@ function behindCar(pose: Pose, isDriving: boolean): PointCamera {
 function withMargin({ top, right, bottom, left }: Padding, height: number): Padding {
   const margin = Math.max(0, Math.min(FRAME_MARGIN_DP, (height - top - bottom) / 4));
   return {
-    top: top + margin,
+    // A pin stands above its point.
+    top: top + 1.4 * margin,
     right: right + margin,
     bottom: bottom + margin,
     left: left + margin,

@@ -175,7 +175,7 @@ export function ManeuverCard(props: CardProps) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: { ...floating, borderRadius: radius.xl, backgroundColor: colors.maneuver },
+  card: { ...floating, borderRadius: radius.xl, backgroundColor: colors.inverse },
   main: { minHeight: 96, paddingHorizontal: space.lg, paddingVertical: space.md },
   short: { minHeight: 0, gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.xs },
   exit: {
