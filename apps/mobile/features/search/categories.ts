@@ -30,7 +30,7 @@ const KINDS: { icon: IconShape; categories: string[]; shortcut?: string }[] = [
   { icon: IconBed, categories: ['hotel', 'motel', 'hostel', 'guest_house'] },
   { icon: IconBuildingStore, categories: ['shop', 'service', 'mall'] },
   { icon: IconBuildingCommunity, categories: ['town', 'postal_code'] },
-  { icon: IconRoad, categories: ['street', 'intersection'] },
+  { icon: IconRoad, categories: ['street', 'intersection', 'motorway_junction'] },
 ];
 
 export const SHORTCUTS = KINDS.flatMap(({ icon, shortcut }) =>

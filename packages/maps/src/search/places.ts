@@ -13,6 +13,8 @@ const MAX_RESULTS = 10;
 /** A shop is often mapped twice, as a point and as its building, and may be listed besides. */
 const SAME_PLACE_M = 100;
 const SAME_STREET_M = 2000;
+/** The exits of a junction's two carriageways lie far apart. The nearer mostly faces the driver. */
+const SAME_JUNCTION_M = 5000;
 const PER_POINT_AHEAD = 2;
 /** Of two places that are about as close to the route, the one that comes sooner is better. */
 const SOONER_WEIGHT = 0.1;
@@ -53,7 +55,9 @@ const isStreet = ({ category }: Candidate) => category === 'street';
 
 function areTwins(a: Candidate, b: Candidate): boolean {
   if (isStreet(a) !== isStreet(b)) return false;
-  const isOneStreet = isStreet(a) && a.detail === b.detail;
+  if (a.category === 'motorway_junction') return distanceBetweenM(a, b) <= SAME_JUNCTION_M;
+  // A crescent meets its street at both ends, and one row stands for the two.
+  const isOneStreet = (isStreet(a) || a.category === 'intersection') && a.detail === b.detail;
   return distanceBetweenM(a, b) <= (isOneStreet ? SAME_STREET_M : SAME_PLACE_M);
 }
 

@@ -13,6 +13,10 @@ export const valuesOf = (tag: string | undefined): string[] =>
 export const otherNamesOf = (tags: Tags): string[] =>
   NAME_KEYS.flatMap((key) => valuesOf(tags[key]));
 
+/** A road's numbers. "A 5" is also typed "A5". */
+export const refsOf = (tags: Tags): string[] =>
+  valuesOf(tags.ref).flatMap((ref) => [ref, ref.replace(/[ -]/g, '')]);
+
 /** `Entry.spellings` for some names. An umlaut is typed either bare or with an "e" after it. */
 export function spellingsOf(names: Iterable<string>): string {
   const written = [...names].flatMap((name) => [name, name.replace(/[äöü]/gi, '$&e')]);

@@ -227,6 +227,73 @@ describe('intersections', async () => {
     expect(find('main and company')[0].name).toBe('Main & Company');
     expect(find('Main 12 esq. 2nd')[0]).toMatchObject({ category: 'address', ...at('1') });
   });
+
+  test('streets that meet twice give one row, at the nearer corner', async () => {
+    const { places, at } = await drawPlaces({
+      drawing: `
+        A-B---C-D
+          E---F`,
+      gridM: 60,
+      ways: { ABCD: road('Stow Hill'), BEFC: road('Clifton Road') },
+    });
+    const from = (node) => places.search('stow hill & clifton road', at(node), 0);
+    expect([from('B'), from('C')]).toMatchObject([[{ distanceM: 0 }], [{ distanceM: 0 }]]);
+  });
+});
+
+describe('motorway junctions', async () => {
+  const exit = (ref, name?) => ({ highway: 'motorway_junction', ref, name });
+  const link = { highway: 'motorway_link' };
+  const draw = (ref, origin) =>
+    drawPlaces({
+      origin,
+      gridM: 200,
+      drawing: `
+            a b       c   d
+        A-B---------C---D-E
+        F---------G-------H
+              f e`,
+      ways: {
+        ABCDE: { highway: 'motorway', ref },
+        HGF: { highway: 'motorway', ref },
+        Cc: { highway: 'motorway', ref: 'A48(M)' },
+        Bab: link,
+        Gef: link,
+        Dd: link,
+      },
+      nodes: {
+        B: exit('27', 'High Cross'),
+        G: exit('27', 'High Cross'),
+        C: exit('28A-B'),
+        D: exit(undefined, 'Castleton'),
+      },
+    });
+  const maps = {
+    Wales: await draw('M4', { lat: 51.59, lng: -3 }),
+    Maryland: await draw('I 95', { lat: 39.3, lng: -76.6 }),
+  };
+  const find = ({ places, at }, query, from = 'A') => places.search(query, at(from), 0);
+
+  test.each([
+    ['Wales', 'M4 Junction 27', 'M4 J27, m4 j 27, M4 junction 27, jct 27, junction 27 of the M4'],
+    ['Wales', 'M4 Junction 27', 'm4 exit 27, high cross, High Cross interchange, J27 High Cross'],
+    ['Wales', 'M4 Junction 28A/28B', 'M4 J28, j28b'],
+    ['Maryland', 'I 95 Exit 27', 'I-95 exit 27, i95 exit 27, interstate 95 exit 27, exit 27'],
+    ['Maryland', 'I 95 Exit 27', 'I-95 north exit 27, exit 27 on I-95'],
+    ['Maryland', 'I 95 Exit Castleton', 'castleton, the Castleton exit, salida Castleton'],
+  ])('in %s, %s is found by: %s', (map, name, queries) => {
+    for (const query of queries.split(', '))
+      expect(find(maps[map], query)[0]?.name, query).toBe(name);
+  });
+
+  test('a junction is one row, on the slip road of the nearer carriageway', () => {
+    expect(find(maps.Wales, 'M4 J27', 'A')).toMatchObject([maps.Wales.at('a')]);
+    expect(find(maps.Wales, 'M4 J27', 'H')).toMatchObject([maps.Wales.at('e')]);
+  });
+
+  test('the road comes before its junctions', () => {
+    expect(find(maps.Wales, 'M4')[0].name).toBe('M4');
+  });
 });
 
 test('British hours that mention bank holidays are understood', () => {

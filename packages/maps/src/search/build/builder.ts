@@ -6,6 +6,7 @@ import type { LocatedWay, Tags } from '../../osm/elements';
 import type { PartBuilder } from '../../region/part';
 import { PLACES_FILE, SCHEMA, type Entry } from '../schema';
 import { openStreetLines } from '../streetLines';
+import { collectExits } from './exits';
 import { collectPostalCodes } from './postalCodes';
 import { collectStreets } from './streets';
 import { collectTowns } from './towns';
@@ -45,6 +46,7 @@ export function createPlaceBuilder(dir: string): PartBuilder {
   const towns = collectTowns();
   const postalCodes = collectPostalCodes();
   const warnings = collectWarnings();
+  const exits = collectExits();
   const venues: Venue[] = [];
   const insertRoundabout = db.prepare('INSERT INTO roundabouts VALUES (?)');
 
@@ -70,6 +72,7 @@ export function createPlaceBuilder(dir: string): PartBuilder {
   return {
     node(node) {
       warnings.node(node);
+      exits.node(node);
       if (mayBeSought(node.tags)) addFeature(`node${node.id}`, node, node.tags);
     },
 
@@ -88,6 +91,7 @@ export function createPlaceBuilder(dir: string): PartBuilder {
 
     way(way) {
       warnings.way(way);
+      exits.way(way);
       if (isRoundabout(way.tags)) insertRoundabout.run(encodePolyline(pointsOf(way)));
       const outlines = outlinesByWay.get(way.id);
       const points = outlines || mayBeSought(way.tags) ? pointsOf(way) : [];
@@ -120,6 +124,7 @@ export function createPlaceBuilder(dir: string): PartBuilder {
         const street = venue.tags['addr:street'] ?? streetAt(venue)?.name;
         addEntry(venueEntry(venue, { street, ...locate(venue) }, countryCode));
       }
+      for (const exit of exits.finish(locate, countryCode)) addEntry(exit);
       const insertWarning = db.prepare('INSERT INTO warnings VALUES (:lat, :lng, :id, :type)');
       const sites = warnings.finish();
       for (const site of sites) insertWarning.run(site);

@@ -13,6 +13,7 @@ import {
   houseKeyOf,
   joinDetail,
   otherNamesOf,
+  refsOf,
   spellingsOf,
   valuesOf,
 } from '../spellings';
@@ -145,9 +146,7 @@ export function collectStreets(db: Database) {
 
   return {
     addRoad(points: LatLng[], tags: Tags) {
-      // "A 5" is also typed "A5".
-      const refs = valuesOf(tags.ref).flatMap((ref) => [ref, ref.replace(/[ -]/g, '')]);
-      const names = [...valuesOf(tags.name), ...refs, ...otherNamesOf(tags)];
+      const names = [...valuesOf(tags.name), ...refsOf(tags), ...otherNamesOf(tags)];
       if (names.length === 0) return;
       for (const { square, line } of cutBySquares(points))
         addLine(names, square, line, tags.highway!);
