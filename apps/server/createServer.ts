@@ -7,11 +7,12 @@ import { FEATURES } from './features';
 import { createAuthenticator } from './features/accounts/sessions';
 import { createApp } from './http/app';
 import { routeBinder } from './http/routes';
+import { finishWorkBeforeClosing } from './http/workUnderWay';
 import { createJobs } from './jobs';
 import type { ServerParts } from './parts';
 
 export interface Server {
-  /** Not yet listening. Closing it ends the sockets and the timed jobs. */
+  /** Not yet listening. Closing it ends the sockets and the timed jobs, and waits for its work. */
   app: FastifyInstance;
   /** What the features' services take. */
   context: Context;
@@ -29,7 +30,8 @@ export async function createServer(parts: ServerParts): Promise<Server> {
   const writes = createWrites(database, bus, clock);
   const context: Context = { ...parts, ...writes, db: database.db, bus, log: app.log };
   const jobs = createJobs(database.db, clock, app.log);
-  const authenticate = createAuthenticator(context);
+  const awaited = finishWorkBeforeClosing(app);
+  const authenticate = awaited(createAuthenticator(context));
   const route = routeBinder(app, settings, authenticate);
   for (const feature of FEATURES) {
     await feature({ ...context, app, route, authenticate, schedule: jobs.schedule });

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { openDatabaseUrl } from '@driver-alert/server/db/open';
 import { openPostgres } from '@driver-alert/server/db/postgres';
 import { createSmtpMailer } from '@driver-alert/server/smtp';
@@ -37,6 +39,22 @@ test('a stopped mail server gives a clear error, uses up no mails, and heals', a
   const link = new URL(/https:\S+/.exec(smtp.mailbox.mails[0].text)[0]);
   const body = Object.fromEntries(new URLSearchParams(link.hash.slice(1)));
   expect((await town.client()('verifyCode', { body })).user.email).toBe(email);
+});
+
+test('a stop waits for a request whose client has hung up', async () => {
+  const steps = [];
+  async function send() {
+    const { app } = town.servers[0];
+    app.server.closeAllConnections();
+    void app.close().then(() => steps.push('closed'));
+    await once(app.server, 'close');
+    await sleep(50);
+    steps.push('worked');
+  }
+  const town = await startTown({ parts: { mailer: { send } } });
+  const body = { email: 'ana@example.org' };
+  await expect(town.client()('requestLink', { body })).rejects.toThrow();
+  await expect.poll(() => steps).toEqual(['worked', 'closed']);
 });
 
 test('a check of the mail server tells a wrong login from a wrong address, and sends nothing', async () => {

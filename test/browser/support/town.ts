@@ -115,6 +115,8 @@ export async function openTown(
 
     async close() {
       await Promise.all(tabs.map((tab) => tab.close()));
+      // A closed tab's last requests may still be on their way.
+      gateway.route(() => undefined);
       await server.close();
     },
   };
