@@ -7,7 +7,15 @@ const SCRIPTS = '\\.[jt]sx?$';
 const LIBRARY_SCRIPTS = '/node_modules/(?!@?react-native/|jest-expo/).*\\.m?[jt]sx?$';
 
 /** Libraries that ship code which Node cannot run as it stands, beyond those that Expo knows. */
-const UNBUILT = ['@formatjs', '@maplibre', '@tabler', 'flatbush', 'flatqueue', 'sonner-native'];
+const UNBUILT = [
+  '@formatjs',
+  '@maplibre',
+  '@tabler',
+  'flatbush',
+  'flatqueue',
+  'sonner-native',
+  'uuid',
+];
 
 function project({ watchPlugins, ...preset }) {
   const [babelJest, { caller }] = preset.transform[SCRIPTS];

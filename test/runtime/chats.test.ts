@@ -179,3 +179,43 @@ test('messages share a caption only while its sender, time and delivery state ho
     false,
   ]);
 });
+
+/** With no signal, Ana writes first to a seller, and her app is ended. */
+async function writeFirstOffline() {
+  const town = await startTown();
+  const [carla, app] = [await town.signIn('Carla'), await signedInApp(town)];
+  const item = await sell(carla);
+  app.phone.setLink('offline');
+  const { chats } = app.account;
+  const id = await chats.open({ about: { itemId: item.id }, ownerId: carla.id });
+  chats.send(id, 'First');
+  return { town, app, carla, item, id };
+}
+
+test.each([[[]], [['From the tablet']]])(
+  'a first message that is written offline joins the one thread, after %j',
+  async (earlier) => {
+    const { town, app, carla, item, id } = await writeFirstOffline();
+    const tablet = await town.signIn('Ana');
+    for (const text of earlier) await say(tablet, await askAbout(tablet, item), text);
+
+    const { threads } = (await app.restart()).account.chats;
+    const texts = () => threads.getState()[id].messages.map(({ text }) => text);
+    await eventually(texts).toEqual([...earlier, 'First']);
+    const { conversations } = await carla.call('listConversations', { query: {} });
+    expect(conversations).toMatchObject([{ id, lastMessage: { text: 'First' } }]);
+  },
+);
+
+test('a first message whose listing has gone meanwhile is kept, and the reason is told', async () => {
+  const { app: before, carla, item, id } = await writeFirstOffline();
+  await carla.call('deleteItem', { params: item });
+  const app = await before.restart();
+  await eventually(() => app.outbox().failed).toMatchObject([
+    { reason: 'This listing is no longer available.' },
+    { request: { body: { text: 'First' } } },
+  ]);
+  const { chats, queries } = app.account;
+  await queries.query(chats.listQuery);
+  expect(Object.keys(chats.conversations.getState().byId)).toEqual([id]);
+});

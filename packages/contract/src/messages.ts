@@ -1,3 +1,4 @@
+import { v5 as uuidOf } from 'uuid';
 import { z } from 'zod';
 import { doneSchema, type Endpoint } from './endpoint';
 import {
@@ -58,6 +59,18 @@ export const conversationSchema = z.object({
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 
+const subjectSchema = z.xor(
+  [z.object({ itemId: idSchema }), z.object({ businessId: idSchema })],
+  'Give either itemId or businessId',
+);
+export type ThreadSubject = z.infer<typeof subjectSchema>;
+
+/** They follow from subject and buyer, so a phone with no signal can write to a new thread. */
+export function threadIdsOf(subject: ThreadSubject, buyerId: string) {
+  const key = 'itemId' in subject ? `item:${subject.itemId}` : `business:${subject.businessId}`;
+  return { id: uuidOf(key, buyerId), externalThreadId: `${key}:${buyerId}` };
+}
+
 const conversationReply = z.object({ conversation: conversationSchema });
 
 export const messageEndpoints = {
@@ -66,10 +79,7 @@ export const messageEndpoints = {
     path: '/conversations',
     summary: "Find or start the caller's thread about an item or a business",
     access: 'user',
-    body: z.xor(
-      [z.object({ itemId: idSchema }), z.object({ businessId: idSchema })],
-      'Give either itemId or businessId',
-    ),
+    body: subjectSchema,
     reply: conversationReply,
   },
   listConversations: {

@@ -20,9 +20,15 @@ const IN_VIEW_M = 45;
 const MAX_SCREEN_SHARE = 0.58;
 
 function Actions({ business, isOwn }: { business: Business; isOwn: boolean }) {
-  const { id: businessId, address } = business;
+  const { id: businessId, address, name, ownerId, photoUrl } = business;
   const showRoutes = useShowRoutes();
-  const { open, isOpening } = useOpenConversation({ businessId });
+  const { open, isOpening } = useOpenConversation({
+    about: { businessId },
+    ownerId,
+    subject: name,
+    photoUrl,
+    counterpartName: 'Owner',
+  });
   // With no icons the two share a line, also in large type.
   const isCramped = useIsCramped();
   return (

@@ -1,20 +1,19 @@
-import type { ApiRequest } from '@driver-alert/contract';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useStore } from 'zustand';
-import { threadPath, useAccount } from '../../runtime';
+import { threadPath, useAccount, WRITE_RULES, type Listing } from '../../runtime';
 import { confirm, showFailure } from '../../ui';
 import { useToldWrite } from '../writes';
 
 /** For a Message button. */
-export function useOpenConversation(subject: ApiRequest<'openConversation'>['body']) {
+export function useOpenConversation(listing: Listing) {
   const { chats } = useAccount();
   const { mutate, isPending } = useMutation({
     mutationFn: chats.open,
-    onError: (error) => showFailure("The conversation couldn't be opened", error),
+    onError: (error) => showFailure(WRITE_RULES.openConversation.failure, error),
   });
   return {
-    open: () => mutate(subject, { onSuccess: (id) => router.push(threadPath(id)) }),
+    open: () => mutate(listing, { onSuccess: (id) => router.push(threadPath(id)) }),
     isOpening: isPending,
   };
 }

@@ -12,7 +12,13 @@ import { useItemState } from './item';
 
 export function BuyerButtons({ item }: { item: Item }) {
   const showRoutes = useShowRoutes();
-  const conversation = useOpenConversation({ itemId: item.id });
+  const conversation = useOpenConversation({
+    about: { itemId: item.id },
+    ownerId: item.sellerId,
+    subject: item.title,
+    photoUrl: item.photoUrls[0] ?? null,
+    counterpartName: item.sellerName,
+  });
   return (
     <ButtonRow>
       <Button

@@ -1,9 +1,10 @@
 /** The user's conversations: kept on the phone, up to date with no screen, and acknowledged. */
-import type { ApiRequest, Conversation } from '@driver-alert/contract';
+import type { Conversation } from '@driver-alert/contract';
 import { noop, queryOptions } from '@tanstack/react-query';
 import type { Unsubscribe } from '../../device';
 import type { Connected } from '../account';
-import { createConversations } from './conversations';
+import { writesTo } from '../outbox/writes';
+import { blankConversation, createConversations, type Listing } from './conversations';
 import { counterpartOf } from './thread';
 import { createThreads } from './threads';
 
@@ -14,7 +15,7 @@ export const threadPath = (conversationId: string) => `/chats/${conversationId}`
 export function createChats(account: Connected) {
   const { api, device, events, outbox, queries } = account;
   const userId = account.profile.getState().user.id;
-  const conversations = createConversations(account, (id) => id === openId);
+  const conversations = createConversations(account, (id) => id === openId || hasUnsent(id));
   const { held, take } = conversations;
   const threads = createThreads(account);
   /** By conversation, the last message that was acknowledged as read. */
@@ -22,6 +23,12 @@ export function createChats(account: Connected) {
   let openId: string | undefined;
 
   const isInView = (id: string) => id === openId && device.foreground.get();
+
+  function hasUnsent(id: string) {
+    const { pending, failed } = outbox.store.getState();
+    const unsent = writesTo('sendMessage', [...pending, ...failed]);
+    return unsent.some(({ request }) => request.params.id === id);
+  }
 
   function acknowledge(id: string, state: 'delivered' | 'read', seq: number) {
     const request = { params: { id }, body: { state, seq } };
@@ -95,17 +102,14 @@ export function createChats(account: Connected) {
     loadEarlier: threads.loadEarlier,
     isInView,
 
-    /** The id of the user's thread about an item or business. A first one needs a connection. */
-    open: async (subject: ApiRequest<'openConversation'>['body']): Promise<string> => {
-      const subjectId = 'itemId' in subject ? subject.itemId : subject.businessId;
-      const known = Object.values(held()).find(
-        ({ buyerId, itemId, businessId }) =>
-          buyerId === userId && (itemId ?? businessId) === subjectId,
-      );
-      if (known) return known.id;
-      const reply = await api('openConversation', { body: subject });
-      take(reply);
-      return reply.conversation.id;
+    /** The id of the user's thread about an item or business. */
+    open: async (listing: Listing): Promise<string> => {
+      const blank = blankConversation(listing, userId);
+      if (held()[blank.id]?.lastMessage) return blank.id;
+      const reply = await outbox.submit('openConversation', { body: listing.about });
+      if (!reply) threads.begin(blank.id);
+      take(reply ?? { conversation: held()[blank.id] ?? blank });
+      return blank.id;
     },
 
     /** What arrives in this thread counts as read, until the returned function is called. */

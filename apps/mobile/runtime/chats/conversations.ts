@@ -1,4 +1,4 @@
-import type { Conversation } from '@driver-alert/contract';
+import { threadIdsOf, type Conversation, type ThreadSubject } from '@driver-alert/contract';
 import type { Connected } from '../account';
 
 interface Conversations {
@@ -7,10 +7,36 @@ interface Conversations {
   nextCursor: string | null;
 }
 
+/** What a thread shows of its item or business. */
+export interface Listing extends Pick<
+  Conversation,
+  'ownerId' | 'subject' | 'photoUrl' | 'counterpartName'
+> {
+  about: ThreadSubject;
+}
+
+/** Stands for a conversation until the server has heard of it. */
+export const blankConversation = ({ about, ...shown }: Listing, buyerId: string): Conversation => ({
+  itemId: null,
+  businessId: null,
+  ...about,
+  ...shown,
+  ...threadIdsOf(about, buyerId),
+  buyerId,
+  sold: false,
+  lastMessage: null,
+  lastMessageAt: null,
+  unreadCount: 0,
+  counterpartDeliveredSeq: 0,
+  counterpartReadSeq: 0,
+  closed: false,
+  blockedByMe: false,
+});
+
 /** The list of the user's conversations, as far back as they have paged. */
 export function createConversations(
   { api, stored, events }: Connected,
-  isOpen: (id: string) => boolean,
+  isInUse: (id: string) => boolean,
 ) {
   const store = stored<Conversations>('conversations', 1, {
     byId: {},
@@ -47,8 +73,8 @@ export function createConversations(
     refresh: async () => {
       const { fresh, nextCursor } = await fetchPages(pageCount, null);
       // The list leaves out a conversation in which nothing is written yet.
-      const open = Object.values(held()).filter(({ id }) => isOpen(id));
-      store.setState({ byId: indexed([...open, ...fresh]), nextCursor });
+      const inUse = Object.values(held()).filter(({ id }) => isInUse(id));
+      store.setState({ byId: indexed([...inUse, ...fresh]), nextCursor });
       return null;
     },
 

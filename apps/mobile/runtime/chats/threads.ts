@@ -71,6 +71,10 @@ export function createThreads({ api, stored, events, outbox }: Connected) {
     catchUp,
     loadEarlier,
     reach,
+    /** Gives a first message a thread to join, with no fetch. */
+    begin(id: string) {
+      if (!held(id)) put(id, { messages: [], hasEarlier: false });
+    },
     trim(id: string) {
       const thread = held(id);
       if (thread) put(id, keepLatest(thread, KEPT_MESSAGES));

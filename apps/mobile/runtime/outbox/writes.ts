@@ -43,6 +43,10 @@ const RULES = {
   deleteBusiness: { failure: "Your business wasn't deleted", outdates: BUSINESSES },
   // The server takes a position as current.
   moveBusiness: { failure: null, outdates: [], maxAgeMs: MINUTE_MS },
+  openConversation: {
+    failure: "The conversation couldn't be opened",
+    outdates: ['getConversation'],
+  },
   sendMessage: { failure: "Your message wasn't sent", outdates: [] },
   acknowledgeMessages: { failure: null, outdates: [] },
   markNoticesRead: { failure: null, outdates: ['listNotices'] },

@@ -1,13 +1,11 @@
 /** What other features may know of threads, and do to them. */
-import type { ParsedRequest } from '@driver-alert/contract';
+import type { ThreadSubject } from '@driver-alert/contract';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import type { Tx } from '../../db/writes';
 import { announceThreads, bothSidesOf, selectSides } from './threads';
 
 export { selectBlockedBy } from './blocks';
-
-type Subject = ParsedRequest<'openConversation'>['body'];
 
 /** The key named the subject and the buyer, and nothing may be found by it any more. */
 const UNKEYED = { externalThreadId: sql.ref<string>('id') };
@@ -30,7 +28,7 @@ export async function announceThreadsById(tx: Tx, threads: { id: string }[]): Pr
 }
 
 /** Before an item or a business is deleted. The caller holds its owner's lock. */
-export async function closeThreadsAbout(tx: Tx, subject: Subject, formerSubject: string) {
+export async function closeThreadsAbout(tx: Tx, subject: ThreadSubject, formerSubject: string) {
   const closed = await tx.db
     .updateTable('conversations')
     .set({ ...NO_SUBJECT, formerSubject })
@@ -41,7 +39,7 @@ export async function closeThreadsAbout(tx: Tx, subject: Subject, formerSubject:
 }
 
 /** After a change to what threads show of their subject. */
-export const refreshThreadsAbout = (tx: Tx, subject: Subject) =>
+export const refreshThreadsAbout = (tx: Tx, subject: ThreadSubject) =>
   announceThreads(
     tx,
     selectSides(tx.db).where((eb) => eb.and(subject)),
