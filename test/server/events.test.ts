@@ -20,6 +20,7 @@ const noticeTo = (user, body: string) => ({
       title: 'Notice',
       body,
       conversationId: null,
+      targetType: null,
       createdAt: user.createdAt,
       read: false,
     },

@@ -5,8 +5,20 @@ import type { Connected } from './account';
 import { threadPath, type Chats } from './chats/chats';
 import { endpointQuery } from './queries';
 
-export const noticePath = ({ conversationId }: Notice): string =>
-  conversationId === null ? '/inbox' : threadPath(conversationId);
+const OWN_THINGS = {
+  report: '/my-reports',
+  item: '/my-items',
+  business: '/my-business',
+  user: '/settings',
+};
+
+/** The screen of what a notice is about. */
+export const noticePath = ({ conversationId, targetType }: Notice): string =>
+  conversationId === null ? OWN_THINGS[targetType ?? 'user'] : threadPath(conversationId);
+
+/** A decision is read in the inbox, which alone shows the moderator's note. */
+export const readingPath = (notice: Notice): string =>
+  notice.kind === 'moderation' ? '/inbox' : noticePath(notice);
 
 /** Takes each notice to the system's notifications or, where those are not allowed, to the app's. */
 export function createInbox(
@@ -38,7 +50,7 @@ export function createInbox(
         id: conversationId ?? id,
         title,
         body,
-        path: noticePath(notice),
+        path: readingPath(notice),
       });
     } else inAppNotice.setState(notice, true);
   }

@@ -4,10 +4,11 @@ export type { BusinessDraft, Draft, DraftPhoto, DraftShelf, ItemDraft } from './
 export type { SavedPlaceName } from './drive/places';
 export { ROUTE_FAILURES, type RouteFailure } from './drive/routing';
 export type { AssistantPhase } from './assistant/assistant';
+export type { Listing } from './chats/conversations';
 export { threadPath } from './chats/chats';
 export { counterpartOf, deliveryOf, isSameTurn } from './chats/thread';
 export * from './hooks';
-export { noticePath } from './inbox';
+export { noticePath, readingPath } from './inbox';
 export { USUAL_RADIUS_M, type ItemSearch } from './market';
 export { WRITE_RULES, writesTo, type Write } from './outbox/writes';
 export { partIn } from './reports';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { doneSchema, type Endpoint } from './endpoint';
 import { idSchema, timeSchema } from './fields';
+import { targetTypeSchema } from './moderation';
 
 export const noticeSchema = z.object({
   id: idSchema,
@@ -9,6 +10,8 @@ export const noticeSchema = z.object({
   body: z.string(),
   /** The thread that a tap opens. */
   conversationId: idSchema.nullable(),
+  /** The kind of thing that a moderator decided on. */
+  targetType: targetTypeSchema.nullable(),
   createdAt: timeSchema,
   read: z.boolean(),
 });

@@ -7,10 +7,8 @@ import { itemSchema } from './items';
 import { LIMITS } from './limits';
 import { messageSchema } from './messages';
 
-const targetSchema = z.object({
-  targetType: z.enum(['report', 'item', 'business', 'user']),
-  targetId: idSchema,
-});
+export const targetTypeSchema = z.enum(['report', 'item', 'business', 'user']);
+const targetSchema = z.object({ targetType: targetTypeSchema, targetId: idSchema });
 export type FlagTarget = z.infer<typeof targetSchema>;
 
 const noteSchema = paragraphs().max(

@@ -20,19 +20,22 @@ interface Entry {
   row: Omit<ComponentProps<typeof NewsRow>, 'age'>;
 }
 
+const DISCS = {
+  message: { icon: IconMessageCircle, tone: 'accent' },
+  moderation: { icon: IconShield, tone: 'warning' },
+} as const;
+
 function entryOf(notice: Notice): Entry {
-  const row =
-    notice.kind === 'message'
-      ? {
-          leading: <IconDisc icon={IconMessageCircle} tone="accent" size={LEADING_DP} />,
-          onPress: () => router.push(noticePath(notice)),
-        }
-      : { leading: <IconDisc icon={IconShield} tone="warning" size={LEADING_DP} /> };
   return {
     id: notice.id,
     timeMs: Date.parse(notice.createdAt),
     isRead: notice.read,
-    row: { title: notice.title, text: notice.body, ...row },
+    row: {
+      title: notice.title,
+      text: notice.body,
+      leading: <IconDisc {...DISCS[notice.kind]} size={LEADING_DP} />,
+      onPress: () => router.push(noticePath(notice)),
+    },
   };
 }
 

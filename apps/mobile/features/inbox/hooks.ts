@@ -2,7 +2,7 @@ import { isMoving } from '@driver-alert/core';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { noticePath, useAccount, useEndpoint } from '../../runtime';
+import { readingPath, useAccount, useEndpoint } from '../../runtime';
 import { showToast } from '../../ui';
 
 export function useUnreadNoticeCount(): number {
@@ -21,7 +21,7 @@ export function useNoticeToasts(): void {
         if (!notice || (car && isMoving(car))) return;
         showToast(notice.title, {
           detail: notice.body,
-          action: { label: 'Open', onPress: () => router.navigate(noticePath(notice)) },
+          action: { label: 'Open', onPress: () => router.navigate(readingPath(notice)) },
         });
       }),
     [inbox, drive],

@@ -19,6 +19,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('senderId', 'text', mayBelongTo('users'))
     .addColumn('conversationId', 'text', mayBelongTo('conversations'))
     .addColumn('kind', 'text', required)
+    .addColumn('targetType', 'text')
     .addColumn('title', 'text', required)
     .addColumn('body', 'text', required)
     .addColumn('read', 'boolean', required)

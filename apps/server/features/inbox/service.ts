@@ -3,17 +3,17 @@ import type { Notice } from '@driver-alert/contract';
 import { toIsoTime } from '@driver-alert/core';
 import type { Tx } from '../../db/writes';
 
-type Words = Pick<Notice, 'title' | 'body'>;
+type News = Pick<Notice, 'title' | 'body' | 'targetType'>;
 
 /** A thread has one notice, of its latest message: a long chat must not bury all else. */
 export async function sendNotice(
   { db, nowMs, publish }: Tx,
   userId: string,
-  words: Words,
+  news: News,
   message?: { conversationId: string; senderId: string },
 ): Promise<void> {
   const notice: Omit<Notice, 'createdAt'> = {
-    ...words,
+    ...news,
     id: randomUUID(),
     kind: message ? 'message' : 'moderation',
     conversationId: message?.conversationId ?? null,

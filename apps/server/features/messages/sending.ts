@@ -21,7 +21,7 @@ async function deliver(tx: Tx, message: Message, recipientId: string): Promise<v
   }
   const thread = await announceThread(tx, message.conversationId, recipientId);
   const title = `${thread.counterpartName} · ${thread.subject}`;
-  await sendNotice(tx, recipientId, { title, body: message.text }, message);
+  await sendNotice(tx, recipientId, { title, body: message.text, targetType: null }, message);
   if (thread.unreadCount === 1) await scheduleUnreadMail(tx, recipientId, thread.id);
 }
 

@@ -25,15 +25,16 @@ async function changeStanding(tx: Tx, before: CaseRow, standing: Standing, note:
   const target = await findTarget(tx.db, before, tx.nowMs);
   if (!target) return;
   const { ownerId, name } = target;
+  const { targetType, targetId } = before;
   if (ownerId !== null) await tx.lock(`user:${ownerId}`);
-  await TARGET_KINDS[before.targetType].setStanding(tx, before.targetId, standing);
+  await TARGET_KINDS[targetType].setStanding(tx, targetId, standing);
   if (ownerId === null) return;
 
   const { trust, verb, meaning } = OUTCOMES[standing];
   await adjustTrust(tx, ownerId, trust - OUTCOMES[before.standing].trust);
-  const isSuspension = before.targetType === 'user' && standing !== 'visible';
+  const isSuspension = targetType === 'user' && standing !== 'visible';
   const body = `${isSuspension ? SUSPENSION : meaning}\n${note}`.trim();
-  await sendNotice(tx, ownerId, { title: `${name} was ${verb}`, body });
+  await sendNotice(tx, ownerId, { title: `${name} was ${verb}`, body, targetType });
 }
 
 /** Any action settles the flags that stand on its target. A thing need not have been flagged. */
