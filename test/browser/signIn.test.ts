@@ -21,6 +21,13 @@ test('a new user signs in with a mailed code and chooses a name', async ({ town 
   await phone.tap('Send me a code');
   await phone.tap('Try again');
 
+  await expect(field('Code')).toBeVisible();
+  await phone.restart();
+  await expect(phone.text(`we sent to ${EMAIL}`)).toBeVisible();
+  await phone.tap('Use another address');
+  await expect(field('E-mail address')).toHaveValue(EMAIL);
+  await phone.tap('Send me a code');
+
   await field('Code').fill('AAAA AAAA');
   await phone.tap('Sign in');
   await expect(phone.page.getByRole('alert')).toContainText('code');

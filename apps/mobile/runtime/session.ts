@@ -32,6 +32,9 @@ interface SessionState {
 export function createSession(phone: Phone, stored: OpenStored) {
   const { device } = phone;
   const saved = stored<SavedSession>('session', 1, { chosenServerUrl: null, signIn: null });
+  /** A phone may end the app while its user fetches the code from their mail. */
+  const awaitedCode = stored<{ sentTo: string | null }>('awaitedCode', 1, { sentTo: null });
+  const stopAwaitingCode = () => awaitedCode.setState({ sentTo: null });
   const store = createStore<SessionState>(() => ({
     isRestored: false,
     serverUrl: saved.getState().chosenServerUrl ?? device.defaultServerUrl,
@@ -82,6 +85,8 @@ export function createSession(phone: Phone, stored: OpenStored) {
 
   return {
     store,
+    awaitedCode,
+    stopAwaitingCode,
 
     /** Needs no network. */
     restore: async () => {
@@ -98,8 +103,10 @@ export function createSession(phone: Phone, stored: OpenStored) {
       return town;
     },
 
-    requestCode: (email: string) =>
-      clientFor(currentServerUrl())('requestLink', { body: { email } }),
+    requestCode: async (email: string) => {
+      await clientFor(currentServerUrl())('requestLink', { body: { email } });
+      awaitedCode.setState({ sentTo: email });
+    },
 
     signIn: async ({ serverUrl = currentServerUrl(), ...body }: Credentials) => {
       const attempt = JSON.stringify([serverUrl, body.email, body.code]);
@@ -116,6 +123,7 @@ export function createSession(phone: Phone, stored: OpenStored) {
       verified = undefined;
       setServer(serverUrl);
       open({ serverUrl, token, profile: { user, town } });
+      stopAwaitingCode();
     },
 
     signOut: async () => {

@@ -10,20 +10,16 @@ import { WelcomePicture } from './WelcomePicture';
 interface EmailStepProps {
   email: string;
   notice: string | null;
-  onSent: (email: string) => void;
   onChangeTown: (email: string) => void;
 }
 
-export function EmailStep({ email, notice, onSent, onChangeTown }: EmailStepProps) {
+export function EmailStep({ email, notice, onChangeTown }: EmailStepProps) {
   const { session } = useRuntime();
   const { control, handleSubmit, getValues } = useForm({
     resolver: zodResolver(endpoints.requestLink.body),
     defaultValues: { email },
   });
-  const request = useMutation({
-    mutationFn: session.requestCode,
-    onSuccess: (_, sentTo) => onSent(sentTo),
-  });
+  const request = useMutation({ mutationFn: session.requestCode });
   const submit = () => void handleSubmit((form) => request.mutate(form.email))();
 
   return (

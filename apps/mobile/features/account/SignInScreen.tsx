@@ -9,34 +9,38 @@ import { BackToMap } from './SignedIn';
 import { NO_LINK, readSignInLink } from './signInLink';
 import { TownStep } from './TownStep';
 
-type StepName = 'email' | 'code' | 'town';
-
 export function SignInScreen() {
-  const { isRestored, account, serverUrl, endedByServer } = useStore(useRuntime().session.store);
+  const { session } = useRuntime();
+  const { isRestored, account, serverUrl, endedByServer } = useStore(session.store);
+  const { sentTo } = useStore(session.awaitedCode);
   const link = readSignInLink(useLocalSearchParams<Record<string, string>>());
-  const [step, setStep] = useState<StepName>('email');
+  const [isChoosingTown, setIsChoosingTown] = useState(false);
   const [email, setEmail] = useState(link?.email ?? '');
 
-  const goTo = (next: StepName) => (typed: string) => {
+  function changeTown(typed: string) {
     setEmail(typed);
-    setStep(next);
-  };
+    setIsChoosingTown(true);
+  }
+
+  function changeAddress(typed: string) {
+    setEmail(typed);
+    session.stopAwaitingCode();
+  }
 
   if (!isRestored) return null;
   if (link) return <LinkStep link={link} onDone={() => router.setParams(NO_LINK)} />;
   if (account) return <BackToMap />;
-  if (step === 'town' || serverUrl === null) {
-    return <TownStep serverUrl={serverUrl} onDone={() => setStep('email')} />;
+  if (isChoosingTown || serverUrl === null) {
+    return <TownStep serverUrl={serverUrl} onDone={() => setIsChoosingTown(false)} />;
   }
-  if (step === 'code') return <CodeStep email={email} onBack={() => setStep('email')} />;
+  if (sentTo !== null) return <CodeStep email={sentTo} onBack={() => changeAddress(sentTo)} />;
 
   const lost = endedByServer?.hadUnsentWrites ? " What hadn't been sent yet was discarded." : '';
   return (
     <EmailStep
       email={email}
       notice={endedByServer && `You were signed out.${lost}`}
-      onSent={goTo('code')}
-      onChangeTown={goTo('town')}
+      onChangeTown={changeTown}
     />
   );
 }
