@@ -3,7 +3,7 @@
  * does so: the owner's other one may be lying at home.
  */
 import { isRefusal, type Business } from '@driver-alert/contract';
-import { isPositionDue, type Fix, type LatLng } from '@driver-alert/core';
+import { isPositionDue, toIsoTime, type Fix, type LatLng } from '@driver-alert/core';
 import type { Connected } from './account';
 import { endpointQuery } from './queries';
 
@@ -14,8 +14,8 @@ const SWITCH_WRITE = { id: 'business tracking' };
 const ENDING_REFUSALS = ['tracking_off', 'not_found', 'forbidden'] as const;
 
 interface TrackingState {
-  /** `endsAtMs` is by the server's clock. */
-  sharing: { businessId: string; endsAtMs: number } | null;
+  /** By the server's clock. `seenAt` is when it last got a position, or else when sharing began. */
+  sharing: { businessId: string; endsAtMs: number; seenAt: string } | null;
 }
 
 export function createTracking(account: Connected) {
@@ -31,9 +31,10 @@ export function createTracking(account: Connected) {
     void queries.invalidateQueries({ queryKey });
   }
 
-  function follow({ id, trackingEndsAt }: Business) {
+  function follow({ id: businessId, trackingEndsAt, lastPositionAt }: Business) {
+    const seenAt = lastPositionAt ?? store.getState().sharing?.seenAt ?? toIsoTime(clock.nowMs());
     if (trackingEndsAt === null) end();
-    else store.setState({ sharing: { businessId: id, endsAtMs: Date.parse(trackingEndsAt) } });
+    else store.setState({ sharing: { businessId, endsAtMs: Date.parse(trackingEndsAt), seenAt } });
   }
 
   /** The phone keeps closing time too, so that it stops with no signal. */

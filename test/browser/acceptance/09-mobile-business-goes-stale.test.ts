@@ -1,10 +1,13 @@
 import { distanceBetweenM, MINUTE_MS, movePoint } from '@driver-alert/core';
-import { daily, listBusiness } from '../../server/support/market';
+import { daily, listBusiness, on } from '../../server/support/market';
 import { expect, test } from '../support';
 
 test('a mobile business moves live, and turns grey after 11 silent minutes', async ({ town }) => {
   const [stand, corner] = [movePoint(town.at('A'), 40, 0), movePoint(town.at('A'), 160, 0)];
-  await listBusiness(await town.person('Diego'), { ...stand, hours: daily('00:00', '24:00') });
+  const truck = await listBusiness(await town.person('Diego'), {
+    ...stand,
+    hours: daily('00:00', '24:00'),
+  });
   const [diego, ana] = await Promise.all([
     town.phone('Diego', { at: stand, path: '/my-business' }),
     town.phone('Ana'),
@@ -33,4 +36,23 @@ test('a mobile business moves live, and turns grey after 11 silent minutes', asy
   await ana.tapPin('trucks');
   await expect(ana.text(/Last seen 1\d min ago/)).toBeVisible();
   await ana.screenshot('truck-stale');
+
+  await test.step('its owner is warned until a position gets through', async () => {
+    await diego.setLocked(false);
+    await expect(diego.text('Check GPS and signal.')).toBeVisible();
+    await diego.tap('Back');
+    await expect(diego.text(/^Your live location isn't updating$/)).toBeVisible();
+    await diego.screenshot('sharing-stale');
+    await diego.moveTo(corner);
+    await expect(diego.text('Sharing your live location')).toBeVisible();
+  });
+
+  await test.step('serving outside its hours, it is not called open', async () => {
+    await diego.call('updateBusiness', on(truck, { hours: daily('19:00', '20:00') }));
+    await diego.call('updateBusiness', on(truck, { trackingOn: true, servingNow: true }));
+    await expect(ana.page.getByRole('dialog')).toContainText(
+      /Outside hoursServing now.*Opens 7:00/,
+    );
+    await ana.screenshot('truck-outside-hours');
+  });
 });

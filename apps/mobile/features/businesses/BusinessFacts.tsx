@@ -28,11 +28,15 @@ export function StatusTags({ business }: FactsProps) {
   const nowMs = useNowMs();
   const { lastPositionAt, trackingOn } = business;
   const status = businessStatus(business, nowMs);
-  const isOpen = status === 'serving' || isOpenAt(business, nowMs);
+  const isOpen = isOpenAt(business, nowMs);
   const say = (what: typeof status) => describeStatus(what, lastPositionAt, nowMs);
   return (
     <Row gap="sm" wrap>
-      <Tag label={say(isOpen ? 'open' : 'closed')} tone={isOpen ? 'success' : 'danger'} />
+      {status === 'serving' && !isOpen ? (
+        <Tag label="Outside hours" />
+      ) : (
+        <Tag label={say(isOpen ? 'open' : 'closed')} tone={isOpen ? 'success' : 'danger'} />
+      )}
       {status === 'serving' && <Tag label={say(status)} tone="success" icon={IconCheck} />}
       {lastPositionAt !== null &&
         (trackingOn && status !== 'stale' ? (

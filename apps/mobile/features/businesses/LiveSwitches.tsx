@@ -1,5 +1,5 @@
 import type { Business } from '@driver-alert/contract';
-import { businessStatus, formatWallTime } from '@driver-alert/core';
+import { businessStatus, formatWallTime, isPositionStale } from '@driver-alert/core';
 import IconBroadcast from '@tabler/icons-react-native/IconBroadcast';
 import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
 import { useMutation } from '@tanstack/react-query';
@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { useAccount, useNowMs, writesTo } from '../../runtime';
 import { Section, showFailure, SwitchRow } from '../../ui';
 import { usePermission } from '../permissions';
+import { NOT_UPDATING } from './words';
 
 const SERVING_WRITE = { id: 'business serving' };
 
@@ -52,7 +53,7 @@ function SharingSwitch({ business }: { business: Business }) {
   const { tracking, device } = useAccount();
   const nowMs = useNowMs();
   const [location, background] = [usePermission('location'), usePermission('backgroundLocation')];
-  const endsAtMs = useStore(tracking.store, ({ sharing }) => sharing?.endsAtMs);
+  const { sharing } = useStore(tracking.store);
   const isOn = useSwitch(business, 'trackingOn');
 
   const start = useMutation({
@@ -65,12 +66,13 @@ function SharingSwitch({ business }: { business: Business }) {
   });
 
   function describe() {
-    if (endsAtMs === undefined) {
+    if (!sharing) {
       return isOn && !start.isPending
         ? 'From another device.'
         : 'Your marker follows you until closing time.';
     }
-    const until = formatWallTime(business.timeZone, endsAtMs, nowMs, device.locale);
+    if (isPositionStale(sharing.seenAt, nowMs)) return `${NOT_UPDATING}. Check GPS and signal.`;
+    const until = formatWallTime(business.timeZone, sharing.endsAtMs, nowMs, device.locale);
     return `Until ${until}${background.state === 'granted' ? '' : ', and only while the app is open'}.`;
   }
 

@@ -1,15 +1,19 @@
+import { isPositionStale } from '@driver-alert/core';
 import IconBroadcast from '@tabler/icons-react-native/IconBroadcast';
+import IconBroadcastOff from '@tabler/icons-react-native/IconBroadcastOff';
 import { useStore } from 'zustand';
-import { useAccount } from '../../runtime';
+import { useAccount, useNowMs } from '../../runtime';
 import { Banner, Button } from '../../ui';
+import { NOT_UPDATING } from './words';
 
-/** Nobody should be on the public map without knowing it. */
-export function SharingBanner() {
+const LIVE = { text: 'Sharing your live location', icon: IconBroadcast, tone: 'accent' } as const;
+const STALE = { text: NOT_UPDATING, icon: IconBroadcastOff, tone: 'warning' } as const;
+
+function Sharing({ businessId, seenAt }: { businessId: string; seenAt: string }) {
   const { tracking } = useAccount();
-  const businessId = useStore(tracking.store, ({ sharing }) => sharing?.businessId);
-  if (businessId === undefined) return null;
+  const isStale = isPositionStale(seenAt, useNowMs());
   return (
-    <Banner text="Sharing your live location" icon={IconBroadcast} tone="accent" overMap>
+    <Banner {...(isStale ? STALE : LIVE)} overMap>
       <Button
         label="Stop"
         aria-label="Stop sharing"
@@ -18,4 +22,10 @@ export function SharingBanner() {
       />
     </Banner>
   );
+}
+
+/** Nobody should be on the public map without knowing it, or turn grey there. */
+export function SharingBanner() {
+  const { sharing } = useStore(useAccount().tracking.store);
+  return sharing && <Sharing {...sharing} />;
 }

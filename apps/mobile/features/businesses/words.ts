@@ -26,6 +26,8 @@ export function describeDay(openings: readonly Hours[], day: number, locale: str
   return lines.join('\n') || 'Closed';
 }
 
+export const NOT_UPDATING = "Your live location isn't updating";
+
 export const describePositionAge = (lastPositionAt: string | null, nowMs: number): string =>
   lastPositionAt === null ? 'never' : formatAge(nowMs - Date.parse(lastPositionAt));
 

@@ -13,15 +13,16 @@ interface LiveBusiness extends Schedule {
   lastPositionAt: string | null;
 }
 
+export const isPositionStale = (lastPositionAt: string | null, nowMs: number): boolean =>
+  lastPositionAt !== null && nowMs - Date.parse(lastPositionAt) >= POSITION_STALE_MS;
+
 /**
  * What its marker shows. A "Serving now" switch that was left on overnight does not outlast the
  * hours, unless the business is out there sharing its position.
  */
 export function businessStatus(business: LiveBusiness, nowMs: number): BusinessStatus {
   const { lastPositionAt, servingNow, trackingOn } = business;
-  if (lastPositionAt !== null && nowMs - Date.parse(lastPositionAt) >= POSITION_STALE_MS) {
-    return 'stale';
-  }
+  if (isPositionStale(lastPositionAt, nowMs)) return 'stale';
   const isOpen = isOpenAt(business, nowMs);
   if (servingNow && (isOpen || trackingOn)) return 'serving';
   return isOpen ? 'open' : 'closed';

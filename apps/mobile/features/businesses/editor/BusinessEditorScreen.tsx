@@ -25,7 +25,7 @@ function BusinessEditor({ business }: { business: Business | null }) {
   });
   return (
     <DraftScreen title={business ? 'Edit business' : 'New business'} {...editor}>
-      <BusinessFields form={form} isTracked={business?.trackingOn ?? false} />
+      <BusinessFields form={form} isNew={!business} isTracked={business?.trackingOn ?? false} />
     </DraftScreen>
   );
 }

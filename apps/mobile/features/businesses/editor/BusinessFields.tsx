@@ -1,5 +1,6 @@
 import type { Place } from '@driver-alert/contract';
 import { BUSINESS_CATEGORIES, BUSINESS_KINDS, type LatLng } from '@driver-alert/core';
+import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useAccount, type BusinessDraft } from '../../../runtime';
 import { ChipChoice, Field, FormTextField, Segmented, useFormField } from '../../../ui';
@@ -23,14 +24,17 @@ const addressOf = ({ category, name, detail }: Place) =>
 
 interface BusinessFieldsProps {
   form: UseFormReturn<BusinessDraft, unknown, BusinessValues>;
+  isNew: boolean;
   isTracked: boolean;
 }
 
-export function BusinessFields({ form, isTracked }: BusinessFieldsProps) {
+export function BusinessFields({ form, isNew, isTracked }: BusinessFieldsProps) {
   const { control, getValues, setValue } = form;
   const { api } = useAccount();
+  const category = useFormField(control, 'category');
   const location = useFormField(control, 'location');
   const { value: isMobile, onChange: setIsMobile } = useFormField(control, 'isMobile');
+  const [isMobilityChosen, setIsMobilityChosen] = useState(!isNew);
 
   /** A pin fills in only a blank address. After that it just moves the marker to the right door. */
   async function place(point: LatLng, found?: Place) {
@@ -42,7 +46,15 @@ export function BusinessFields({ form, isTracked }: BusinessFieldsProps) {
   return (
     <>
       <FormTextField control={control} name="name" label="Name" autoCapitalize="words" />
-      <ChipChoice label="Category" options={CATEGORIES} {...useFormField(control, 'category')} />
+      <ChipChoice
+        label="Category"
+        options={CATEGORIES}
+        {...category}
+        onChange={(chosen) => {
+          category.onChange(chosen);
+          if (!isMobilityChosen) setIsMobile(chosen === 'food_truck');
+        }}
+      />
       <Field
         label="Fixed or mobile"
         hint={isMobile ? 'Its marker follows you while you share your live location.' : undefined}
@@ -51,7 +63,10 @@ export function BusinessFields({ form, isTracked }: BusinessFieldsProps) {
           label="Fixed or mobile"
           options={MOBILITY}
           value={isMobile}
-          onChange={setIsMobile}
+          onChange={(chosen) => {
+            setIsMobile(chosen);
+            setIsMobilityChosen(true);
+          }}
         />
       </Field>
       {!(isMobile && isTracked) && (
