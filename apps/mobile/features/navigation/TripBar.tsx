@@ -4,6 +4,7 @@ import IconNavigation from '@tabler/icons-react-native/IconNavigation';
 import IconRoute from '@tabler/icons-react-native/IconRoute';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { useAccount, useFormatDistance } from '../../runtime';
 import { Button, Icon, IconButton, showToast, space, Text, touch, Touchable } from '../../ui';
 import { openMapSheet, useRouteFrame } from '../map';
@@ -12,16 +13,21 @@ import { Bar } from './Bar';
 import { TripSheet } from './TripSheet';
 import { useGuidance } from './useGuidance';
 
+/** The figures are those of the whole trip. A stop on the way has a line of its own. */
 function Eta() {
   const formatArrival = useFormatArrival();
   const formatDistance = useFormatDistance();
-  const arrival = useGuidance(({ remainingS }) => formatArrival(remainingS));
+  const onward = useStore(useAccount().drive.trip, ({ plan }) => plan?.onward?.route);
+  const { durationS = 0, distanceM = 0 } = onward ?? {};
+  const arrival = useGuidance(({ remainingS }) => formatArrival(remainingS + durationS));
+  const stop = useGuidance(({ remainingS }) => onward && `Stop at ${formatArrival(remainingS)}`);
   const left = useGuidance(
-    ({ remainingS, remainingM }) => `${formatDuration(remainingS)} · ${formatDistance(remainingM)}`,
+    ({ remainingS, remainingM }) =>
+      `${formatDuration(remainingS + durationS)} · ${formatDistance(remainingM + distanceM)}`,
   );
   return (
     <Touchable
-      aria-label={`Arrival ${arrival}, ${left}. Trip options`}
+      aria-label={`Arrival ${arrival}, ${left}. ${stop ? `${stop}. ` : ''}Trip options`}
       onPress={() => openMapSheet(<TripSheet />)}
       style={styles.eta}
     >
@@ -32,6 +38,11 @@ function Eta() {
       <Text variant="label" color="muted" centred tabular numberOfLines={1}>
         {left}
       </Text>
+      {!!stop && (
+        <Text variant="label" color="accent" centred tabular numberOfLines={1}>
+          {stop}
+        </Text>
+      )}
     </Touchable>
   );
 }
