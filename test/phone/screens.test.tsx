@@ -16,7 +16,8 @@ import {
   waitFor,
 } from '@testing-library/react-native/pure';
 import { router } from 'expo-router';
-import { AccessibilityInfo, Platform, Text, View } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Modal, Platform, Text, View } from 'react-native';
+import { toast } from 'sonner-native';
 import { createSimulatedPhone } from '../../dev/app/simulator/phone';
 
 const { url, start, ids, mailed } = JSON.parse(process.env.PHONE_TEST_TOWN)[Platform.OS];
@@ -54,6 +55,15 @@ const complaints = jest.spyOn(console, 'error');
 const press = (name) =>
   waitFor(() => fireEvent.press(screen.getByRole('button', { name, disabled: false })));
 
+/** By Back on Android, and by its button on iOS. */
+async function closeSheet(name) {
+  await screen.findByRole('button', { name });
+  act(() => undefined);
+  if (Platform.OS === 'android') DeviceEventEmitter.emit('hardwareBackPress');
+  else await press(name);
+  await waitFor(() => expect(screen.queryByRole('button', { name })).toBeNull());
+}
+
 beforeAll(async () => {
   phone.moveTo(start);
   await ready;
@@ -68,6 +78,8 @@ afterEach(() => {
 
 afterAll(async () => {
   screen.unmount();
+  // A toast's timer outlives the tree, and would keep Jest from exiting.
+  toast.dismiss();
   await session.signOut();
 });
 
@@ -109,7 +121,7 @@ test.each([
   await waitFor(() => expect(pin()).toBeDefined());
   source().props.onPress(pin());
   await screen.findByRole('heading', { name });
-  await press('Close');
+  await closeSheet('Close');
 });
 
 test('Route options, Navigation and the alert banner render', async () => {
@@ -153,6 +165,18 @@ test('a fix renders again only the figures that it changes', async () => {
   await press(/^End/);
 });
 
+test('Route options and the arrival can each be closed', async () => {
+  const { drive } = session.store.getState().account;
+  const home = { ...movePoint(start, 160, 0), name: 'Home' };
+  drive.showRoutes(home);
+  await closeSheet('Close');
+  await drive.navigateTo(home);
+  for (const northM of [120, 160]) {
+    phone.moveTo({ ...movePoint(start, northM, 0), headingDeg: 0, speedMps: 12 });
+  }
+  await closeSheet('Done');
+});
+
 test.each(SCREENS)('%s renders', async (path) => {
   router.navigate(path.replace(/(\w+)\/\[id]/, (_, kind) => `${kind}/${ids[kind]}`));
   await screen.findByRole('button', { name: 'Back' });
@@ -162,13 +186,19 @@ test.each(SCREENS)('%s renders', async (path) => {
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Back' })).toBeNull());
 });
 
-test("a tap on an alert's notification returns to the map, and mounts no second one", async () => {
+test("a tap on an alert's notification returns to the one map, with no sheet left over", async () => {
   router.navigate('/settings');
-  await screen.findByRole('button', { name: 'Back' });
+  await press('Sign out');
+  // What Android's Back calls while a modal is up.
+  (await waitFor(() => screen.UNSAFE_getByType(Modal))).props.onRequestClose();
+  await waitFor(() => expect(screen.queryByText('Cancel')).toBeNull());
+  await press('Sign out');
+  await screen.findByText('Cancel');
   phone.store.setState({ notifications: [{ id: 'alert', path: '/' }] });
   phone.tapNotification('alert');
   await screen.findByRole('button', { name: 'Report' });
   expect(router.canGoBack()).toBe(false);
+  expect(screen.queryByText('Cancel')).toBeNull();
 });
 
 test('/listen opens the assistant over the map', async () => {

@@ -2,7 +2,7 @@
  * Sheets that wait for an answer, over any screen. They share one native modal, because iOS
  * drops a modal that is presented while another is up.
  */
-import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -37,12 +37,17 @@ export function presentSheet<Answer = never>(
   });
 }
 
-/** Mounted once, inside every provider that a sheet may need. Its sheets go when it does. */
-export function ModalSheets() {
+const dismissAll = () => openSheets.getState().forEach((sheet) => sheet.dismiss());
+
+/**
+ * Mounted once, inside every provider that a sheet may need. Its sheets go when it does, or when
+ * another screen comes to the front. One that a screen presents as it unmounts is the next one's.
+ */
+export function ModalSheets({ screenKey }: { screenKey: string | undefined }) {
   const styles = useStyles();
   const { top: notch, bottom: homeBar } = useSafeAreaInsets();
   const sheets = useStore(openSheets);
-  useEffect(() => () => openSheets.getState().forEach((sheet) => sheet.dismiss()), []);
+  useLayoutEffect(() => dismissAll, [screenKey]);
   const front = sheets.at(-1);
   useLayoutEffect(shieldLastTap, [front]);
   if (!front) return null;

@@ -32,8 +32,13 @@ export function AppFrame() {
               screenLayout={({ route, children }) =>
                 route.name === 'sign-in' ? children : <SignedIn>{children}</SignedIn>
               }
+              layout={({ state, children }) => (
+                <>
+                  {children}
+                  {account && <ModalSheets screenKey={state.routes[state.index]?.key} />}
+                </>
+              )}
             />
-            {account && <ModalSheets />}
             <Toasts />
           </TapShield>
         </GestureHandlerRootView>

@@ -1,6 +1,6 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type Resolver } from 'react-hook-form';
 import { useStore } from 'zustand';
 import { UNLISTED, useAccount, type Draft, type DraftShelf } from '../../runtime';
@@ -32,7 +32,7 @@ export function useDraftEditor<Kind extends Draft, Values extends Pick<Draft, 'p
 ) {
   const { shelf, draftKey, untouched, resolver, write, published, onSaved } = options;
   const navigation = useNavigation();
-  const notifications = usePermission('notifications');
+  const { offer: offerNotifications } = usePermission('notifications');
   const { uploadThen, progress } = usePhotoUpload();
   const [first] = useState(shelf.store.getState()[draftKey] ?? untouched);
   const form = useForm({ resolver, defaultValues: first as DefaultValues<Kind> });
@@ -49,12 +49,21 @@ export function useDraftEditor<Kind extends Draft, Values extends Pick<Draft, 'p
     [subscribe, shelf, draftKey],
   );
 
+  // A save closes the editor, and the question would go with it.
+  const isSaved = useRef(false);
+  useEffect(
+    () => () => {
+      if (isSaved.current) void offerNotifications();
+    },
+    [offerNotifications],
+  );
+
   const { mutate, isPending, error } = useMutation({
     ...savingOf(first.id),
     async mutationFn({ photos, ...values }: Values) {
       const reply = await uploadThen(photos, (urls) => write(values, urls));
       showOutcome(isNew ? published : 'Changes saved', reply);
-      void notifications.offer();
+      isSaved.current = true;
       return reply;
     },
     onError(cause) {

@@ -23,19 +23,23 @@ export function useDrivePanels(): DrivePanels {
   const destination = useStore(drive.preview, (preview) => preview.destination);
   useDrivingView(isOn);
 
-  function bottom() {
-    if (destination) return <RouteOptionsSheet destination={destination} />;
+  function bottomPanel(): [DrivePanels['bottom'], DrivePanels['closeBottom']] {
+    if (destination) return [<RouteOptionsSheet destination={destination} />, drive.closeRoutes];
     if (offer) {
-      return <FasterRouteSheet savedS={offer.savedS} roadName={offer.course.plan.route.name} />;
+      const { name } = offer.course.plan.route;
+      const stay = () => drive.answerOffer(false);
+      return [<FasterRouteSheet savedS={offer.savedS} roadName={name} />, stay];
     }
-    if (plan && path) return <TripBar route={plan.route} path={path} />;
-    return arrivedAt && <ArrivalSheet destination={arrivedAt} />;
+    if (plan && path) return [<TripBar route={plan.route} path={path} />, null];
+    if (arrivedAt) return [<ArrivalSheet destination={arrivedAt} />, drive.dismissArrival];
+    return [null, null];
   }
+  const [bottom, closeBottom] = bottomPanel();
 
   return {
     mode: destination ? 'choosing' : plan ? 'navigating' : 'browsing',
     top: plan && <ManeuverCard destinationName={plan.destination.name} isBrief={!!destination} />,
-    bottom: bottom(),
-    closeBottom: destination && drive.closeRoutes,
+    bottom,
+    closeBottom,
   };
 }
