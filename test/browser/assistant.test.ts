@@ -29,6 +29,10 @@ test('the wake button tells the weather at the destination, and the detour to a 
 }) => {
   const ana = await town.phone('Ana');
   await ana.tap('Voice assistant');
+  await ana.say('');
+  await expect(ana.text('Nothing heard')).toBeVisible();
+  await ana.screenshot('assistant-nothing-heard');
+  await ana.tap(/Speak|Voice assistant/);
   await ana.say('Take me to the town library');
   await expect(ana.button('End')).toBeVisible();
 
@@ -49,11 +53,12 @@ test('the wake button tells the weather at the destination, and the detour to a 
 
 test('with the microphone refused, typed requests take the same path', async ({ town }) => {
   const ana = await town.phone('Ana', {
+    path: '/listen',
     permissions: { microphone: 'undetermined' },
     promptAnswer: 'denied',
   });
   const field = ana.page.getByLabel('Type a request');
-  await ana.tap('Voice assistant');
+  await expect(ana.page).toHaveURL('/');
   await ana.tap('Continue');
 
   await field.fill('weather');

@@ -2,6 +2,7 @@ import { movePoint } from '@driver-alert/core';
 import { PER_REPLY } from '@driver-alert/server/limits';
 import { askAbout, flag, say, sell } from '../server/support/market';
 import { expect, test } from './support';
+import { holdRequest } from './support/requests';
 
 // Pages so short that each list here has to load a second.
 const usualLimits = { ...PER_REPLY };
@@ -11,7 +12,10 @@ test.afterAll(() => Object.assign(PER_REPLY, usualLimits));
 test('a draft outlasts a failed upload and a restart, and its item can be edited and deleted', async ({
   town,
 }) => {
-  const carla = await town.phone('Carla', { path: '/sell' });
+  const carla = await town.phone('Carla', {
+    path: '/sell',
+    permissions: { notifications: 'undetermined' },
+  });
   const { page } = carla;
   const myItems = async () => (await carla.call('listMyItems', {})).items;
 
@@ -49,6 +53,7 @@ test('a draft outlasts a failed upload and a restart, and its item can be edited
   await expect(carla.button('Camera')).toBeHidden();
   await carla.tap('Publish');
   await expect(carla.text('1 / 3')).toBeVisible();
+  await carla.tap('Not now');
   await carla.screenshot('item-gallery');
 
   await carla.tap('Road bike, photo 1');
@@ -82,6 +87,14 @@ test('a draft outlasts a failed upload and a restart, and its item can be edited
   await carla.tap('Mark sold');
   await expect(carla.button('List again')).toBeVisible();
   await carla.screenshot('item-editor-end');
+  await test.step('a question goes with the screen that asked it', async () => {
+    await carla.tap('Delete item');
+    await expect(carla.text('Delete this item?')).toBeVisible();
+    await page.goBack();
+    await expect(carla.text('Delete this item?')).toBeHidden();
+    await carla.tap('Edit');
+    await expect(carla.text('Edit item')).toBeVisible();
+  });
   await carla.tap('Delete item');
   await carla.tap('Delete');
   await expect.poll(myItems).toEqual([]);
@@ -95,10 +108,32 @@ test('the list goes by distance, and narrows by keyword, category, price and rad
   await sell(carla, { title: 'Far sofa', priceCents: 30_000, ...away(8000) });
   await sell(carla, { title: 'Near drill', priceCents: 0, category: 'tools', ...away(500) });
   await sell(carla, { title: 'Café table', priceCents: 2550, ...away(3000) });
-  const ana = await town.phone('Ana', { path: '/market' });
+  const ana = await town.phone('Ana');
   const titles = ana.text(/sofa|drill|table/);
 
+  const release = await holdRequest(ana, '**/items/nearby*');
+  await ana.tap('Market');
+  await expect(ana.page.getByLabel('Loading')).toBeVisible();
+  await ana.screenshot('list-loading');
+  await ana.page.route('**/items/nearby*', (request) => request.abort());
+  await release('abort');
+  await expect(ana.text("This didn't load")).toBeVisible();
+  await ana.screenshot('list-failed');
+  await ana.page.unroute('**/items/nearby*');
+  await ana.page.route('**/photos/**', (request) => request.abort());
+  await ana.tap('Try again');
   await expect(titles).toHaveText(['Near drill', 'Café table', 'Far sofa']);
+
+  await test.step('photos that failed load again when the link returns', async () => {
+    const photos = ana.page.locator('img[src*="/photos/"]');
+    await expect(photos).toHaveCount(0);
+    await ana.setLink('offline');
+    await ana.page.unroute('**/photos/**');
+    await ana.setLink('online');
+    await expect
+      .poll(() => photos.evaluateAll((all) => all.map((photo) => photo.naturalWidth > 0)))
+      .toEqual([true, true, true]);
+  });
   await ana.expectAccessible();
   await ana.screenshot('market');
   await ana.page.getByLabel('Search items').fill('CAFE ');
@@ -147,7 +182,10 @@ test('with notifications refused a message shows in the app, and its sender can 
   await carla.tap('More');
   await carla.screenshot('thread-menu');
   await carla.tap('Block user');
+  await carla.setLink('offline');
   await carla.tap('Block');
+  await expect(carla.text("It will be sent once you're connected")).toBeVisible();
+  await carla.setLink('online');
   await expect(carla.text('You blocked Bruno.')).toBeVisible();
   await expect(say(bruno, thread)).rejects.toThrow();
   await carla.screenshot('thread-closed');
@@ -159,7 +197,12 @@ test('with notifications refused a message shows in the app, and its sender can 
   await carla.tap('Settings');
   await carla.tap('Blocked users');
   await carla.screenshot('blocked');
+  await expect(carla.text("It will be sent once you're connected")).toBeHidden();
+  await expect(carla.button('Unblock')).toBeVisible();
+  await carla.setLink('offline');
   await carla.tap('Unblock');
+  await expect(carla.text("It will be sent once you're connected")).toBeVisible();
+  await carla.setLink('online');
   await expect(carla.text("You haven't blocked anyone")).toBeVisible();
   await carla.expectAccessible();
 });
@@ -193,6 +236,8 @@ test('a flagged listing is removed by a moderator, and its seller is told', asyn
   await expect(carla.text('Not a real desk')).toBeVisible();
   await carla.expectAccessible();
   await carla.screenshot('inbox');
+  await carla.tap(/was removed/);
+  await expect(carla.page).toHaveURL('/my-items');
   const ana = await town.person('Ana');
   await expect(ana.call('getItem', { params: item })).rejects.toMatchObject({ status: 404 });
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { movePoint } from '@driver-alert/core';
+import { sell } from '../server/support/market';
 import { expect, test } from './support';
 import {
   alertBanner,
@@ -11,6 +12,7 @@ import {
   searchFor,
   showRoutesTo,
 } from './support/driving';
+import { holdRequest } from './support/requests';
 
 const overlap = (a, b) =>
   a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
@@ -129,16 +131,37 @@ test('a confirmed crash ahead brings the offer of a faster route', async ({ town
   await searchFor(ana, 'Town Library');
   await expect(routeCards(ana).first()).toBeChecked();
   await ana.screenshot('routes-add-stop');
+  const upright = ana.page.viewportSize();
   await ana.resize({ width: 430, height: 932 });
   const times = async () => (await ana.mapFeatures('route-marks')).filter(({ label }) => label);
   await expect.poll(times).toHaveLength(3);
   await ana.resize({ width: 640, height: 360 });
   await expect(ana.button('Add stop')).toBeInViewport({ ratio: 1 });
   await ana.tap('Add stop');
+  // 4.9 km round the crash to the stop, and 2 km on from there.
+  await expect(ana.button(/Trip options$/)).toHaveText(/ · 6.9 kmStop at \d+:\d\d\s[AP]M$/);
+  await ana.screenshot('navigation-stop-landscape');
+  await ana.resize(upright);
+  await ana.screenshot('navigation-stop');
   await ana.tap(/Trip options$/);
   await expect(ana.page.getByRole('dialog', { name: 'Town Library' })).toContainText(
     'Then Fuel Stop',
   );
+  await ana.tap('Close');
+
+  await test.step('a price tag opens a sheet, and leaves the guidance in view', async () => {
+    const pin = await sell(await town.person('Carla'), town.at('S'));
+    await ana.moveTo({ ...movePoint(pin, 60, 180), headingDeg: 0 });
+    const sheet = ana.page.getByRole('dialog', { name: '1 item here' });
+    // The camera may still be on its way to the car.
+    await expect(async () => {
+      await ana.tapPin('items');
+      await expect(sheet).toContainText('Oak desk', { timeout: 2000 });
+    }).toPass({ timeout: 30_000 });
+    await expect(maneuverCard(ana)).toBeInViewport({ ratio: 1 });
+    expect(overlap(await sheet.boundingBox(), await maneuverCard(ana).boundingBox())).toBe(false);
+    await ana.screenshot('navigation-item');
+  });
 });
 
 test('home and recent destinations are kept on the phone', async ({ town }) => {
@@ -188,8 +211,11 @@ test('home and recent destinations are kept on the phone', async ({ town }) => {
 
 test('Route options says why there are no routes, and recovers', async ({ town }) => {
   const ana = await town.phone('Ana');
-  await ana.page.route('**/routes', (request) => request.abort(), { times: 1 });
+  const release = await holdRequest(ana, '**/routes');
   await showRoutesTo(ana, 'Fuel Stop');
+  await expect(ana.page.getByRole('dialog').getByLabel('Loading')).toBeVisible();
+  await ana.screenshot('routes-loading');
+  await release('abort');
   await expect(ana.text('Routes unavailable')).toBeVisible();
   await ana.screenshot('routes-unavailable');
   await ana.tap('Try again');
