@@ -37,7 +37,9 @@ const TEXT_ON_GROUND = [
   ...Object.values(TONES).map(({ ink, ground }) => [ink, ground]),
   ['onAccent', 'accent'],
   ['onReport', 'report'],
-  ...['onInverse', 'mutedOnInverse', 'accentOnInverse'].map((ink) => [ink, 'inverse']),
+  ...['onInverse', 'mutedOnInverse', 'accentOnInverse'].flatMap((ink) =>
+    ['inverse', 'inverseOnScreen'].map((ground) => [ink, ground]),
+  ),
 ];
 
 describe.each(Object.entries(PALETTES))('by %s', (_name, colors) => {

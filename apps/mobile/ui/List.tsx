@@ -143,13 +143,15 @@ interface NewsRowProps extends Pick<RowFrameProps, 'leading' | 'onPress'> {
   text: string;
   /** Set while it is unread. */
   badge?: ReactNode;
+  /** For words that can be read nowhere else. Others are cut short. */
+  isWhole?: boolean;
 }
 
-/** Who wrote what, and when. It is cut short only where a press leads to the whole. */
-export function NewsRow({ title, age, subject, text, badge, ...frame }: NewsRowProps) {
+/** Who wrote what, and when. */
+export function NewsRow({ title, age, subject, text, badge, isWhole, ...frame }: NewsRowProps) {
   const styles = useStyles();
   const lines = subject === undefined ? 2 : 1;
-  const cut = { numberOfLines: frame.onPress ? lines : undefined, style: styles.shrinks };
+  const cut = { numberOfLines: isWhole ? undefined : lines, style: styles.shrinks };
   return (
     <RowFrame {...frame}>
       <Column grow>

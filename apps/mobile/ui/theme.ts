@@ -25,6 +25,8 @@ const day = {
   onReport: '#11141A',
   /** Toasts and the maneuver card, which share the `onInverse` colours. */
   inverse: '#171B22',
+  /** A toast away from the map, where by night black would be lost on the ground. */
+  inverseOnScreen: '#171B22',
   onInverse: '#FFFFFF',
   mutedOnInverse: '#B7BECB',
   accentOnInverse: '#8DBBFF',
@@ -55,6 +57,7 @@ const night: Colors = {
   report: '#FFB81F',
   onReport: '#11141A',
   inverse: '#000000',
+  inverseOnScreen: '#3F4656',
   onInverse: '#FFFFFF',
   mutedOnInverse: '#B7BECB',
   accentOnInverse: '#8DBBFF',

@@ -51,7 +51,7 @@ function ToastCard({ text, detail, leading, action }: ToastOptions & { text: str
       <DrivingText value={isOverMap}>
         <Row gap="md" role="status" style={[styles.card, !isOverMap && styles.onScreen]}>
           {leading}
-          <Column grow style={styles.words}>
+          <Column grow={isOverMap} style={styles.words}>
             <Text variant="headline" color="onInverse">
               {text}
             </Text>
@@ -165,9 +165,8 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.lg,
     backgroundColor: colors.inverse,
   },
-  // By night, black alone would not set it off from a screen's ground.
-  onScreen: { borderWidth: 1, borderColor: colors.outline },
-  words: { paddingVertical: space.sm },
+  onScreen: { alignSelf: 'center', maxWidth: '100%', backgroundColor: colors.inverseOnScreen },
+  words: { flexShrink: 1, paddingVertical: space.sm },
   action: {
     minHeight: touch.driving,
     minWidth: touch.driving,

@@ -33,6 +33,7 @@ function entryOf(notice: Notice): Entry {
     row: {
       title: notice.title,
       text: notice.body,
+      isWhole: notice.kind === 'moderation',
       leading: <IconDisc {...DISCS[notice.kind]} size={LEADING_DP} />,
       onPress: () => router.push(noticePath(notice)),
     },
