@@ -12,6 +12,7 @@ test('settings reach the account or stay on the phone, and outlast a restart', a
 
   await ana.tap(/^Ana /);
   await ana.page.getByLabel('Display name').fill('  Ana  Lima ');
+  await ana.screenshot('settings-name');
   await ana.tap('Save');
   for (const name of ['Miles', '1 mi', 'Alerts only']) await radio(name).click();
   await ana.page.getByRole('switch', { name: 'E-mail me' }).click();
@@ -34,11 +35,14 @@ test('settings reach the account or stay on the phone, and outlast a restart', a
   await ana.restart();
   await expect(radio('Alerts only')).toBeChecked();
   await expect(ana.text('6 of 7')).toBeVisible();
+  await ana.button('Delete account').scrollIntoViewIfNeeded();
+  await ana.screenshot('settings-end');
 });
 
 test('My reports shows what became of each report', async ({ town }) => {
   const ana = await town.phone('Ana', { path: '/my-reports' });
   await expect(ana.text('No reports yet')).toBeVisible();
+  await ana.screenshot('my-reports-empty');
   for (const type of ['police', 'pothole']) {
     await ana.call('reportHazard', {
       body: { id: randomUUID(), type, ...town.at('A'), headingDeg: 0 },

@@ -9,6 +9,11 @@ test('a new user signs in with a mailed code and chooses a name', async ({ town 
   await phone.screenshot('sign-in');
   await phone.expectAccessible();
 
+  await phone.tap('Use another town');
+  await field('Server address').fill(town.url);
+  await phone.screenshot('sign-in-town');
+  await phone.tap('Connect');
+
   await field('E-mail address').fill('nina@');
   await phone.tap('Send me a code');
   await expect(phone.text('Enter an e-mail address')).toBeVisible();
@@ -16,6 +21,7 @@ test('a new user signs in with a mailed code and chooses a name', async ({ town 
   await field('E-mail address').fill(' Nina+Car@example.org ');
   await phone.setLink('offline');
   await expect(phone.text('Connect to sign in.')).toBeVisible();
+  await phone.screenshot('sign-in-offline');
   await phone.setLink('online');
   await phone.page.route('**/auth/link', (route) => route.abort(), { times: 1 });
   await phone.tap('Send me a code');

@@ -4,6 +4,7 @@ import { expect, test } from '../support';
 test("a buyer's message reaches the seller's conversations and notifications", async ({ town }) => {
   const carla = await town.phone('Carla', { path: '/chats' });
   await expect(carla.text('No conversations yet')).toBeVisible();
+  await carla.screenshot('conversations-empty');
   const item = await sell(carla, { ...town.at('B'), description: 'Solid oak, 140 by 70 cm.' });
 
   const ana = await town.phone('Ana', { path: `/market/${item.id}` });
@@ -11,6 +12,8 @@ test("a buyer's message reaches the seller's conversations and notifications", a
   await ana.expectAccessible();
   await ana.screenshot('item');
   await ana.tap('Message seller');
+  await expect(ana.text('No messages yet')).toBeVisible();
+  await ana.screenshot('thread-empty');
   await ana.page.getByRole('textbox', { name: 'Message' }).fill('Still available?');
   await ana.tap('Send');
 
