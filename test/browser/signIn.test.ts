@@ -10,9 +10,9 @@ test('a new user signs in with a mailed code and chooses a name', async ({ town 
   await phone.expectAccessible();
 
   await phone.tap('Use another town');
-  await field('Server address').fill(town.url);
+  await expect(phone.text(`Now set to ${new URL(town.url).host}`)).toBeVisible();
   await phone.screenshot('sign-in-town');
-  await phone.tap('Connect');
+  await phone.tap('Cancel');
 
   await field('E-mail address').fill('nina@');
   await phone.tap('Send me a code');
