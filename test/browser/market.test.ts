@@ -31,19 +31,20 @@ test('a draft outlasts a failed upload and a restart, and its item can be edited
   }
   await carla.screenshot('item-editor-errors');
 
-  await carla.tap('Camera');
-  await carla.screenshot('camera');
-  await carla.tap('Take photo');
-  const broken = { name: 'broken.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('No photo') };
-  await carla.pickPhotos('Library', 2, [broken]);
-  await expect(carla.text("This file can't be read as a photo.")).toBeVisible();
-  await page.getByLabel('Title').fill('Road bike');
-  await page.getByLabel('Price').fill('1.200,50');
   await page.getByRole('radio', { name: 'Sports and bikes' }).click();
-  await expect(carla.text('3 of 6')).toBeVisible();
   await carla.tap(/Change on the map/);
   await carla.screenshot('item-pickup');
   await carla.tap('Use this spot');
+  await carla.tap('Camera');
+  await carla.screenshot('camera');
+  await carla.tap('Take photo');
+  await expect(carla.button('Photo 1')).toBeVisible();
+  const broken = { name: 'broken.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('No photo') };
+  await carla.pickPhotos('Library', 2, [broken]);
+  await expect(carla.text("This file can't be read as a photo.")).toBeVisible();
+  await expect(carla.text('3 of 6')).toBeVisible();
+  await page.getByLabel('Title').fill('Road bike');
+  await page.getByLabel('Price').fill('1.200,50');
   await carla.setLink('offline');
   await carla.tap('Publish');
   await expect(carla.text('Your draft is kept')).toBeVisible();

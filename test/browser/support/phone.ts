@@ -108,12 +108,16 @@ export function holdPhone(page: Page, advanceClock: (byMs: number) => Promise<vo
 
     /** Taps the button that opens the library, and picks this many photos there, after any other files. */
     async pickPhotos(buttonName: string | RegExp, count = 1, otherFiles = []) {
+      const shown = button(/^(Cover photo|Photo \d)$/);
+      const countBefore = await shown.count();
       const [chooser] = await Promise.all([
         page.waitForEvent('filechooser'),
         button(buttonName).click(),
       ]);
       const photos = await Promise.all(Array.from({ length: count }, photoFile));
       await chooser.setFiles([...otherFiles, ...photos]);
+      // The form shifts as they arrive, which would make a tap miss.
+      await expect(shown).toHaveCount(countBefore + count);
     },
 
     mapFeatures,
