@@ -1,7 +1,7 @@
 /**
  * How the tests' phones look, for a review by eye:
  *
- *     SCREENSHOTS=/tmp/shots LOOK=360x640,night,large-text,notch npx playwright test
+ *     SCREENSHOTS=DIR LOOK=360x640,night,large-text,notch npx playwright test
  */
 const { SCREENSHOTS, LOOK = '' } = process.env;
 const [, width = 390, height = 800] = /(\d+)x(\d+)/.exec(LOOK) ?? [];
