@@ -66,7 +66,7 @@ test('a draft outlasts a failed upload and a restart, and its item can be edited
   await carla.screenshot('photo-viewer');
   const { width, height } = page.viewportSize();
   const photo = page.getByRole('img', { name: 'Photo 2', exact: true });
-  const zoom = async () => (await photo.boundingBox()).width / width;
+  const zoom = async () => (await photo.boundingBox())?.width / width;
   // On a loaded machine, two taps can come too far apart to be a double one.
   await expect(async () => {
     await page.mouse.dblclick(width / 2, height / 2);

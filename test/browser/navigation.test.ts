@@ -44,10 +44,13 @@ test('a trip goes on after a restart with no network, and warns of nothing twice
     await ana.resize({ width: 360, height: 640 });
     await ana.tap('Report');
     await ana.tap('Road hazard');
-    const toast = await ana.page.getByRole('status').filter({ hasText: 'Undo' }).boundingBox();
-    for (const needed of [sign, ana.button('Report'), ana.button('Yes'), maneuverCard(ana)]) {
-      expect(overlap(toast, await needed.boundingBox())).toBe(false);
-    }
+    // The toast may move once, as the sheet closes.
+    await expect(async () => {
+      const toast = await ana.page.getByRole('status').filter({ hasText: 'Undo' }).boundingBox();
+      for (const needed of [sign, ana.button('Report'), ana.button('Yes'), maneuverCard(ana)]) {
+        expect(overlap(toast, await needed.boundingBox())).toBe(false);
+      }
+    }).toPass({ timeout: 20_000 });
   });
 
   await test.step('on its side, a small phone still shows every control whole', async () => {
@@ -90,7 +93,7 @@ test('a trip goes on after a restart with no network, and warns of nothing twice
   await ana.screenshot('navigation-overview');
   await ana.resize(onItsSide);
   await expect
-    .poll(async () => (await ana.button('End').boundingBox()).x)
+    .poll(async () => (await ana.button('End').boundingBox())?.x)
     .toBeLessThan(onItsSide.width / 2);
   await ana.tap('Back to the road');
   await ana.tap('End');
